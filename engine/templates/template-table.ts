@@ -1,0 +1,24 @@
+import type { CellValue } from '@/engine/table/table';
+
+export type TemplateColumn =
+  | { readonly name: string; readonly type: 'text' | 'date' | 'checkbox' | 'rating' }
+  | { readonly name: string; readonly type: 'email' | 'phone' }
+  | { readonly name: string; readonly type: 'select'; readonly options: readonly string[] }
+  | { readonly name: string; readonly type: 'number'; readonly decimalCount: number }
+  | { readonly name: string; readonly type: 'currency'; readonly formula?: TemplateFormula };
+
+/**
+ * Arithmetic on columns of the same row: `[{ column: 'Shares' }, '*', { column: 'Price' }]`.
+ * A provider that cannot create formulas stores the example rows' values instead.
+ */
+export type TemplateFormula = readonly ({ readonly column: string } | '*' | '-' | '(' | ')')[];
+
+/** The table that a template creates in the user's account. Its first column is text. */
+export interface TemplateTable {
+  readonly title: string;
+  readonly sheetName: string;
+  readonly currency: { readonly code: string; readonly symbol: string };
+  readonly columns: readonly TemplateColumn[];
+  /** Cells by column name. Dates are calendar days. */
+  readonly rows: readonly Readonly<Record<string, CellValue>>[];
+}
