@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { AppServices } from '@/services/app-services';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices was called outside DataProvider');
+  }
+  return services;
+}
