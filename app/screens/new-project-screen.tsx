@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+
+export function NewProjectScreen(): ReactElement {
+  return (
+    <Screen>
+      <Header />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 px-3.5';
+
+const VARIANTS = {
+  plain: { textVariant: 'body', weight: 'regular', color: 'text', iconColor: 'primary' },
+  strong: { textVariant: 'headline', weight: 'semibold', color: 'text', iconColor: 'primary' },
+  action: { textVariant: 'body', weight: 'semibold', color: 'primary', iconColor: 'primary' },
+  danger: { textVariant: 'body', weight: 'regular', color: 'danger', iconColor: 'danger' },
+} as const;
+
+export interface ListRowProps extends AccessibilityProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** Muted text before `trailing`. */
+  readonly value?: string;
+  readonly variant?: keyof typeof VARIANTS;
+  readonly icon?: IconName;
+  readonly leading?: ReactNode;
+  /** Screen readers cannot reach a control in here when the row has `onPress`. */
+  readonly trailing?: ReactNode;
+  readonly onPress?: () => void;
+  /** Defaults to true for a `plain` or `strong` row with `onPress`. */
+  readonly hasChevron?: boolean;
+  readonly isDisabled?: boolean;
+  readonly className?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  variant = 'plain',
+  icon,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = variant === 'plain' || variant === 'strong',
+  isDisabled = false,
+  className,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const { textVariant, weight, color, iconColor } = VARIANTS[variant];
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={iconColor} />}
+      {leading}
+      <View className="min-w-[25%] flex-1 py-3">
+        <Text variant={textVariant} weight={weight} color={color} numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textMuted" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text
+          variant="label"
+          weight="regular"
+          color="textMuted"
+          numberOfLines={2}
+          className="max-w-[40%] text-right"
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View className={clsx(ROW_CLASSES, className)} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={clsx(ROW_CLASSES, 'active:bg-track', isDisabled && 'opacity-40', className)}
+      {...accessibilityProps}
+    >
+      {content}
+      {hasChevron && (
+        <View className="-mx-1">
+          <Icon name="chevron-right" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '@/locales/en';
+import { DEFAULT_LANGUAGE, type Language } from '@/locales/languages';
+
+const resources: Record<Language, typeof en> = { en };
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native never interprets text as markup.
+  interpolation: { escapeValue: false },
+});
