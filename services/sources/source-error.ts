@@ -24,3 +24,19 @@ export class SourceError extends Error {
     this.code = code;
   }
 }
+
+/** The provider answered with an error status. `body` may hold user data, so never log it. */
+export class SourceResponseError extends SourceError {
+  readonly status: number;
+  readonly body: unknown;
+
+  constructor(code: SourceErrorCode, response: { status: number; body: unknown }) {
+    super(code, `The provider answered with HTTP status ${response.status}`);
+    this.status = response.status;
+    this.body = response.body;
+  }
+}
+
+export function hasSourceErrorCode(error: unknown, code: SourceErrorCode): boolean {
+  return error instanceof SourceError && error.code === code;
+}
