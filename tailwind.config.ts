@@ -1,3 +1,4 @@
+// @ts-expect-error nativewind ships an empty declaration file for its preset.
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 

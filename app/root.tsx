@@ -1,14 +1,9 @@
 import '@/global.css';
 
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type NavigationContainerRef,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,7 +18,6 @@ import { COLORS, type ColorScheme } from '@/constants/theme';
 import { useStartup } from '@/hooks/use-startup';
 import { useTheme } from '@/hooks/use-theme';
 import type { AppServices } from '@/services/app-services';
-import type { RootStackParamList } from '@/types/navigation';
 
 void preventAutoHideAsync();
 
@@ -36,12 +30,7 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
   };
 }
 
-interface RootProps {
-  readonly services: AppServices;
-  readonly navigationRef?: Ref<NavigationContainerRef<RootStackParamList>>;
-}
-
-export function Root({ services, navigationRef }: RootProps): ReactElement | null {
+export function Root({ services }: { readonly services: AppServices }): ReactElement | null {
   const { isReady } = useStartup(services);
   const { colorScheme } = useTheme();
 
@@ -60,7 +49,6 @@ export function Root({ services, navigationRef }: RootProps): ReactElement | nul
           <ErrorBoundary FallbackComponent={CrashFallback} onError={handleCrash}>
             <DataProvider services={services}>
               <NavigationContainer
-                ref={navigationRef}
                 linking={LINKING}
                 theme={createNavigationTheme(colorScheme)}
                 onReady={hideSplashScreen}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { AuthLayout } from '@/components/auth/auth-layout';
+import { SignInForm } from '@/components/auth/sign-in-form';
 
 export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('auth');
   return (
-    <Screen>
-      <Header />
-    </Screen>
+    <AuthLayout title={t('signIn.title')} message={t('signIn.message')}>
+      <SignInForm />
+    </AuthLayout>
   );
 }

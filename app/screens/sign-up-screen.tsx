@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { AuthLayout } from '@/components/auth/auth-layout';
+import { SignUpForm } from '@/components/auth/sign-up-form';
 
 export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation('auth');
   return (
-    <Screen>
-      <Header />
-    </Screen>
+    <AuthLayout title={t('signUp.title')} message={t('signUp.message')}>
+      <SignUpForm />
+    </AuthLayout>
   );
 }

@@ -3,7 +3,7 @@ import { type Control, Controller, type FieldPath, type FieldValues } from 'reac
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
-interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   readonly control: Control<Values>;
   readonly name: FieldPath<Values>;
 }

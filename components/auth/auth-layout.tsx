@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Header } from '@/components/ui/header';
+import { OfflineNotice } from '@/components/ui/offline-notice';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+
+interface AuthLayoutProps {
+  readonly title: string;
+  readonly message: string;
+  readonly children: ReactNode;
+}
+
+export function AuthLayout({ title, message, children }: AuthLayoutProps): ReactElement {
+  const { t } = useTranslation('auth');
+  return (
+    <Screen>
+      <Header />
+      <ScreenScrollView>
+        <View className="gap-4 px-2">
+          <View className="gap-2 pb-2">
+            <Text role="heading" variant="largeTitle">
+              {title}
+            </Text>
+            <Text color="textMuted">{message}</Text>
+          </View>
+          <OfflineNotice message={t('offline')} />
+          {children}
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NewPasswordField } from '@/components/auth/account-fields';
+import { createFieldSchemas } from '@/components/auth/field-schemas';
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { ErrorNotice } from '@/components/ui/notice';
+import { useConfirmPasswordReset, useRequestPasswordReset } from '@/hooks/use-session';
+import { showToast } from '@/stores/toast-store';
+
+export function ResetConfirmationForm({ email }: { readonly email: string }): ReactElement {
+  const { t } = useTranslation('auth');
+  const resetRequest = useRequestPasswordReset();
+  const confirmation = useConfirmPasswordReset();
+  const { code, newPassword } = createFieldSchemas(t);
+  const { control, handleSubmit } = useForm<{ code: string; password: string }>({
+    defaultValues: { code: '', password: '' },
+    resolver: joiResolver(Joi.object({ code, password: newPassword })),
+  });
+
+  const submitForm = handleSubmit((values) => {
+    resetRequest.reset();
+    confirmation.mutate({ ...values, email });
+  });
+
+  function resendCode(): void {
+    confirmation.reset();
+    resetRequest.mutate({ email }, { onSuccess: () => showToast(t('reset.resent'), 'success') });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('fields.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={t('fields.newPassword')}
+        onSubmitEditing={submitForm}
+      />
+      <ErrorNotice error={confirmation.error ?? resetRequest.error} />
+      <View className="gap-1 pt-2">
+        <Button label={t('reset.submit')} isLoading={confirmation.isPending} onPress={submitForm} />
+        <Button
+          label={t('reset.resend')}
+          variant="text"
+          isLoading={resetRequest.isPending}
+          onPress={resendCode}
+        />
+      </View>
+    </>
+  );
+}

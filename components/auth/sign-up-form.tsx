@@ -1,0 +1,48 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmailField, NameField, NewPasswordField } from '@/components/auth/account-fields';
+import { createFieldSchemas } from '@/components/auth/field-schemas';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/notice';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSignUp } from '@/hooks/use-session';
+import type { SignUpRequest } from '@/services/api/accounts';
+
+export function SignUpForm(): ReactElement {
+  const { t } = useTranslation('auth');
+  const navigation = useAppNavigation();
+  const signUp = useSignUp();
+  const { displayName, email, newPassword } = createFieldSchemas(t);
+  const { control, handleSubmit, setFocus } = useForm<SignUpRequest>({
+    defaultValues: { displayName: '', email: '', password: '' },
+    resolver: joiResolver(Joi.object({ displayName, email, password: newPassword })),
+  });
+  const submitForm = handleSubmit((request) => signUp.mutate(request));
+
+  return (
+    <>
+      <NameField control={control} name="displayName" onSubmitEditing={() => setFocus('email')} />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={t('fields.password')}
+        onSubmitEditing={submitForm}
+      />
+      <ErrorNotice error={signUp.error} />
+      <View className="gap-1 pt-2">
+        <Button label={t('signUp.submit')} isLoading={signUp.isPending} onPress={submitForm} />
+        <Button
+          label={t('signUp.hasAccount')}
+          variant="text"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </>
+  );
+}
