@@ -1,0 +1,37 @@
+import { formatCellValue } from '@/engine/table/cell-values';
+import type { GridCell, GridRow } from '@/engine/table/grid';
+import type { ColumnType } from '@/engine/table/table';
+import { getTextType } from '@/engine/table/text-types';
+
+/** A cell of spaces, or a formula with an empty result, is not filled. An error cell is. */
+export function isFilledCell(cell: GridCell | null | undefined): boolean {
+  if (!cell) {
+    return false;
+  }
+  const { value } = cell;
+  return typeof value === 'string' ? value.trim() !== '' : value !== null || cell.kind === 'error';
+}
+
+/** Excludes unchecked checkboxes, which sheets often have in every unused row. */
+export function hasContent(cell: GridCell | null | undefined): cell is GridCell {
+  return isFilledCell(cell) && cell?.value !== false;
+}
+
+export function isBlankRow(row: GridRow): boolean {
+  return !row.some(hasContent);
+}
+
+export function getGridCellText(cell: GridCell | null | undefined): string {
+  return cell ? (cell.text ?? formatCellValue(cell.value)).trim() : '';
+}
+
+/** Returns the provider's type for a typed cell, and the type that a text cell spells. */
+export function getGridCellType(cell: GridCell): ColumnType | 'error' {
+  if (cell.kind) {
+    return cell.kind;
+  }
+  if (typeof cell.value === 'string') {
+    return getTextType(cell.value.trim());
+  }
+  return typeof cell.value === 'number' ? 'number' : 'boolean';
+}

@@ -1,0 +1,61 @@
+import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { memoize } from '@/engine/table/memoize';
+import type { ColumnType } from '@/engine/table/table';
+import { getTextType } from '@/engine/table/text-types';
+
+/** A prime, so that a sheet's repeating row pattern is unlikely to align with the sample. */
+const PROBE_SIZE = 13;
+/** The first of these wins a tie. */
+const TYPE_PRECEDENCE: readonly ColumnType[] = ['number', 'date', 'image', 'text', 'boolean'];
+const PLACEHOLDER =
+  /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
+const LEADING_ZERO_CODE = /^0\d+$/;
+const DIGITS = /^\d+$/;
+
+/** Returns at most `sampleSize` items, evenly spaced. */
+export function sampleEvenly<Item>(items: readonly Item[], sampleSize: number): readonly Item[] {
+  if (items.length <= sampleSize) {
+    return items;
+  }
+  const stride = items.length / sampleSize;
+  return Array.from({ length: sampleSize }, (_, index) => items[Math.floor(index * stride)]);
+}
+
+/** Returns each text's type, or null for a placeholder such as `n/a`. */
+function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (ColumnType | null)[] {
+  const texts = rowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
+  // One postcode with a leading zero shows that the other digit strings are codes too.
+  const hasCodes = texts.some((text) => LEADING_ZERO_CODE.test(text));
+  const classifyText = memoize((text: string) => {
+    if (PLACEHOLDER.test(text)) {
+      return null;
+    }
+    return hasCodes && DIGITS.test(text) ? 'text' : getTextType(text);
+  });
+  return texts.map(classifyText);
+}
+
+function countTypes(buffer: ColumnBuffer): Record<ColumnType, number> {
+  const { textRowIndexes } = buffer;
+  const counts = { ...buffer.typeCounts, text: 0 };
+  // Most columns are uniform, so every text is classified only when a probe finds a mixture.
+  const probeTypes = classifyTexts(buffer, sampleEvenly(textRowIndexes, PROBE_SIZE));
+  const [firstType] = probeTypes;
+  if (firstType && probeTypes.every((type) => type === firstType)) {
+    counts[firstType] += textRowIndexes.length;
+    return counts;
+  }
+  for (const type of classifyTexts(buffer, textRowIndexes)) {
+    if (type) {
+      counts[type]++;
+    }
+  }
+  return counts;
+}
+
+/** Returns the most frequent type among the filled cells; text when there are none. */
+export function inferColumnType(buffer: ColumnBuffer): ColumnType {
+  const counts = countTypes(buffer);
+  const type = TYPE_PRECEDENCE.reduce((best, next) => (counts[next] > counts[best] ? next : best));
+  return counts[type] === 0 ? 'text' : type;
+}

@@ -1,0 +1,36 @@
+import { buildColumn, type ColumnDefinition } from '@/engine/table/build-column';
+import { bufferCell, createColumnBuffer } from '@/engine/table/column-buffer';
+import type { GridOptions, GridRow } from '@/engine/table/grid';
+import type { Row, Table } from '@/engine/table/table';
+import { assertWithinLimit } from '@/engine/table/table-limits';
+
+export interface SourceRecord {
+  readonly id: string;
+  /** In the order of the column definitions. */
+  readonly cells: GridRow;
+}
+
+/**
+ * Converts a database's schema and records to a table. No record is dropped as blank or marked as a
+ * total, because the result would depend on which fields were fetched.
+ */
+export function normalizeRecords(
+  definitions: readonly ColumnDefinition[],
+  records: readonly SourceRecord[],
+  { locale }: Pick<GridOptions, 'locale'>,
+): Table {
+  assertWithinLimit('columns', definitions.length);
+  assertWithinLimit('rows', records.length);
+  const rows = records.map(({ id }): Row => ({ id, cells: {} }));
+  const columns = definitions.map((definition, columnIndex) => {
+    const buffer = createColumnBuffer();
+    for (let rowIndex = 0; rowIndex < records.length; rowIndex++) {
+      const cell = records[rowIndex].cells[columnIndex];
+      if (cell) {
+        bufferCell(buffer, rowIndex, cell);
+      }
+    }
+    return buildColumn(definition, buffer, rows, locale);
+  });
+  return { columns, rows };
+}

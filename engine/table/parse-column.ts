@@ -1,0 +1,78 @@
+import { formatCellValue } from '@/engine/table/cell-values';
+import { parseCheckboxText } from '@/engine/table/checkbox-words';
+import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-readings';
+import { parseDateWithOrder } from '@/engine/table/parse-date';
+import { parseNumberWithReading } from '@/engine/table/parse-number';
+import type { AssumedReading, CellValue, ColumnType } from '@/engine/table/table';
+
+interface ParsedTexts {
+  /** In the order of the texts; null where a text has no value of the column's type. */
+  readonly values: readonly CellValue[];
+  readonly assumedReading?: AssumedReading;
+}
+
+/** Texts that fit only one reading decide for the column. `localeReading` breaks a tie. */
+function parseWithOneReading<Reading extends AssumedReading>(
+  texts: readonly string[],
+  parseText: (text: string, reading: Reading) => CellValue,
+  [localeReading, otherReading]: readonly [Reading, Reading],
+): ParsedTexts {
+  const candidates = texts.map((text) => ({
+    local: parseText(text, localeReading),
+    other: parseText(text, otherReading),
+  }));
+  const differing = candidates.filter(({ local, other }) => local !== other);
+  const localCount = differing.filter(({ other }) => other === null).length;
+  const otherCount = differing.filter(({ local }) => local === null).length;
+  const usesLocale = localCount >= otherCount;
+  const values = candidates.map(({ local, other }) =>
+    usesLocale ? (local ?? other) : (other ?? local),
+  );
+
+  const hasAmbiguousText = differing.length > localCount + otherCount;
+  const hasNoEvidence = localCount === 0 && otherCount === 0;
+  const hasConflict = localCount > 0 && otherCount > 0;
+  if (hasAmbiguousText && (hasNoEvidence || hasConflict)) {
+    return { values, assumedReading: usesLocale ? localeReading : otherReading };
+  }
+  return { values };
+}
+
+function parseTexts(texts: readonly string[], type: ColumnType, locale: string): ParsedTexts {
+  if (type === 'number') {
+    return parseWithOneReading(texts, parseNumberWithReading, getDecimalReadings(locale));
+  }
+  if (type === 'date') {
+    return parseWithOneReading(texts, parseDateWithOrder, getDateOrders(locale));
+  }
+  return { values: texts.map(parseCheckboxText) };
+}
+
+/**
+ * Replaces the texts in `buffer` that spell a value of `type`, keeping each as display text.
+ * Returns the reading in use when the texts themselves did not decide it.
+ */
+export function parseColumnTexts(
+  buffer: ColumnBuffer,
+  type: ColumnType,
+  locale: string,
+): AssumedReading | undefined {
+  if (type === 'text' || type === 'image' || buffer.textRowIndexes.length === 0) {
+    return undefined;
+  }
+  const texts = buffer.textRowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
+  const distinctTexts = Array.from(new Set(texts));
+  const { values, assumedReading } = parseTexts(distinctTexts, type, locale);
+  const valuesByText = new Map(distinctTexts.map((text, index) => [text, values[index]]));
+
+  buffer.textRowIndexes.forEach((rowIndex, index) => {
+    const text = texts[index];
+    const value = valuesByText.get(text) ?? text;
+    buffer.values[rowIndex] = value;
+    if (formatCellValue(value) !== text) {
+      buffer.displayTexts[rowIndex] ??= text;
+    }
+  });
+  return assumedReading;
+}

@@ -1,0 +1,73 @@
+import {
+  addVocabularyCell,
+  type CheckboxVocabulary,
+  createVocabularySample,
+  getVocabulary,
+  type VocabularySample,
+} from '@/engine/table/checkbox-vocabulary';
+import type { Grid, GridCell, GridOptions } from '@/engine/table/grid';
+import { hasContent } from '@/engine/table/grid-cells';
+import { memoize } from '@/engine/table/memoize';
+import { createSheetReader } from '@/engine/table/sheet-reader';
+import { isTotalRow } from '@/engine/table/total-rows';
+
+export interface SheetLayoutColumn {
+  readonly name: string;
+  /** Zero-based, in the sheet. */
+  readonly columnIndex: number;
+  readonly vocabulary: CheckboxVocabulary;
+}
+
+export interface SheetLayout {
+  readonly columns: readonly SheetLayoutColumn[];
+  readonly headerRowIndex: number;
+  /** The zero-based index after the last data row. */
+  readonly nextRowIndex: number;
+  /** Total rows stand at or below `nextRowIndex`, so a new row must be inserted there. */
+  readonly hasTotalRowsBelow: boolean;
+}
+
+export interface SheetLayoutReader {
+  /** Pages arrive in order, blank rows included. */
+  appendRows(rows: Grid): void;
+  getResult(): SheetLayout;
+}
+
+/** A formula that is filled down over unused rows gives '', 0 or an error there. */
+function isDataCell(cell: GridCell | null): boolean {
+  return hasContent(cell) && (!cell.isFormula || Boolean(cell.value));
+}
+
+/** Finds where a new row belongs in a sheet. */
+export function createSheetLayoutReader(options: GridOptions): SheetLayoutReader {
+  const getColumnSample = memoize<number, VocabularySample>(createVocabularySample);
+  let lastDataRowIndex = -1;
+  let lastTotalRowIndex = -1;
+
+  const reader = createSheetReader(options, (row, rowIndex, columns) => {
+    if (isTotalRow(row)) {
+      lastTotalRowIndex = rowIndex;
+    } else if (row.some(isDataCell)) {
+      lastDataRowIndex = rowIndex;
+      for (const { columnIndex } of columns) {
+        addVocabularyCell(getColumnSample(columnIndex), row[columnIndex]);
+      }
+    }
+  });
+
+  function getResult(): SheetLayout {
+    const { headerRowIndex, columns } = reader.finish();
+    return {
+      columns: columns.map(({ name, columnIndex }) => ({
+        name,
+        columnIndex,
+        vocabulary: getVocabulary(getColumnSample(columnIndex)),
+      })),
+      headerRowIndex,
+      nextRowIndex: Math.max(headerRowIndex, lastDataRowIndex) + 1,
+      hasTotalRowsBelow: lastTotalRowIndex > lastDataRowIndex,
+    };
+  }
+
+  return { appendRows: reader.appendRows, getResult };
+}

@@ -1,0 +1,67 @@
+import { buildColumn } from '@/engine/table/build-column';
+import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
+import type { Grid, GridOptions } from '@/engine/table/grid';
+import { hashRow, suffixRepeatedIds } from '@/engine/table/row-ids';
+import { createSheetReader } from '@/engine/table/sheet-reader';
+import type { Row, Table } from '@/engine/table/table';
+import { isTotalRow } from '@/engine/table/total-rows';
+
+export interface TableBuilder {
+  /** Pages arrive in order, blank rows included. Throws `TableTooLargeError` past a limit. */
+  appendRows(rows: Grid): void;
+  /** Counts the data rows so far. */
+  getRowCount(): number;
+  /** Returns data rows × retained columns. */
+  getCellCount(): number;
+  /** Call it once, after the last page. */
+  build(): Table;
+}
+
+/** Builds a table page by page, retaining only the cells of `options.keepColumns`. */
+export function createTableBuilder(options: GridOptions): TableBuilder {
+  const rows: Row[] = [];
+  /** By sheet column index. */
+  const buffers: (ColumnBuffer | undefined)[] = [];
+
+  const reader = createSheetReader(options, (gridRow, _, columns) => {
+    const row: Row = { id: hashRow(gridRow, columns), cells: {} };
+    if (isTotalRow(gridRow)) {
+      row.isTotal = true;
+    }
+    for (let index = 0; index < columns.length; index++) {
+      const { columnIndex, isKept } = columns[index];
+      const cell = gridRow[columnIndex];
+      if (cell && isKept) {
+        const buffer = (buffers[columnIndex] ??= createColumnBuffer());
+        bufferCell(buffer, rows.length, cell);
+        if (cell.isFormula && !row.isTotal) {
+          buffer.hasFormula = true;
+        }
+      }
+    }
+    rows.push(row);
+  });
+
+  return {
+    appendRows: reader.appendRows,
+    getRowCount: () => reader.getProgress().rowCount,
+    getCellCount: () => {
+      const { rowCount, columns } = reader.getProgress();
+      return rowCount * columns.filter((column) => column.isKept).length;
+    },
+    build: () => {
+      const { headerRowIndex, columns: sheetColumns } = reader.finish();
+      suffixRepeatedIds(rows);
+      const columns = sheetColumns
+        .filter((column) => column.isKept)
+        .map(({ name, columnIndex }) => {
+          const buffer = buffers[columnIndex] ?? createColumnBuffer();
+          // Releasing each buffer as it is copied lowers the peak memory.
+          buffers[columnIndex] = undefined;
+          const isComputed = buffer.hasFormula && !buffer.hasLiteral;
+          return buildColumn({ name, isComputed }, buffer, rows, options.locale);
+        });
+      return { columns, rows, headerRowIndex };
+    },
+  };
+}
