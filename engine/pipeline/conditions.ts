@@ -1,0 +1,135 @@
+import type { FilterRule } from '@/engine/configuration';
+import { type DayRange, RELATIVE_DAY_RANGES } from '@/engine/pipeline/date-ranges';
+import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
+import { addDays, getLocalDay } from '@/engine/table/calendar-days';
+import { getCalendarDay, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
+import { parseCheckboxText } from '@/engine/table/checkbox-words';
+import { foldText } from '@/engine/table/fold-text';
+import { memoize } from '@/engine/table/memoize';
+import { parseDateText } from '@/engine/table/parse-date';
+import { parseNumberText } from '@/engine/table/parse-number';
+import type { CellValue, Row } from '@/engine/table/table';
+
+export type RowPredicate = (row: Row) => boolean;
+
+/** Absorbs binary rounding, so that a formula's 0.1 + 0.2 equals 0.3. */
+const RELATIVE_TOLERANCE = 4 * Number.EPSILON;
+/** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
+const MAX_ZONE_SHIFT_DAYS = 2;
+
+/** Returns a number cell's value, or the number that a text cell spells. */
+export function readNumber(value: CellValue, locale: string): number | null {
+  if (typeof value === 'number') {
+    return value;
+  }
+  return typeof value === 'string' ? parseNumberText(value, locale) : null;
+}
+
+/** The editor stores a number as JavaScript prints it, so that every locale reads it alike. */
+function parseNumberOperand(operand: string, locale: string): number | null {
+  const number = Number(operand);
+  const isCanonical = Number.isFinite(number) && String(number) === operand;
+  return isCanonical ? number : parseNumberText(operand, locale);
+}
+
+function compileDayRange(columnName: string, { start, end }: DayRange): RowPredicate {
+  // ISO strings compare in date order, so most cells are rejected without being parsed.
+  const lowerBound = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : '0000';
+  const upperBound = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : '9999-99';
+  const isInRange = memoize((value: string) => {
+    const day = getCalendarDay(value);
+    return day !== null && (!start || day >= start) && (!end || day < end);
+  });
+  return (row) => {
+    const value = row.cells[columnName];
+    return (
+      typeof value === 'string' && value >= lowerBound && value < upperBound && isInRange(value)
+    );
+  };
+}
+
+function compileEquals(columnName: string, operand: string, locale: string): RowPredicate {
+  const text = foldText(operand);
+  const number = parseNumberOperand(operand, locale);
+  const day = getCalendarDay(parseDateText(operand, locale));
+  const checkboxState = parseCheckboxText(operand);
+  const matchesText = memoize(
+    (value: string) => foldText(value) === text || (day !== null && getCalendarDay(value) === day),
+  );
+  return (row) => {
+    const value = row.cells[columnName];
+    if (typeof value === 'string') {
+      return matchesText(value);
+    }
+    if (typeof value === 'number' && number !== null) {
+      return Math.abs(value - number) <= Math.abs(number) * RELATIVE_TOLERANCE;
+    }
+    if (typeof value === 'boolean' && checkboxState !== null) {
+      return value === checkboxState;
+    }
+    return matchesText(getDisplayText(row, columnName));
+  };
+}
+
+function compileContains(columnName: string, operand: string): RowPredicate {
+  const text = foldText(operand);
+  return (row) => foldText(getDisplayText(row, columnName)).includes(text);
+}
+
+function compileComparison(
+  columnName: string,
+  op: 'gt' | 'lt',
+  operand: string,
+  locale: string,
+): RowPredicate {
+  const isGreater = op === 'gt';
+  const bound = parseNumberOperand(operand, locale);
+  if (bound !== null) {
+    return (row) => {
+      const value = row.cells[columnName];
+      const number = typeof value === 'number' ? value : readNumber(value, locale);
+      return number !== null && (isGreater ? number > bound : number < bound);
+    };
+  }
+  const day = getCalendarDay(parseDateText(operand, locale));
+  if (day === null) {
+    return () => false;
+  }
+  return compileDayRange(columnName, isGreater ? { start: addDays(day, 1) } : { end: day });
+}
+
+/** Parses the rule's operand once and returns its test. `columnName` is a `Column.name`. */
+export function compileCondition(
+  rule: Pick<FilterRule, 'op' | 'value'>,
+  columnName: string,
+  { now, locale }: PipelineContext,
+): RowPredicate {
+  const operand = rule.value ?? '';
+  switch (rule.op) {
+    case 'eq':
+      return compileEquals(columnName, operand, locale);
+    case 'neq': {
+      const isEqual = compileEquals(columnName, operand, locale);
+      return (row) => !isEqual(row);
+    }
+    case 'contains':
+      return compileContains(columnName, operand);
+    case 'gt':
+    case 'lt':
+      return compileComparison(columnName, rule.op, operand, locale);
+    case 'empty':
+      return (row) => isEmptyCell(row, columnName);
+    case 'notEmpty':
+      return (row) => !isEmptyCell(row, columnName);
+    case 'checked':
+      return (row) => isChecked(row.cells[columnName]);
+    case 'unchecked':
+      return (row) => !isChecked(row.cells[columnName]);
+    default: {
+      const dayCount = parseNumberOperand(operand, locale);
+      const range = RELATIVE_DAY_RANGES[rule.op]?.(getLocalDay(now), dayCount);
+      // An operator from a later release matches nothing, so it cannot reveal hidden rows.
+      return range ? compileDayRange(columnName, range) : () => false;
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import type { Operator } from '@/engine/configuration';
+import { addDays, DAYS_PER_WEEK, getMonthStart, getWeekStart } from '@/engine/table/calendar-days';
+
+/** The days from `start` up to, but excluding, `end`. An omitted bound is open. */
+export interface DayRange {
+  readonly start?: string;
+  readonly end?: string;
+}
+
+/** Keeps day arithmetic on a typed count within four-digit years. */
+export const MAX_DAY_COUNT = 365_000;
+
+export function getWeekRange(day: string): Required<DayRange> {
+  const start = getWeekStart(day);
+  return { start, end: addDays(start, DAYS_PER_WEEK) };
+}
+
+export function getMonthRange(day: string): Required<DayRange> {
+  return { start: getMonthStart(day), end: getMonthStart(day, 1) };
+}
+
+/** The operators whose result depends on today's date. */
+export const RELATIVE_DAY_RANGES: Partial<
+  Record<Operator, (today: string, dayCount: number | null) => DayRange>
+> = {
+  today: (today) => ({ start: today, end: addDays(today, 1) }),
+  thisWeek: getWeekRange,
+  nextWeek: (today) => getWeekRange(addDays(today, DAYS_PER_WEEK)),
+  beforeToday: (today) => ({ end: today }),
+  onOrBeforeToday: (today) => ({ end: addDays(today, 1) }),
+  withinNextDays: (today, dayCount) => {
+    const isValid = dayCount !== null && dayCount >= 0;
+    const length = isValid ? Math.min(Math.floor(dayCount), MAX_DAY_COUNT) + 1 : 0;
+    return { start: today, end: addDays(today, length) };
+  },
+  thisMonth: getMonthRange,
+  lastMonth: (today) => getMonthRange(getMonthStart(today, -1)),
+};

@@ -1,0 +1,84 @@
+import { computeTotals } from '@/engine/pipeline/aggregate';
+import { computeChartData } from '@/engine/pipeline/chart-data';
+import { filterRows } from '@/engine/pipeline/filter-rows';
+import { formatRow } from '@/engine/pipeline/format-rules';
+import type {
+  FormattedRow,
+  PipelineContext,
+  PipelineResult,
+  ViewRules,
+} from '@/engine/pipeline/pipeline-result';
+import { applyRecurrence } from '@/engine/pipeline/recurrence';
+import { type ResolvedView, resolveView } from '@/engine/pipeline/resolve-view';
+import { selectRowWindow } from '@/engine/pipeline/row-window';
+import { findColumn } from '@/engine/table/columns';
+import type { Row, Table } from '@/engine/table/table';
+import { canAggregate } from '@/engine/views/layout-features';
+
+type Aggregates = Pick<PipelineResult, 'chart' | 'totals' | 'excludedTotalRowCount'>;
+
+function hasAggregates(view: ViewRules): boolean {
+  return view.layout === 'chart' || (view.aggregation !== null && canAggregate(view.layout));
+}
+
+function computeAggregates(table: Table, view: ResolvedView, locale: string): Aggregates {
+  if (!hasAggregates(view)) {
+    return { chart: null, totals: null, excludedTotalRowCount: 0 };
+  }
+  const { layout, aggregation } = view;
+  const rows = table.rows.filter((row) => !row.isTotal);
+  const excludedTotalRowCount = table.rows.length - rows.length;
+  if (layout !== 'chart' && aggregation) {
+    const totals = computeTotals(rows, view.slots, { layout, aggregation }, locale);
+    return { chart: null, totals, excludedTotalRowCount };
+  }
+  const chart = computeChartData({ columns: table.columns, rows }, view, locale);
+  return { chart, totals: null, excludedTotalRowCount };
+}
+
+/** Returns the rows that the rules read, and the current version of each toggled row by id. */
+function separateToggledRows(
+  { columns, rows }: Table,
+  view: ViewRules,
+  context: PipelineContext,
+): { ruleRows: Row[]; toggledRows: ReadonlyMap<string, Row> } {
+  const { rowsBeforeToggle } = context;
+  // An aggregate has no checkbox to tap again, so it reads the current rows.
+  if (!rowsBeforeToggle?.size || hasAggregates(view)) {
+    return { ruleRows: rows, toggledRows: new Map() };
+  }
+  const toggledTable = { columns, rows: rows.filter((row) => rowsBeforeToggle.has(row.id)) };
+  const toggledRows = applyRecurrence(toggledTable, view.recurrence, context);
+  return {
+    ruleRows: rows.map((row) => rowsBeforeToggle.get(row.id) ?? row),
+    toggledRows: new Map(toggledRows.map((row) => [row.id, row])),
+  };
+}
+
+/** Applies a view's rules in order: recurrence, filters, sorts, grouping, the row cap, formats. */
+export function runPipeline(
+  table: Table,
+  rules: ViewRules,
+  context: PipelineContext,
+): PipelineResult {
+  const { columns } = table;
+  const view = resolveView(rules, columns, context);
+  const { ruleRows, toggledRows } = separateToggledRows(table, view, context);
+  const recurringRows = applyRecurrence({ columns, rows: ruleRows }, view.recurrence, context);
+  const rows = filterRows({ columns, rows: recurringRows }, view.filters, context);
+  const rowWindow = selectRowWindow({ columns, rows }, view, context);
+
+  const formatRows = (windowRows: readonly Row[]): FormattedRow[] =>
+    windowRows.map((row) => formatRow(toggledRows.get(row.id) ?? row, view.compiledFormats));
+  const groups = rowWindow.groups?.map((group) => ({ ...group, rows: formatRows(group.rows) }));
+  const missingFilter = view.filters.find((filter) => !findColumn(columns, filter.column));
+
+  return {
+    ...rowWindow,
+    ...computeAggregates({ columns, rows }, view, context.locale),
+    slots: view.slots,
+    rows: groups ? groups.flatMap((group) => group.rows) : formatRows(rowWindow.rows),
+    groups: groups ?? null,
+    missingFilterColumn: missingFilter?.column ?? null,
+  };
+}
