@@ -1,7 +1,7 @@
-const { load: loadEnvironment } = require('@expo/env');
+const { loadProjectEnv } = require('@expo/env');
 
 // Gradle and CocoaPods evaluate this file without the Expo CLI, which would load .env.
-loadEnvironment(__dirname, { silent: true });
+loadProjectEnv(__dirname, { silent: true });
 
 const UNLINKED = { platforms: { android: null, ios: null } };
 
