@@ -1,7 +1,12 @@
 import '@/global.css';
 
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -30,7 +35,13 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
   };
 }
 
-export function Root({ services }: { readonly services: AppServices }): ReactElement | null {
+interface RootProps {
+  readonly services: AppServices;
+  /** The screens to start on, instead of those that the launch link names. */
+  readonly initialState?: InitialState;
+}
+
+export function Root({ services, initialState }: RootProps): ReactElement | null {
   const { isReady } = useStartup(services);
   const { colorScheme } = useTheme();
 
@@ -49,6 +60,7 @@ export function Root({ services }: { readonly services: AppServices }): ReactEle
           <ErrorBoundary FallbackComponent={CrashFallback} onError={handleCrash}>
             <DataProvider services={services}>
               <NavigationContainer
+                initialState={initialState}
                 linking={LINKING}
                 theme={createNavigationTheme(colorScheme)}
                 onReady={hideSplashScreen}

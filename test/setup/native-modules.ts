@@ -1,7 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/config/i18n';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+import { hideToast } from '@/stores/toast-store';
 
 setUpTests();
 
@@ -25,3 +30,31 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   useBottomSheetInternal: () => null,
 }));
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+
+// The first render of a test file also loads React Native's lazily required modules.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Garbage collection timers would keep Jest running after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  hideToast();
+  await AsyncStorage.clear();
+});
