@@ -1,39 +1,22 @@
 import '@/global.css';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import {
-  DefaultTheme,
-  type InitialState,
-  NavigationContainer,
-  type Theme,
-} from '@react-navigation/native';
+import type { InitialState } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { LINKING } from '@/app/linking';
-import { RootNavigator } from '@/app/root-navigator';
+import { NavigationRoot } from '@/app/navigation-root';
+import { createPendingLink } from '@/app/pending-link';
 import { DataProvider } from '@/components/data/data-provider';
 import { CrashFallback } from '@/components/ui/crash-fallback';
 import { ThemeRoot } from '@/components/ui/theme-root';
 import { ToastHost } from '@/components/ui/toast-host';
-import { COLORS, type ColorScheme } from '@/constants/theme';
 import { useStartup } from '@/hooks/use-startup';
-import { useTheme } from '@/hooks/use-theme';
 import type { AppServices } from '@/services/app-services';
 
 void preventAutoHideAsync();
-
-function createNavigationTheme(colorScheme: ColorScheme): Theme {
-  const { primary, background, surface, text, border, danger } = COLORS[colorScheme];
-  return {
-    dark: colorScheme === 'dark',
-    colors: { primary, background, card: surface, text, border, notification: danger },
-    fonts: DefaultTheme.fonts,
-  };
-}
 
 interface RootProps {
   readonly services: AppServices;
@@ -43,7 +26,7 @@ interface RootProps {
 
 export function Root({ services, initialState }: RootProps): ReactElement | null {
   const { isReady } = useStartup(services);
-  const { colorScheme } = useTheme();
+  const [pendingLink] = useState(createPendingLink);
 
   function handleCrash(error: unknown): void {
     services.crashReporter.reportError(error);
@@ -59,17 +42,7 @@ export function Root({ services, initialState }: RootProps): ReactElement | null
         <ThemeRoot>
           <ErrorBoundary FallbackComponent={CrashFallback} onError={handleCrash}>
             <DataProvider services={services}>
-              <NavigationContainer
-                initialState={initialState}
-                linking={LINKING}
-                theme={createNavigationTheme(colorScheme)}
-                onReady={hideSplashScreen}
-              >
-                {/* Sheets render here, so their content can use every provider above. */}
-                <BottomSheetModalProvider>
-                  <RootNavigator />
-                </BottomSheetModalProvider>
-              </NavigationContainer>
+              <NavigationRoot pendingLink={pendingLink} initialState={initialState} />
             </DataProvider>
             <ToastHost />
           </ErrorBoundary>

@@ -17,6 +17,7 @@ void i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
   initAsync: false,
+  showSupportNotice: false,
   // React Native never interprets text as markup.
   interpolation: { escapeValue: false },
 });
