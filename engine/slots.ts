@@ -1,4 +1,4 @@
-import type { CardArrangement, Layout, RenderType, View } from '@/engine/configuration';
+import type { CardArrangement, ChartType, Layout, RenderType, View } from '@/engine/configuration';
 
 /** A part of a layout that the user maps to a column. */
 export interface Slot {
@@ -9,6 +9,7 @@ export interface Slot {
 }
 
 export const DEFAULT_CARD_ARRANGEMENT: CardArrangement = '2x1';
+export const DEFAULT_CHART_TYPE: ChartType = 'bar';
 
 export const CARD_GRIDS: Record<CardArrangement, { rowCount: number; columnCount: number }> = {
   '1x1': { rowCount: 1, columnCount: 1 },

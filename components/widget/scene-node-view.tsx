@@ -1,0 +1,89 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { FONT_NAMES } from '@/constants/fonts';
+import { formatPath } from '@/engine/scene/paths';
+import type { Frame, PathNode, SceneNode, TapTargetNode } from '@/engine/scene/scene';
+
+interface FrameStyle {
+  readonly position: 'absolute';
+  readonly left: number;
+  readonly top: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+interface SceneNodeViewProps {
+  readonly node: Exclude<SceneNode, TapTargetNode>;
+}
+
+export function getFrameStyle({ x, y, width, height }: Frame): FrameStyle {
+  return { position: 'absolute', left: x, top: y, width, height };
+}
+
+function PathView({ node }: { readonly node: PathNode }): ReactElement {
+  const { frame, color, opacity, strokeWidth, backgroundColor } = node;
+  const isStroked = strokeWidth !== undefined;
+  return (
+    <View style={{ ...getFrameStyle(frame), opacity, backgroundColor }}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`}>
+        <Path
+          d={formatPath(node.commands)}
+          fill={isStroked ? 'none' : color}
+          stroke={isStroked ? color : 'none'}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+export function SceneNodeView({ node }: SceneNodeViewProps): ReactElement {
+  const frameStyle = getFrameStyle(node.frame);
+  switch (node.type) {
+    case 'rect':
+      return (
+        <View
+          style={{
+            ...frameStyle,
+            backgroundColor: node.color,
+            borderRadius: node.cornerRadius,
+            opacity: node.opacity,
+          }}
+        />
+      );
+    case 'text':
+      return (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={node.lineCount}
+          style={{
+            ...frameStyle,
+            color: node.color,
+            opacity: node.opacity,
+            fontFamily: FONT_NAMES[node.fontFamily][node.fontWeight],
+            fontSize: node.fontSize,
+            lineHeight: node.lineHeight,
+            textAlign: node.align,
+            includeFontPadding: false,
+          }}
+        >
+          {node.text}
+        </Text>
+      );
+    case 'image':
+      return (
+        <Image
+          source={{ uri: node.image.uri }}
+          contentFit="cover"
+          style={{ ...frameStyle, borderRadius: node.cornerRadius }}
+        />
+      );
+    case 'path':
+      return <PathView node={node} />;
+  }
+}

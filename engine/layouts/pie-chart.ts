@@ -1,0 +1,220 @@
+import { arc, pie } from 'd3-shape';
+
+import { formatFittingValues, readPointLabel } from '@/engine/layouts/chart-text';
+import { isSideBySide, splitFigure } from '@/engine/layouts/figure';
+import type { LayoutContext, LayoutOutput } from '@/engine/layouts/layout';
+import type { ChartData, ChartPoint } from '@/engine/pipeline/pipeline-result';
+import { getSeriesColor, mergeSlices, SERIES_COLORS } from '@/engine/scene/chart-slices';
+import {
+  alignFrame,
+  alignSquare,
+  clampNumber,
+  countFittingItems,
+  isTall,
+  splitBottom,
+  splitGrid,
+  splitLeft,
+  splitRight,
+  sumNumbers,
+} from '@/engine/scene/frames';
+import { formatNumber, PERCENT_FORMAT } from '@/engine/scene/number-format';
+import { parsePath } from '@/engine/scene/paths';
+import type { Frame, PathNode, SceneNode } from '@/engine/scene/scene';
+import { drawCapsule, drawSurface } from '@/engine/scene/shapes';
+import {
+  drawFittedText,
+  drawText,
+  getBodyStyle,
+  getCaptionStyle,
+  getHeadlineStyle,
+  getLineHeight,
+  getSecondaryStyle,
+  type TextStyle,
+} from '@/engine/scene/text';
+import { measureWidestText } from '@/engine/scene/text-metrics';
+
+const HOLE_SHARE = 0.7;
+const TOTAL_WIDTH_SHARE = 0.62;
+const TOTAL_HEIGHT_SHARE = 0.3;
+/** The total has the body font size in a ring of this diameter, and grows with the ring. */
+const BASE_DIAMETER = 92;
+const MIN_TOTAL_SCALE = 0.72;
+const SLICE_GAP = 2;
+const SLICE_CORNER_RADIUS = 3;
+
+const LEGEND_SCALE = 0.92;
+const DOT_SIZE_EMS = 0.66;
+const DOT_WIDTH_EMS = 1.1;
+const LEGEND_GAP = 6;
+const MAX_VALUE_SHARE = 0.45;
+const PERCENT_WIDTH_EMS = 3.4;
+const MIN_PERCENT_LEGEND_WIDTH_EMS = 18;
+const SIDE_LEGEND_SPACING = { min: 1.15, max: 1.45 };
+const TALL_LEGEND = { spacing: 1.35, maxShare: 0.48, gap: 12 };
+const SMALL_LEGEND = { columnCount: 2, maxRowCount: 2, maxShare: 0.36, gap: 3 };
+
+function drawRing(
+  context: LayoutContext,
+  chart: ChartData,
+  slices: readonly ChartPoint[],
+  area: Frame,
+): SceneNode[] {
+  const { theme, view } = context;
+  const frame = alignSquare(area, Infinity);
+  const radius = frame.width / 2;
+  const isDoughnut = view.chartType === 'doughnut';
+  const innerRadius = isDoughnut ? radius * HOLE_SHARE : SLICE_GAP;
+  const createArc = arc().cornerRadius(SLICE_CORNER_RADIUS).padRadius(radius);
+  const sectors = pie<number>().sortValues(null)(slices.map((slice) => slice.value));
+  const sliceNodes = sectors.flatMap((sector, index): PathNode[] => {
+    const pathData = createArc({
+      ...sector,
+      innerRadius,
+      outerRadius: radius,
+      padAngle: SLICE_GAP / radius,
+    });
+    const color = getSeriesColor(index, theme.colors.background);
+    return pathData && sector.value > 0
+      ? [{ type: 'path', frame, color, opacity: 1, commands: parsePath(pathData, radius, radius) }]
+      : [];
+  });
+  const nodes = sliceNodes.length > 0 ? sliceNodes : [drawSurface(theme, frame, radius)];
+  if (!isDoughnut || chart.total.value === null) {
+    return nodes;
+  }
+
+  const totalFrame = alignFrame(frame, {
+    width: frame.width * TOTAL_WIDTH_SHARE,
+    height: frame.height * TOTAL_HEIGHT_SHARE,
+  });
+  const scale = Math.max(1, frame.width / BASE_DIAMETER);
+  const smallestStyle = getHeadlineStyle(theme, MIN_TOTAL_SCALE);
+  const [total] = formatFittingValues(
+    context,
+    [chart.total.value],
+    totalFrame.width,
+    smallestStyle,
+  );
+  const style: TextStyle = { ...getHeadlineStyle(theme, scale), align: 'center', lineLimit: 1 };
+  return [...nodes, ...drawFittedText(total, totalFrame, style)];
+}
+
+function drawLegendLabel(
+  context: LayoutContext,
+  slice: ChartPoint,
+  index: number,
+  frame: Frame,
+  fontSize: number,
+): SceneNode[] {
+  const { theme } = context;
+  const [dotFrame, labelFrame] = splitLeft(frame, DOT_WIDTH_EMS * fontSize);
+  const style = { ...getBodyStyle(theme, slice.textColor), fontSize, lineLimit: 1 };
+  return [
+    drawCapsule(
+      alignSquare(dotFrame, DOT_SIZE_EMS * fontSize, 'left'),
+      getSeriesColor(index, theme.colors.background),
+    ),
+    ...drawText(readPointLabel(context, slice), labelFrame, {
+      ...style,
+      fontWeight: 'regular',
+      align: 'left',
+    }),
+  ];
+}
+
+function drawLegend(
+  context: LayoutContext,
+  slices: readonly ChartPoint[],
+  frame: Frame,
+): SceneNode[] {
+  const { theme, locale } = context;
+  const values = slices.map((slice) => slice.value);
+  const sum = sumNumbers(values);
+  const baseStyle = getHeadlineStyle(theme, LEGEND_SCALE);
+  const valueTexts = formatFittingValues(context, values, frame.width * MAX_VALUE_SHARE, baseStyle);
+  const valueWidth = measureWidestText(valueTexts, baseStyle);
+  const hasPercent = sum > 0 && frame.width >= MIN_PERCENT_LEGEND_WIDTH_EMS * theme.fontSize;
+  const percentWidth = hasPercent ? PERCENT_WIDTH_EMS * theme.fontSize : 0;
+  const rightAligned = { align: 'right', lineLimit: 1 } as const;
+
+  return splitGrid(frame, slices.length, 1).flatMap((lineFrame, index) => {
+    const slice = slices[index];
+    const [percentFrame, leftFrame] = splitRight(lineFrame, percentWidth);
+    const [valueFrame, labelFrame] = splitRight(leftFrame, valueWidth, LEGEND_GAP);
+    const valueStyle = getHeadlineStyle(theme, LEGEND_SCALE, slice.textColor);
+    const percent = hasPercent ? formatNumber(slice.value / sum, PERCENT_FORMAT, locale) : '';
+    return [
+      ...drawLegendLabel(context, slice, index, labelFrame, baseStyle.fontSize),
+      ...drawText(valueTexts[index], valueFrame, { ...valueStyle, ...rightAligned }),
+      ...drawText(percent, percentFrame, { ...getSecondaryStyle(theme), ...rightAligned }),
+    ];
+  });
+}
+
+function limitSlices(
+  context: LayoutContext,
+  chart: ChartData,
+  maxSliceCount: number,
+): ChartPoint[] {
+  return mergeSlices(
+    chart.points,
+    clampNumber(maxSliceCount, 2, SERIES_COLORS.length),
+    context.labels.other,
+  );
+}
+
+function drawWithSideLegend(context: LayoutContext, chart: ChartData): SceneNode[] {
+  const lineHeight = getLineHeight(context.theme);
+  const [ringFrame, legendArea] = splitFigure(context, 1);
+  const slices = limitSlices(
+    context,
+    chart,
+    countFittingItems(legendArea.height, lineHeight * SIDE_LEGEND_SPACING.min),
+  );
+  const legendFrame = alignFrame(legendArea, {
+    height: slices.length * lineHeight * SIDE_LEGEND_SPACING.max,
+  });
+  return [
+    ...drawRing(context, chart, slices, ringFrame),
+    ...drawLegend(context, slices, legendFrame),
+  ];
+}
+
+function drawWithTallLegend(context: LayoutContext, chart: ChartData): SceneNode[] {
+  const { frame, theme } = context;
+  const { spacing, maxShare, gap } = TALL_LEGEND;
+  const rowHeight = getLineHeight(theme) * spacing;
+  const slices = limitSlices(context, chart, countFittingItems(frame.height * maxShare, rowHeight));
+  const [legendFrame, upperFrame] = splitBottom(frame, slices.length * rowHeight + gap);
+  const ringFrame = alignFrame(upperFrame, { height: upperFrame.height - gap });
+  return [
+    ...drawRing(context, chart, slices, ringFrame),
+    ...drawLegend(context, slices, legendFrame),
+  ];
+}
+
+/** The small widget's legend has names only. */
+function drawWithSmallLegend(context: LayoutContext, chart: ChartData): SceneNode[] {
+  const { frame, theme } = context;
+  const { columnCount, maxRowCount, maxShare, gap } = SMALL_LEGEND;
+  const style = getCaptionStyle(theme);
+  const fittingRowCount = countFittingItems(frame.height * maxShare, getLineHeight(style));
+  const slices = limitSlices(context, chart, Math.min(fittingRowCount, maxRowCount) * columnCount);
+  const rowCount = Math.ceil(slices.length / columnCount);
+  const [legendFrame, ringFrame] = splitBottom(frame, rowCount * getLineHeight(style), gap);
+  const labelFrames = splitGrid(legendFrame, rowCount, columnCount, gap);
+  return [
+    ...drawRing(context, chart, slices, ringFrame),
+    ...slices.flatMap((slice, index) =>
+      drawLegendLabel(context, slice, index, labelFrames[index], style.fontSize),
+    ),
+  ];
+}
+
+export function drawPieChart(context: LayoutContext, chart: ChartData): LayoutOutput {
+  if (isSideBySide(context)) {
+    return { nodes: drawWithSideLegend(context, chart) };
+  }
+  const draw = isTall(context.size) ? drawWithTallLegend : drawWithSmallLegend;
+  return { nodes: draw(context, chart) };
+}

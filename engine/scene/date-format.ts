@@ -1,0 +1,90 @@
+import { fillLabel } from '@/engine/scene/labels';
+import type { FormatContext } from '@/engine/scene/scene-input';
+import { countDaysBetween, getLocalDay, splitDay } from '@/engine/table/calendar-days';
+import { memoize } from '@/engine/table/memoize';
+
+const DATE_STYLES = {
+  time: { hour: '2-digit', minute: '2-digit' },
+  weekdayInitial: { weekday: 'narrow' },
+  weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'short' },
+  longMonth: { month: 'long' },
+  monthYear: { month: 'short', year: 'numeric' },
+  longMonthYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Days up to this far from today are named relative to it. */
+export const NEAR_DAY_COUNT = 6;
+
+// Constructing a formatter costs far more than building a whole scene. A formatter keeps the time
+// zone of its construction, so these work in UTC and stay right when the device's zone changes.
+const getFormatters = memoize((locale: string) =>
+  memoize(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  ),
+);
+
+export function formatCalendarDay(day: string, style: DateStyle, locale: string): string {
+  return getFormatters(locale)(style).format(Date.parse(day));
+}
+
+/** Formats the time of `date` in the device's time zone. */
+export function formatTime(date: Date, locale: string): string {
+  return getFormatters(locale)('time').format(
+    Date.UTC(1970, 0, 1, date.getHours(), date.getMinutes()),
+  );
+}
+
+/** Includes the year only when it is not the current one. */
+export function formatShortDay(day: string, { now, locale }: FormatContext): string {
+  const isThisYear = splitDay(day).year === now.getFullYear();
+  return formatCalendarDay(day, isThisYear ? 'dayMonth' : 'dayMonthYear', locale);
+}
+
+/** Returns "Yesterday", "Today", "In 3 days" and so on, or null for a day that is not near. */
+export function formatRelativeDay(
+  day: string,
+  { now, labels }: FormatContext,
+  maxFutureDayCount: number = NEAR_DAY_COUNT,
+): string | null {
+  const offset = countDaysBetween(getLocalDay(now), day);
+  if (offset < -NEAR_DAY_COUNT || offset > maxFutureDayCount) {
+    return null;
+  }
+  if (Math.abs(offset) <= 1) {
+    return [labels.yesterday, labels.today, labels.tomorrow][offset + 1];
+  }
+  return fillLabel(offset > 0 ? labels.inDays : labels.daysAgo, { number: Math.abs(offset) });
+}
+
+/**
+ * Formats the time in "Updated 09:41", with the day when it is not today. The short form then has
+ * the day alone.
+ */
+export function formatFetchTime(
+  fetchedAt: Date,
+  context: FormatContext,
+  length: 'long' | 'short' = 'long',
+): string {
+  const { now, locale, labels } = context;
+  const day = getLocalDay(fetchedAt);
+  const age = countDaysBetween(day, getLocalDay(now));
+  const time = formatTime(fetchedAt, locale);
+  if (age <= 0) {
+    return time;
+  }
+  const dayText =
+    age <= NEAR_DAY_COUNT
+      ? formatCalendarDay(day, 'weekday', locale)
+      : formatShortDay(day, context);
+  if (length === 'short') {
+    return age === 1 ? labels.yesterday : dayText;
+  }
+  return age === 1 ? fillLabel(labels.yesterdayAt, { time }) : `${dayText} ${time}`;
+}

@@ -1,0 +1,165 @@
+import type { View, Widget } from '@/engine/configuration';
+import {
+  alignFrame,
+  insetFrame,
+  isTall,
+  isWide,
+  shrinkLengths,
+  splitColumns,
+  splitRight,
+  splitTop,
+  sumNumbers,
+} from '@/engine/scene/frames';
+import type { Frame, SceneNode, Size } from '@/engine/scene/scene';
+import { createTapTarget, drawAccentFill } from '@/engine/scene/shapes';
+import {
+  drawText,
+  fitTextStyle,
+  getHeadlineStyle,
+  getLineHeight,
+  getSecondaryStyle,
+  type TextStyle,
+} from '@/engine/scene/text';
+import { measureText } from '@/engine/scene/text-metrics';
+import type { Theme } from '@/engine/scene/theme';
+
+interface HeaderContext {
+  readonly widget: Widget;
+  readonly view: View;
+  readonly theme: Theme;
+  readonly size: Size;
+}
+
+export interface Header {
+  readonly nodes: readonly SceneNode[];
+  /** The part of the content frame below the header. */
+  readonly remainingFrame: Frame;
+}
+
+const HEADER_GAP = 4;
+const TITLE_GAP = 8;
+const MIN_TITLE_SHARE = 0.36;
+const MIN_TITLE_SCALE = 0.85;
+/** A lower widget has no room for the title and the tabs on separate lines. */
+const MIN_TWO_LINE_WIDGET_HEIGHT = 140;
+
+const INLINE_TAB_HEIGHT_EMS = 1.65;
+const STACKED_TAB_HEIGHT_EMS = 1.45;
+const TAB_PADDING_EMS = 0.62;
+const MIN_TAB_PADDING_EMS = 0.25;
+const MIN_INITIAL_TAB_WIDTH_EMS = 1.3;
+const MAX_INITIAL_TAB_WIDTH_EMS = 2.6;
+const MIN_TRUNCATED_TAB_WIDTH_EMS = 3.6;
+
+function getTabStyle(theme: Theme): TextStyle {
+  return { ...getSecondaryStyle(theme), fontWeight: 'medium', align: 'center' };
+}
+
+function measureTabs({ widget, theme }: HeaderContext, paddingEms: number): number[] {
+  const style = getTabStyle(theme);
+  return widget.views.map(
+    (view) => measureText(view.name, style) + 2 * paddingEms * theme.fontSize,
+  );
+}
+
+/** Gives up padding first, then the ends of long names, then all but the inactive tabs' initials. */
+function fitTabs(context: HeaderContext, width: number): { widths: number[]; labels: string[] } {
+  const { widget, view: activeView, theme } = context;
+  const tabCount = widget.views.length;
+  const names = widget.views.map((view) => view.name);
+  const tightWidths = measureTabs(context, MIN_TAB_PADDING_EMS);
+  const spareWidth = (width - sumNumbers(tightWidths)) / tabCount;
+  const maxExtraWidth = 2 * (TAB_PADDING_EMS - MIN_TAB_PADDING_EMS) * theme.fontSize;
+  if (spareWidth >= 0) {
+    const extraWidth = Math.min(spareWidth, maxExtraWidth);
+    return { widths: tightWidths.map((tabWidth) => tabWidth + extraWidth), labels: names };
+  }
+  if (width / tabCount >= MIN_TRUNCATED_TAB_WIDTH_EMS * theme.fontSize) {
+    return { widths: shrinkLengths(tightWidths, width), labels: names };
+  }
+
+  const activeIndex = widget.views.indexOf(activeView);
+  const minInitialWidth = Math.min(MIN_INITIAL_TAB_WIDTH_EMS * theme.fontSize, width / tabCount);
+  const maxActiveWidth = width - (tabCount - 1) * minInitialWidth;
+  const activeWidth = Math.min(tightWidths[activeIndex] + maxExtraWidth, maxActiveWidth);
+  const initialWidth = Math.min(
+    (width - activeWidth) / (tabCount - 1),
+    MAX_INITIAL_TAB_WIDTH_EMS * theme.fontSize,
+  );
+  const hasActiveName = maxActiveWidth > MAX_INITIAL_TAB_WIDTH_EMS * theme.fontSize;
+  return {
+    widths: names.map((_, index) => (index === activeIndex ? activeWidth : initialWidth)),
+    labels: names.map((name, index) =>
+      index === activeIndex && hasActiveName ? name : (Array.from(name.trim())[0] ?? ''),
+    ),
+  };
+}
+
+function drawTabs(context: HeaderContext, frame: Frame, align: Theme['align']): SceneNode[] {
+  const { widget, view: activeView, theme } = context;
+  const { widths, labels } = fitTabs(context, frame.width);
+  const tabFrames = splitColumns(alignFrame(frame, { width: sumNumbers(widths) }, align), widths);
+  const style = getTabStyle(theme);
+  const activeStyle = { ...style, color: theme.onAccentColor, opacity: 1 };
+
+  return widget.views.flatMap((view, index) => {
+    const tabFrame = tabFrames[index];
+    const isActive = view === activeView;
+    const padding = labels[index] === view.name ? MIN_TAB_PADDING_EMS * theme.fontSize : 0;
+    const tapFrame = { ...tabFrame, y: 0, height: frame.y + frame.height + HEADER_GAP };
+    return [
+      ...(isActive ? [drawAccentFill(theme, tabFrame)] : []),
+      ...drawText(labels[index], insetFrame(tabFrame, padding, 0), isActive ? activeStyle : style),
+      createTapTarget(tapFrame, { type: 'selectView', viewId: view.id }, view.name),
+    ];
+  });
+}
+
+function getTitleStyle(theme: Theme): TextStyle {
+  return { ...getHeadlineStyle(theme, 1), color: theme.colors.accent, lineLimit: 1 };
+}
+
+function drawTitle({ widget, theme }: HeaderContext, frame: Frame): SceneNode[] {
+  const minFontSize = theme.fontSize * MIN_TITLE_SCALE;
+  const style = fitTextStyle(widget.name, frame, getTitleStyle(theme), minFontSize);
+  return drawText(widget.name, frame, style);
+}
+
+/** Draws the widget's name and, when it has several views, a tab for each. */
+export function drawHeader(context: HeaderContext, frame: Frame): Header {
+  const { widget, theme, size } = context;
+  const titleHeight = getLineHeight(theme);
+  if (widget.views.length === 1) {
+    const [titleFrame, remainingFrame] = splitTop(frame, titleHeight, HEADER_GAP);
+    return { nodes: drawTitle(context, titleFrame), remainingFrame };
+  }
+
+  const titleWidth = measureText(widget.name, getTitleStyle(theme));
+  const maxTabsWidth =
+    frame.width - Math.min(titleWidth, frame.width * MIN_TITLE_SHARE) - TITLE_GAP;
+  const tabsWidth = sumNumbers(measureTabs(context, TAB_PADDING_EMS));
+  const hasRoomForBoth = titleWidth + TITLE_GAP + tabsWidth <= frame.width;
+  if (hasRoomForBoth || (isWide(size) && !isTall(size))) {
+    const lineHeight = INLINE_TAB_HEIGHT_EMS * theme.fontSize;
+    const [lineFrame, remainingFrame] = splitTop(frame, lineHeight, HEADER_GAP);
+    const [tabsFrame, titleFrame] = splitRight(
+      lineFrame,
+      Math.min(tabsWidth, maxTabsWidth),
+      TITLE_GAP,
+    );
+    const nodes = [...drawTitle(context, titleFrame), ...drawTabs(context, tabsFrame, 'right')];
+    return { nodes, remainingFrame };
+  }
+
+  const hasTitle = size.height >= MIN_TWO_LINE_WIDGET_HEIGHT;
+  const [titleFrame, lowerFrame] = splitTop(frame, titleHeight, HEADER_GAP);
+  const tabHeight =
+    (isTall(size) ? INLINE_TAB_HEIGHT_EMS : STACKED_TAB_HEIGHT_EMS) * theme.fontSize;
+  const [tabsFrame, remainingFrame] = splitTop(
+    hasTitle ? lowerFrame : frame,
+    tabHeight,
+    HEADER_GAP,
+  );
+  const titleNodes = hasTitle ? drawTitle(context, titleFrame) : [];
+  return { nodes: [...titleNodes, ...drawTabs(context, tabsFrame, theme.align)], remainingFrame };
+}

@@ -1,0 +1,113 @@
+import type { Aggregation } from '@/engine/configuration';
+import type { Column, NumberFormat } from '@/engine/table/table';
+
+export const PERCENT_FORMAT: NumberFormat = {
+  prefix: '',
+  suffix: '%',
+  decimalCount: 0,
+  isPercent: true,
+};
+
+/** Stands for a total that had no number to aggregate. */
+const MISSING_TOTAL_TEXT = '–';
+const DEFAULT_MAX_DECIMAL_COUNT = 2;
+/** The most that `Intl.NumberFormat` accepts on every engine. */
+const MAX_DECIMAL_COUNT = 20;
+/** A smaller total is the floating-point error of amounts that cancel out. */
+const MIN_SIGNIFICANT_MAGNITUDE = 1e-8;
+
+// Hermes does not support Intl's compact notation on every platform.
+const COMPACT_UNITS = [
+  { factor: 1e12, symbol: 'T' },
+  { factor: 1e9, symbol: 'B' },
+  { factor: 1e6, symbol: 'M' },
+  { factor: 1e3, symbol: 'k' },
+];
+
+// Constructing a formatter costs far more than building a whole scene.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+function formatDigits(
+  value: number,
+  locale: string,
+  minDecimals: number,
+  maxDecimals: number,
+): string {
+  const key = `${locale}:${minDecimals}:${maxDecimals}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(locale, {
+      minimumFractionDigits: Math.min(minDecimals, MAX_DECIMAL_COUNT),
+      maximumFractionDigits: Math.min(maxDecimals, MAX_DECIMAL_COUNT),
+    });
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+function getMagnitude(value: number, format?: NumberFormat): number {
+  return Math.abs(format?.isPercent ? value * 100 : value);
+}
+
+/** Returns the decimals that show two significant digits of a `magnitude` below 1. */
+function countSignificantDecimals(magnitude: number): number {
+  const isFraction = magnitude >= MIN_SIGNIFICANT_MAGNITUDE && magnitude < 1;
+  return isFraction ? 1 - Math.floor(Math.log10(magnitude)) : 0;
+}
+
+function addAffixes(digits: string, value: number, format?: NumberFormat): string {
+  const isRoundedToZero = /^[0.,]+$/.test(digits);
+  const sign = value < 0 && !isRoundedToZero ? '-' : '';
+  return `${sign}${format?.prefix ?? ''}${digits}${format?.suffix ?? ''}`;
+}
+
+/** Formats a computed number the way the source shows its column. */
+export function formatNumber(
+  value: number,
+  format: NumberFormat | undefined,
+  locale: string,
+): string {
+  const magnitude = getMagnitude(value, format);
+  const maxDecimals =
+    format?.decimalCount ??
+    Math.max(DEFAULT_MAX_DECIMAL_COUNT, countSignificantDecimals(magnitude));
+  const digits = formatDigits(magnitude, locale, format?.decimalCount ?? 0, maxDecimals);
+  return addAffixes(digits, value, format);
+}
+
+/** Formats a number in few characters (`€1.8k`), for axes and other narrow spaces. */
+export function formatCompactNumber(
+  value: number,
+  format: NumberFormat | undefined,
+  locale: string,
+): string {
+  const magnitude = getMagnitude(value, format);
+  const unit = COMPACT_UNITS.find(({ factor }) => magnitude >= factor);
+  const scaled = magnitude / (unit?.factor ?? 1);
+  const maxDecimals = scaled >= 100 ? 0 : Math.max(1, countSignificantDecimals(scaled));
+  const digits = formatDigits(scaled, locale, 0, maxDecimals);
+  return addAffixes(digits + (unit?.symbol ?? ''), value, format);
+}
+
+/** Returns the format of `column`'s aggregate: a count has no unit, and a mean needs decimals. */
+export function getTotalFormat(
+  column: Column | null | undefined,
+  aggregation: Aggregation | null,
+): NumberFormat | undefined {
+  const format = column?.numberFormat;
+  if (!format || aggregation?.function === 'count') {
+    return undefined;
+  }
+  const isRoundedMean = aggregation?.function === 'average' && format.decimalCount === 0;
+  return isRoundedMean ? { ...format, decimalCount: DEFAULT_MAX_DECIMAL_COUNT } : format;
+}
+
+export function formatTotal(
+  value: number | null,
+  column: Column | null | undefined,
+  aggregation: Aggregation | null,
+  locale: string,
+): string {
+  return value === null
+    ? MISSING_TOTAL_TEXT
+    : formatNumber(value, getTotalFormat(column, aggregation), locale);
+}

@@ -1,0 +1,79 @@
+import type { Style } from '@/engine/configuration';
+import {
+  BLACK,
+  blendColors,
+  ensureContrast,
+  getContrast,
+  isDarkColor,
+  MIN_TEXT_CONTRAST,
+  resolveColors,
+  WHITE,
+  type WidgetColors,
+} from '@/engine/scene/colors';
+import type { SceneEnvironment } from '@/engine/scene/scene-input';
+import { memoize } from '@/engine/table/memoize';
+
+/** A view's style, resolved for one colour scheme and system text size. */
+export interface Theme extends Pick<Style, 'fontFamily' | 'fontSize' | 'align' | 'lineLimit'> {
+  readonly colors: WidgetColors;
+  readonly onAccentColor: string;
+  readonly secondaryOpacity: number;
+  /** Adjusts a format rule's or a warning's colour so that it is readable on this background. */
+  readonly getReadableColor: (color: string) => string;
+}
+
+/** Tiles and chips are the text colour at this opacity. */
+export const SURFACE_OPACITY = 0.07;
+/** The background colour covers a background image at this opacity. */
+export const SCRIM_OPACITY = 0.66;
+
+const SECONDARY_OPACITIES = [0.72, 0.86];
+
+/** `backdrop` is the least favourable colour that can lie behind text. */
+function assembleTheme(
+  style: Style,
+  environment: SceneEnvironment,
+  colors: WidgetColors,
+  backdrop: string,
+): Theme {
+  const secondaryOpacity = SECONDARY_OPACITIES.find(
+    (opacity) =>
+      getContrast(blendColors(colors.text, backdrop, opacity), backdrop) >= MIN_TEXT_CONTRAST,
+  );
+
+  return {
+    colors,
+    onAccentColor: ensureContrast(colors.background, colors.accent),
+    secondaryOpacity: secondaryOpacity ?? 1,
+    fontFamily: style.fontFamily,
+    fontSize: style.fontSize * (environment.fontScale ?? 1),
+    align: style.align,
+    lineLimit: style.lineLimit,
+    getReadableColor: memoize((color: string) => ensureContrast(color, backdrop)),
+  };
+}
+
+export function createTheme(style: Style, environment: SceneEnvironment): Theme {
+  const colors = resolveColors(style, environment.colorScheme);
+  const surface = blendColors(colors.text, colors.background, SURFACE_OPACITY);
+  // On a mid-tone, the surface can call for light text while the background calls for dark text.
+  const isSameTone = isDarkColor(surface) === isDarkColor(colors.background);
+  return assembleTheme(style, environment, colors, isSameTone ? surface : colors.background);
+}
+
+/** Creates a theme whose text is readable over any image under a scrim of its background colour. */
+export function createImageTheme(style: Style, environment: SceneEnvironment): Theme {
+  const hasDarkText = style.fontColor !== null && isDarkColor(style.fontColor);
+  const background = style.bgColor ?? (hasDarkText ? WHITE : BLACK);
+  const { text, accent } = resolveColors(
+    { ...style, bgColor: background },
+    environment.colorScheme,
+  );
+  const backdrop = blendColors(background, isDarkColor(background) ? WHITE : BLACK, SCRIM_OPACITY);
+  const colors = {
+    background,
+    text: ensureContrast(text, backdrop),
+    accent: ensureContrast(accent, backdrop),
+  };
+  return assembleTheme(style, environment, colors, backdrop);
+}
