@@ -1,0 +1,60 @@
+import { execFileSync } from 'node:child_process';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { ThemeRoot } from '@/components/ui/theme-root';
+import { COLORS } from '@/constants/theme';
+import { updatePreferences } from '@/stores/preferences-store';
+
+// Other tests leave `className` unconverted, and the browser uses CSS. This runs the phone's path.
+const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
+  encoding: 'utf8',
+  env: { ...process.env, NATIVEWIND_OS: Platform.OS },
+  stdio: 'pipe',
+});
+
+beforeEach(() => {
+  setupAllComponents();
+  registerCSS(css, { inlineRem: 16 });
+  render(
+    <ThemeRoot>
+      <Card testID="card">
+        <Text variant="title" color="primary">
+          Title
+        </Text>
+        <Button label="Save" size="pill" onPress={jest.fn()} />
+      </Card>
+    </ThemeRoot>,
+  );
+});
+
+test.each(['light', 'dark'] as const)('colour classes follow the %s appearance', (appearance) => {
+  act(() => updatePreferences({ appearance }));
+
+  expect(screen.getByTestId('card')).toHaveStyle({ backgroundColor: COLORS[appearance].surface });
+  expect(screen.getByText('Title')).toHaveStyle({ color: COLORS[appearance].primary });
+});
+
+test('a text variant selects a font family and no font weight', () => {
+  expect(screen.getByText('Title')).toHaveStyle({
+    fontFamily: 'Inter_700Bold',
+    fontWeight: undefined,
+    fontSize: 21,
+    lineHeight: 27,
+  });
+});
+
+test('the smallest button has a 44-point touch target', () => {
+  expect(screen.getByRole('button')).toHaveStyle({ minHeight: 44 });
+});
+
+test('a button fades while it is pressed', () => {
+  fireEvent(screen.getByRole('button'), 'pressIn');
+
+  expect(screen.getByRole('button').props.style.opacity).toBeCloseTo(0.7);
+});
