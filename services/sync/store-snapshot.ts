@@ -1,0 +1,74 @@
+import type { Project } from '@/engine/configuration';
+import { selectColumns } from '@/engine/table/columns';
+import { getUsedColumns } from '@/engine/views/used-columns';
+import { withLease } from '@/services/storage/lease';
+import {
+  deleteFullSnapshot,
+  readFullSnapshot,
+  readSnapshotSummary,
+  type Snapshot,
+  type WidgetSnapshot,
+  writeFullSnapshot,
+  writeWidgetSnapshot,
+} from '@/services/storage/snapshots';
+import { coversWidgets } from '@/services/sync/snapshot-coverage';
+import { FILE_LEASE_MS, getNowMs } from '@/services/sync/sync-run';
+import type { PlatformServices } from '@/services/widget-services';
+
+function createWidgetSnapshot(snapshot: Snapshot, { widgets }: Project): WidgetSnapshot {
+  if (snapshot.keptColumns !== null) {
+    return { ...snapshot, widgets };
+  }
+  const keptColumns = getUsedColumns(widgets);
+  return { ...snapshot, widgets, keptColumns, table: selectColumns(snapshot.table, keptColumns) };
+}
+
+function withSnapshotLease<Result>(
+  services: PlatformServices,
+  project: Project,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return withLease(services, `snapshot.${project.id}`, FILE_LEASE_MS, task);
+}
+
+/** Resolves to the new widget snapshot, or to null when a later fetch is already stored. */
+export function storeSnapshot(
+  services: PlatformServices,
+  project: Project,
+  snapshot: Snapshot,
+): Promise<WidgetSnapshot | null> {
+  return withSnapshotLease(services, project, async () => {
+    const storedAt = (await readSnapshotSummary(services, project))?.fetchedAt ?? 0;
+    // A time in the future means that the clock was set back.
+    if (storedAt > snapshot.fetchedAt && storedAt <= getNowMs(services)) {
+      return null;
+    }
+    const isFullSnapshotCurrent = snapshot.keptColumns === null;
+    if (isFullSnapshotCurrent) {
+      await writeFullSnapshot(services, project.id, snapshot);
+    } else if (snapshot.origin === 'owner') {
+      // Otherwise the app would go on showing what this user last fetched.
+      await deleteFullSnapshot(services, project.id);
+    }
+    const widgetSnapshot = createWidgetSnapshot(snapshot, project);
+    await writeWidgetSnapshot(services, project.id, widgetSnapshot, { isFullSnapshotCurrent });
+    return widgetSnapshot;
+  });
+}
+
+/** Rebuilds the widget snapshot from the full one when the views need more than it holds. */
+export function deriveWidgetSnapshot(services: PlatformServices, project: Project): Promise<void> {
+  return withSnapshotLease(services, project, async () => {
+    const summary = await readSnapshotSummary(services, project);
+    if (summary !== null && coversWidgets(summary, project.widgets)) {
+      return;
+    }
+    const fullSnapshot = await readFullSnapshot(services, project);
+    if (fullSnapshot !== null) {
+      await writeWidgetSnapshot(services, project.id, createWidgetSnapshot(fullSnapshot, project), {
+        // When a background refresh had newer rows, the app stays due to fetch them again.
+        isFullSnapshotCurrent: summary?.isFullSnapshotCurrent ?? true,
+      });
+    }
+  });
+}
