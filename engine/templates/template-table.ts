@@ -9,7 +9,7 @@ export type TemplateColumn =
 
 /**
  * Arithmetic on columns of the same row: `[{ column: 'Shares' }, '*', { column: 'Price' }]`.
- * A provider that cannot create formulas stores the example rows' values instead.
+ * Its result is an error unless every operand is a number, so a blank cell never counts as zero.
  */
 export type TemplateFormula = readonly ({ readonly column: string } | '*' | '-' | '(' | ')')[];
 
@@ -19,6 +19,6 @@ export interface TemplateTable {
   readonly sheetName: string;
   readonly currency: { readonly code: string; readonly symbol: string };
   readonly columns: readonly TemplateColumn[];
-  /** Cells by column name. Dates are calendar days. */
+  /** Cells by column name. Dates are calendar days. A formula column has no cell. */
   readonly rows: readonly Readonly<Record<string, CellValue>>[];
 }
