@@ -1,0 +1,106 @@
+import { MAX_RATING } from '@/engine/table/cell-values';
+import { getUniqueName } from '@/engine/table/column-names';
+import { findColumn } from '@/engine/table/columns';
+import {
+  formatFormula,
+  getColumnFormula,
+  getFormulaColumns,
+} from '@/engine/templates/template-formula';
+import type {
+  TemplateColumn,
+  TemplateFormula,
+  TemplateTable,
+} from '@/engine/templates/template-table';
+import type { AirtableApi, TableLocation } from '@/services/sources/airtable/airtable-api';
+import type { TableSchema } from '@/services/sources/airtable/airtable-types';
+import { describeField } from '@/services/sources/airtable/field-types';
+import { createRecordFields } from '@/services/sources/airtable/write-fields';
+import { getExampleValues } from '@/services/sources/database/field-values';
+import type { SourceSheet, TemplateTableRequest } from '@/services/sources/source-provider';
+
+const MAX_BATCH_SIZE = 10;
+
+function createExpression(formula: TemplateFormula): string {
+  // A comparison with BLANK() is also true for 0, which is a valid price.
+  const blankTests = getFormulaColumns(formula).map((column) => `{${column}} & "" = ""`);
+  return `IF(OR(${blankTests.join(', ')}), ERROR(), ${formatFormula(formula, (column) => `{${column}}`)})`;
+}
+
+function createFieldSchema(column: TemplateColumn, { currency }: TemplateTable): object {
+  const { name } = column;
+  switch (column.type) {
+    case 'text':
+      return { name, type: 'singleLineText' };
+    case 'email':
+      return { name, type: 'email' };
+    case 'phone':
+      return { name, type: 'phoneNumber' };
+    case 'date':
+      return { name, type: 'date', options: { dateFormat: { name: 'local' } } };
+    case 'checkbox':
+      return { name, type: 'checkbox', options: { icon: 'check', color: 'greenBright' } };
+    case 'rating':
+      return {
+        name,
+        type: 'rating',
+        options: { icon: 'star', color: 'yellowBright', max: MAX_RATING },
+      };
+    case 'select':
+      return {
+        name,
+        type: 'singleSelect',
+        options: { choices: column.options.map((option) => ({ name: option })) },
+      };
+    case 'number':
+      return { name, type: 'number', options: { precision: column.decimalCount } };
+    case 'currency':
+      return column.formula
+        ? { name, type: 'formula', options: { formula: createExpression(column.formula) } }
+        : { name, type: 'currency', options: { precision: 2, symbol: currency.symbol } };
+  }
+}
+
+async function addExampleRows(
+  api: AirtableApi,
+  location: TableLocation,
+  schema: TableSchema,
+  rows: TemplateTable['rows'],
+): Promise<void> {
+  const fields = schema.fields.map(describeField);
+  const records = rows.map((cells) => createRecordFields(getExampleValues(fields, cells)));
+  for (let index = 0; index < records.length; index += MAX_BATCH_SIZE) {
+    await api.createRecords(location, records.slice(index, index + MAX_BATCH_SIZE));
+  }
+}
+
+/** The table's description holds the idempotency key, so a retry does only the remaining steps. */
+export async function createAirtableTable(
+  api: AirtableApi,
+  baseId: string,
+  { table, idempotencyKey }: TemplateTableRequest,
+): Promise<SourceSheet> {
+  const description = `Pinrow ${idempotencyKey}`;
+  const tables = await api.listTables(baseId);
+  const existingSchema = tables.find((schema) => schema.description === description);
+  // Airtable accepts a formula only as a field that is added to an existing table.
+  const plainColumns = table.columns.filter((column) => getColumnFormula(column) === null);
+  const schema =
+    existingSchema ??
+    (await api.createTable(baseId, {
+      name: getUniqueName(
+        table.sheetName,
+        tables.map(({ name }) => name),
+      ),
+      description,
+      fields: plainColumns.map((column) => createFieldSchema(column, table)),
+    }));
+
+  const location = { sourceRef: baseId, sheetId: schema.id };
+  for (const column of table.columns.filter(({ name }) => !findColumn(schema.fields, name))) {
+    await api.createField(location, createFieldSchema(column, table));
+  }
+  const existingPage =
+    existingSchema && (await api.listRecords(location, { fields: [schema.fields[0].id] }));
+  await addExampleRows(api, location, schema, table.rows.slice(existingPage?.records.length));
+  return { sheetId: schema.id, name: schema.name };
+}

@@ -1,0 +1,45 @@
+import type { FieldSchema, FieldType } from '@/services/sources/airtable/airtable-types';
+import type { DatabaseField, FieldTraits } from '@/services/sources/database/database-field';
+
+export interface AirtableField extends DatabaseField {
+  readonly schema: FieldSchema;
+}
+
+/** An unlisted field is read-only, and its cells decide its column type. */
+const TRAITS_BY_TYPE: Partial<Record<string, FieldTraits>> = {
+  singleLineText: { inputType: 'text' },
+  multilineText: { inputType: 'text' },
+  richText: { type: 'text', inputType: 'text' },
+  url: { inputType: 'text' },
+  email: { type: 'text', inputType: 'text' },
+  phoneNumber: { type: 'text', inputType: 'text' },
+  singleSelect: { inputType: 'select' },
+  multipleSelects: { type: 'text', inputType: 'select' },
+  number: { type: 'number', inputType: 'number' },
+  currency: { type: 'number', inputType: 'number' },
+  percent: { type: 'number', inputType: 'number' },
+  duration: { type: 'number', inputType: 'number' },
+  rating: { type: 'number', inputType: 'number' },
+  count: { type: 'number' },
+  autoNumber: { type: 'number' },
+  checkbox: { type: 'boolean', inputType: 'checkbox' },
+  date: { type: 'date', inputType: 'date' },
+  dateTime: { type: 'date', inputType: 'date' },
+  multipleAttachments: { type: 'image' },
+  barcode: { type: 'text' },
+};
+
+/** The type of the values: a computed field's result type, else the field's own. */
+export function getValueType(field: FieldType): FieldType {
+  return field.options?.result ?? field;
+}
+
+export function describeField(schema: FieldSchema): AirtableField {
+  return {
+    name: schema.name,
+    type: TRAITS_BY_TYPE[getValueType(schema).type]?.type,
+    inputType: TRAITS_BY_TYPE[schema.type]?.inputType,
+    options: schema.options?.choices?.map(({ name }) => name),
+    schema,
+  };
+}

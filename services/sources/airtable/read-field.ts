@@ -1,0 +1,114 @@
+import { padNumber } from '@/engine/table/calendar-days';
+import { MAX_RATING } from '@/engine/table/cell-values';
+import type { GridCell } from '@/engine/table/grid';
+import type {
+  AirtableValue,
+  FieldType,
+  ObjectValue,
+} from '@/services/sources/airtable/airtable-types';
+import { getValueType } from '@/services/sources/airtable/field-types';
+import {
+  createErrorCell,
+  createNumberCell,
+  createTextCell,
+  joinCells,
+} from '@/services/sources/database/database-cells';
+
+const DATE_TYPES = ['date', 'dateTime', 'createdTime', 'lastModifiedTime'];
+const MENTION_TAG = /<\/?airtable:mention[^<>]*>/g;
+const SECONDS_PER_MINUTE = 60;
+const MINUTES_PER_HOUR = 60;
+
+function formatDuration(value: number, durationFormat = 'h:mm'): string {
+  const showsSeconds = durationFormat.includes('ss');
+  const unitSeconds = showsSeconds ? 1 : SECONDS_PER_MINUTE;
+  const seconds = Math.round(Math.abs(value) / unitSeconds) * unitSeconds;
+  const minutes = Math.floor(seconds / SECONDS_PER_MINUTE);
+  const hours = Math.floor(minutes / MINUTES_PER_HOUR);
+  const text = `${value < 0 ? '-' : ''}${hours}:${padNumber(minutes % MINUTES_PER_HOUR)}`;
+  return showsSeconds ? `${text}:${padNumber(seconds % SECONDS_PER_MINUTE)}` : text;
+}
+
+function readNumber(value: number, { type, options = {} }: FieldType, locale: string): GridCell {
+  const { precision: decimalCount, symbol, max = MAX_RATING } = options;
+  switch (type) {
+    // A formula that is formatted as a checkbox gives 1 or 0.
+    case 'checkbox':
+      return { value: value !== 0 };
+    case 'duration':
+      return { value, text: formatDuration(value, options.durationFormat) };
+    // A widget draws five stars, whatever the field's own maximum.
+    case 'rating':
+      return createNumberCell((value * MAX_RATING) / max, undefined, locale);
+    case 'currency':
+    case 'percent':
+      return createNumberCell(
+        value,
+        { symbol, decimalCount, isPercent: type === 'percent' },
+        locale,
+      );
+    default:
+      // An integer field has no grouping, because it often holds a year or a code.
+      return createNumberCell(value, decimalCount ? { decimalCount } : undefined, locale);
+  }
+}
+
+/** The URL changes with every response, so its fragment carries the id that the image cache uses. */
+function readAttachment({ id, url, filename, thumbnails }: ObjectValue): GridCell {
+  return {
+    value: `${thumbnails?.large?.url ?? url}#attachment=${id}`,
+    kind: 'image',
+    text: filename,
+  };
+}
+
+function readObject(value: ObjectValue, { type }: FieldType): GridCell | null {
+  const errorText = value.error ?? value.specialValue;
+  if (errorText !== undefined) {
+    return createErrorCell(errorText);
+  }
+  switch (type) {
+    case 'multipleAttachments':
+      return readAttachment(value);
+    case 'singleCollaborator':
+    case 'multipleCollaborators':
+    case 'createdBy':
+    case 'lastModifiedBy':
+      return createTextCell(value.name ?? value.email);
+    case 'barcode':
+      return createTextCell(value.text);
+    case 'aiText':
+      return createTextCell(value.value);
+    case 'button':
+      return { value: value.url ?? null, text: value.label };
+    default:
+      return null;
+  }
+}
+
+/** Flattens a cell. An object of an unknown field type is blank. */
+export function readField(
+  value: AirtableValue | undefined,
+  field: FieldType,
+  locale: string,
+): GridCell | null {
+  const valueType = getValueType(field);
+  if (value === undefined || value === null || valueType.type === 'manualSort') {
+    return null;
+  }
+  if (Array.isArray(value)) {
+    return joinCells(value.map((item) => readField(item, field, locale)));
+  }
+  switch (typeof value) {
+    case 'number':
+      return readNumber(value, valueType, locale);
+    case 'boolean':
+      return { value };
+    case 'string':
+      return DATE_TYPES.includes(valueType.type)
+        ? { value, kind: 'date' }
+        : createTextCell(value.replace(MENTION_TAG, '').trim());
+    default:
+      return readObject(value, valueType);
+  }
+}

@@ -1,0 +1,53 @@
+import { formatNumber } from '@/engine/scene/number-format';
+import type { GridCell } from '@/engine/table/grid';
+import { getGridCellText, isFilledCell } from '@/engine/table/grid-cells';
+
+/** Fewer digits than a double holds, so that 0.1 + 0.2 displays as 0.3. */
+const SIGNIFICANT_DIGIT_COUNT = 14;
+
+export interface NumberStyle {
+  readonly symbol?: string;
+  readonly isPercent?: boolean;
+  /** The default shows every decimal of the value. */
+  readonly decimalCount?: number;
+}
+
+function formatPlainNumber(value: number): string {
+  return String(
+    Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)),
+  );
+}
+
+export function createTextCell(text: string | null | undefined): GridCell | null {
+  return text ? { value: text } : null;
+}
+
+export function createErrorCell(text: string): GridCell {
+  return { value: null, kind: 'error', text };
+}
+
+/** Without a `style`, the number displays without grouping. */
+export function createNumberCell(
+  value: number,
+  style: NumberStyle | undefined,
+  locale: string,
+): GridCell {
+  if (style === undefined) {
+    return { value, text: formatPlainNumber(value) };
+  }
+  const { symbol = '', isPercent = false } = style;
+  const [, decimals = ''] = formatPlainNumber(isPercent ? value * 100 : value).split('.');
+  const decimalCount = style.decimalCount ?? decimals.length;
+  const format = { prefix: symbol, suffix: isPercent ? '%' : '', decimalCount, isPercent };
+  return { value, text: formatNumber(value, format, locale) };
+}
+
+/** Flattens a list: one item keeps its type, images give the first, and others join as text. */
+export function joinCells(cells: readonly (GridCell | null)[]): GridCell | null {
+  const filledCells = cells.filter(isFilledCell);
+  if (filledCells.length <= 1) {
+    return filledCells[0] ?? null;
+  }
+  const imageCell = filledCells.find((cell) => cell?.kind === 'image');
+  return imageCell ?? { value: filledCells.map(getGridCellText).join(', ') };
+}

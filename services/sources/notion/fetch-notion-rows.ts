@@ -1,0 +1,92 @@
+import { findColumn, selectColumns } from '@/engine/table/columns';
+import type { GridRow } from '@/engine/table/grid';
+import type { SourceRecord } from '@/engine/table/normalize-records';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
+import { buildTable, selectFields } from '@/services/sources/database/database-field';
+import type { NotionApi } from '@/services/sources/notion/notion-api';
+import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
+import type { NotionPage } from '@/services/sources/notion/notion-types';
+import { type ReadContext, readFile, readProperty } from '@/services/sources/notion/read-property';
+import { createRelatedTitleLoader } from '@/services/sources/notion/related-titles';
+import { assertWithinLimits } from '@/services/sources/source-limits';
+import type { FetchRowsOptions } from '@/services/sources/source-provider';
+
+interface PageField {
+  readonly name: string;
+  readonly key: 'cover' | 'icon';
+}
+
+/** Views store these names, so they are never translated. */
+const PAGE_FIELDS: readonly PageField[] = [
+  { name: 'Page cover', key: 'cover' },
+  { name: 'Page icon', key: 'icon' },
+];
+
+/** The cover and the icon are further columns, unless a property has that name or no room is left. */
+function getPageFields(properties: readonly NotionProperty[]): PageField[] {
+  const fields = PAGE_FIELDS.filter(({ name }) => findColumn(properties, name) === null);
+  return fields.slice(0, MAX_COLUMN_COUNT - properties.length);
+}
+
+/** Matches by id, so that a rename between two requests loses no cell. */
+export function readPageCells(
+  page: NotionPage,
+  properties: readonly NotionProperty[],
+  context: Omit<ReadContext, 'property'>,
+): GridRow {
+  const valuesById = new Map(Object.values(page.properties).map((value) => [value.id, value]));
+  return properties.map((property) => {
+    const value = valuesById.get(property.schema.id);
+    return value ? readProperty(value, { ...context, property }) : null;
+  });
+}
+
+export async function fetchNotionRows(
+  api: NotionApi,
+  dataSourceId: string,
+  options: FetchRowsOptions,
+  locale: string,
+): Promise<Table> {
+  const allProperties = readProperties(await api.getDataSource(dataSourceId, options));
+  const properties = selectFields(allProperties, options.keepColumns);
+  const pageFields = selectFields(getPageFields(allProperties), options.keepColumns);
+  const columnCounts = {
+    columnCount: allProperties.length,
+    retainedColumnCount: properties.length,
+  };
+  assertWithinLimits({ ...columnCounts, rowCount: 0 }, options);
+
+  const propertyIds = properties.map(({ schema }) => schema.id);
+  const { titles: relatedTitles, loadTitles } = createRelatedTitleLoader(api, options);
+  const records: SourceRecord[] = [];
+  let cursor: string | null = null;
+  do {
+    const result = await api.queryPages({ dataSourceId, propertyIds, cursor }, options);
+    // Notion's own limit equals MAX_ROW_COUNT, and the first page already reports exceeding it.
+    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : records.length + result.items.length;
+    assertWithinLimits({ ...columnCounts, rowCount }, options);
+    for (const { schema } of properties) {
+      await loadTitles(schema, result.items);
+    }
+    for (const page of result.items) {
+      const propertyCells = readPageCells(page, properties, { relatedTitles, locale });
+      const pageCells = pageFields.map(({ key }) => readFile(page[key]));
+      records.push({ id: page.id, cells: [...propertyCells, ...pageCells] });
+    }
+    options.onProgress?.(records.length);
+    cursor = result.nextCursor;
+  } while (cursor !== null);
+
+  const table = buildTable([...properties, ...pageFields], records, locale);
+  if (options.keepColumns) {
+    return table;
+  }
+  // Most databases have no covers or icons, and their empty columns would only clutter the editor.
+  const filledPageFields = pageFields.filter((_, index) =>
+    records.some(({ cells }) => cells[properties.length + index] !== null),
+  );
+  return selectColumns(
+    table,
+    [...properties, ...filledPageFields].map(({ name }) => name),
+  );
+}
