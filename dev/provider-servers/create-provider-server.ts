@@ -1,7 +1,13 @@
-import { Hono } from 'hono';
+import { type Context, Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { HTTPException } from 'hono/http-exception';
 
-import { createControl } from '@/dev/provider-servers/control';
+import { createAdminRoutes } from '@/dev/provider-servers/admin/admin-routes';
+import { createAirtableRoutes } from '@/dev/provider-servers/airtable/airtable-routes';
+import { type Control, createControl } from '@/dev/provider-servers/control';
+import { createGoogleRoutes } from '@/dev/provider-servers/google/google-routes';
+import { createMicrosoftRoutes } from '@/dev/provider-servers/microsoft/microsoft-routes';
+import { createNotionRoutes } from '@/dev/provider-servers/notion/notion-routes';
 import { drawSampleImage } from '@/dev/provider-servers/samples/sample-images';
 import { createStore, type ProviderStore } from '@/dev/provider-servers/store';
 import { interceptTraffic, type Traffic } from '@/dev/provider-servers/traffic';
@@ -12,16 +18,26 @@ export function createProviderServer(store: ProviderStore = createStore()): Hono
   const app = new Hono();
   const traffic: Traffic = { requests: [], faults: [] };
 
+  function getControl(context: Context): Control {
+    return createControl(store, traffic, new URL(context.req.url).origin);
+  }
+
   function mountProvider(provider: Provider, path: string, routes: Hono): void {
     app.use(`${path}/*`, interceptTraffic(store, traffic, provider));
     app.route(path, routes);
   }
 
   app.use(cors({ exposeHeaders: ['Retry-After'], maxAge: 600 }));
-  app.onError((error, context) => context.text(error.stack ?? error.message, 500));
+  app.onError((error, context) =>
+    error instanceof HTTPException
+      ? error.getResponse()
+      : context.text(error.stack ?? error.message, 500),
+  );
 
-  mountProvider('gsheets', '/google', new Hono());
-  mountProvider('excel', '/microsoft', new Hono());
+  mountProvider('gsheets', '/google', createGoogleRoutes(store));
+  mountProvider('excel', '/microsoft', createMicrosoftRoutes(store));
+  mountProvider('notion', '/notion', createNotionRoutes(store));
+  mountProvider('airtable', '/airtable', createAirtableRoutes(store));
 
   app.get('/images/:name', (context) => {
     const image = drawSampleImage(context.req.param('name'));
@@ -29,7 +45,7 @@ export function createProviderServer(store: ProviderStore = createStore()): Hono
   });
 
   app.post('/control/:command', async (context) => {
-    const control = createControl(store, traffic, new URL(context.req.url).origin);
+    const control = getControl(context);
     const runCommand = new Map(Object.entries(control)).get(context.req.param('command'));
     if (!runCommand) {
       return context.notFound();
@@ -37,5 +53,5 @@ export function createProviderServer(store: ProviderStore = createStore()): Hono
     return context.json(runCommand(await context.req.json()) ?? null);
   });
 
-  return app;
+  return app.route('/', createAdminRoutes(store, getControl));
 }
