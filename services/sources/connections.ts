@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { PROVIDERS } from '@/constants/providers';
 import type { Provider } from '@/engine/configuration';
 import type { PlatformServices } from '@/services/widget-services';
-
-export const PROVIDERS: readonly Provider[] = ['gsheets', 'excel', 'notion', 'airtable'];
 
 const STORAGE_VERSION = 1;
 

@@ -9,7 +9,7 @@ export interface TableSize {
   readonly retainedColumnCount: number;
 }
 
-function assertAtMost(name: string, count: number, limit: number): void {
+export function assertAtMost(name: string, count: number, limit: number): void {
   if (count > limit) {
     throw new SourceError('tooLarge', `${name} ${count} exceeds the limit of ${limit}`);
   }

@@ -1,0 +1,107 @@
+import type { GridCell, GridRow } from '@/engine/table/grid';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
+import { createDateReader, type DateReader } from '@/services/sources/excel/excel-dates';
+import { getRangeUrl, getWorksheetUrl, type GraphApi } from '@/services/sources/excel/graph-api';
+import { SourceError } from '@/services/sources/source-error';
+import type { RequestLimits, SourceLocation } from '@/services/sources/source-provider';
+import { getCellAddress } from '@/services/sources/spreadsheet/a1-notation';
+import { readImageFormula } from '@/services/sources/spreadsheet/image-formula';
+import { PAGE_BYTE_COUNT, type SheetPage } from '@/services/sources/spreadsheet/spreadsheet-api';
+
+const TYPICAL_CELL_BYTE_COUNT = 70;
+/**
+ * A used range can include rows that the table drops, such as those with only an unchecked
+ * checkbox. So only one this many times over a limit is refused without being read.
+ */
+const USED_RANGE_TOLERANCE = 3;
+
+interface RangeBounds {
+  readonly rowIndex: number;
+  readonly columnIndex: number;
+  readonly rowCount: number;
+  readonly columnCount: number;
+}
+
+type RangeValue = string | number | boolean;
+
+interface RangeCells {
+  readonly values: readonly RangeValue[][];
+  readonly valueTypes: readonly string[][];
+  readonly text: readonly string[][];
+  readonly numberFormat: readonly string[][];
+  /** Repeats the value of a cell that has no formula. */
+  readonly formulas: readonly RangeValue[][];
+}
+
+function readRow(
+  range: RangeCells,
+  { pageRowIndex, sheetRowIndex }: { pageRowIndex: number; sheetRowIndex: number },
+  readDate: DateReader,
+): GridRow {
+  const values = range.values[pageRowIndex];
+  return values.map((value, columnIndex): GridCell | null => {
+    const formula = range.formulas[pageRowIndex][columnIndex];
+    // Literal text such as `=1+1` is its own value.
+    const isFormula = formula !== value && typeof formula === 'string' && formula.startsWith('=');
+    const image = isFormula && readImageFormula(formula, sheetRowIndex, (index) => values[index]);
+    if (image) {
+      return image;
+    }
+    if (value === '') {
+      return isFormula ? { value: null, isFormula } : null;
+    }
+    // Accounting formats pad the text with spaces.
+    const text = range.text[pageRowIndex][columnIndex].trim();
+    if (range.valueTypes[pageRowIndex][columnIndex] === 'Error') {
+      return { value: null, text, kind: 'error', isFormula };
+    }
+    const numberFormat = range.numberFormat[pageRowIndex][columnIndex];
+    const isoDate = typeof value === 'number' ? readDate(value, numberFormat, text) : null;
+    return isoDate === null
+      ? { value, text, isFormula }
+      : { value: isoDate, text, kind: 'date', isFormula };
+  });
+}
+
+function assertReadable({ rowCount, columnCount }: RangeBounds): void {
+  if (Math.max(rowCount / MAX_ROW_COUNT, columnCount / MAX_COLUMN_COUNT) > USED_RANGE_TOLERANCE) {
+    throw new SourceError(
+      'tooLarge',
+      `The used range has ${rowCount} rows and ${columnCount} columns`,
+    );
+  }
+}
+
+export async function readExcelPages(
+  api: GraphApi,
+  location: SourceLocation,
+  limits: RequestLimits,
+  onPage: (page: SheetPage) => void,
+): Promise<void> {
+  const boundsRequest = {
+    url: `${getWorksheetUrl(api, location)}/usedRange(valuesOnly=true)`,
+    params: { $select: 'rowIndex,columnIndex,rowCount,columnCount' },
+  };
+  const bounds = await api.client.read<RangeBounds>(boundsRequest, limits);
+  assertReadable(bounds);
+
+  // Pages start at column A, so that a cell's index in its row is its column in the sheet.
+  const columnCount = bounds.columnIndex + bounds.columnCount;
+  const endRowIndex = bounds.rowIndex + bounds.rowCount;
+  const pageRowCount = Math.ceil(PAGE_BYTE_COUNT / TYPICAL_CELL_BYTE_COUNT / columnCount);
+  const readDate = createDateReader();
+  if (bounds.rowIndex > 0) {
+    onPage({ rows: Array.from({ length: bounds.rowIndex }, () => []), locale: null });
+  }
+  for (let startIndex = bounds.rowIndex; startIndex < endRowIndex; startIndex += pageRowCount) {
+    const lastRowIndex = Math.min(startIndex + pageRowCount, endRowIndex) - 1;
+    const address = `${getCellAddress(startIndex, 0)}:${getCellAddress(lastRowIndex, columnCount - 1)}`;
+    const params = { $select: 'values,valueTypes,text,numberFormat,formulas' };
+    const url = getRangeUrl(api, location, address);
+    const range = await api.client.read<RangeCells>({ url, params }, limits);
+    const rows = range.values.map((_, pageRowIndex) =>
+      readRow(range, { pageRowIndex, sheetRowIndex: startIndex + pageRowIndex }, readDate),
+    );
+    onPage({ rows, locale: null });
+  }
+}

@@ -1,0 +1,50 @@
+import type { GridRow } from '@/engine/table/grid';
+import type { CellValue } from '@/engine/table/table';
+import type { RequestLimits, SourceLocation } from '@/services/sources/source-provider';
+
+/** Keeps a parsed page well within the iOS extension's memory. */
+export const PAGE_BYTE_COUNT = 1_000_000;
+
+export interface SheetPage {
+  /** Pages follow each other from row 1 without a gap, so they include the empty rows. */
+  readonly rows: readonly GridRow[];
+  /** The spreadsheet's BCP 47 tag, where the provider reports one. */
+  readonly locale: string | null;
+}
+
+export interface SheetCell {
+  readonly columnIndex: number;
+  /** A string is written as literal text unless `isDate` is set. Null clears the cell. */
+  readonly value: CellValue;
+  readonly isDate: boolean;
+  /** The cell already displays dates, so a write keeps its format. */
+  readonly hasDateFormat: boolean;
+}
+
+export interface RowInsertion {
+  /** The rows from this index on move down. */
+  readonly rowIndex: number;
+  readonly cells: readonly SheetCell[];
+  /** False when the row above is the header, whose format the new row must not inherit. */
+  readonly followsDataRow: boolean;
+  /**
+   * The columns without a new value in which the row above is computed. A formula is copied only
+   * when it refers to its own row, unlike a typed sum or an `IMAGE()` of a URL.
+   */
+  readonly formulaColumnIndexes: readonly number[];
+}
+
+/** The requests in which Google Sheets and Excel differ. */
+export interface SpreadsheetApi {
+  readPages(
+    location: SourceLocation,
+    limits: RequestLimits,
+    onPage: (page: SheetPage) => void,
+  ): Promise<void>;
+  writeCell(
+    location: SourceLocation,
+    cell: SheetCell & { rowIndex: number },
+    limits: RequestLimits,
+  ): Promise<void>;
+  insertRow(location: SourceLocation, insertion: RowInsertion): Promise<void>;
+}
