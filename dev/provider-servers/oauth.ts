@@ -3,8 +3,9 @@ import { createHash } from 'node:crypto';
 import type { Hono } from 'hono';
 import { html } from 'hono/html';
 
+import { PROVIDER_NAMES } from '@/constants/providers';
 import { createHexString } from '@/dev/provider-servers/ids';
-import { type Html, PROVIDER_NAMES, renderPage } from '@/dev/provider-servers/page-layout';
+import { type Html, renderPage } from '@/dev/provider-servers/page-layout';
 import { addSampleFiles } from '@/dev/provider-servers/samples/sample-files';
 import type { Grant, ProviderStore } from '@/dev/provider-servers/store';
 import type { Provider } from '@/engine/configuration';
@@ -18,7 +19,7 @@ interface ConsentOptions {
   requiresPkce: boolean;
 }
 
-/** Resolves to true when the account is new. */
+/** Returns true when the account is new. */
 export function addAccount(store: ProviderStore, provider: Provider, email: string): boolean {
   const { accounts } = store.state;
   if (accounts.some((account) => account.provider === provider && account.email === email)) {

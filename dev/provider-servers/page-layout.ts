@@ -1,15 +1,6 @@
 import { html, raw } from 'hono/html';
 
-import type { Provider } from '@/engine/configuration';
-
 export type Html = ReturnType<typeof html>;
-
-export const PROVIDER_NAMES: Record<Provider, string> = {
-  gsheets: 'Google Sheets',
-  excel: 'Microsoft Excel',
-  notion: 'Notion',
-  airtable: 'Airtable',
-};
 
 const STYLES = `
   :root { color-scheme: light dark; --line: #8884; font: 15px/1.5 system-ui, sans-serif; }

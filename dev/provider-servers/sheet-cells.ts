@@ -28,8 +28,11 @@ export function createCell(input: CellInput, format?: Partial<StoredFormat>): St
   if (typeof input === 'object' && input !== null) {
     return { ...format, ...input };
   }
-  const isDate = typeof input === 'string' && ISO_DATE_PATTERN.test(input);
-  return isDate ? { value: input, type: 'date' } : { ...format, value: input };
+  if (typeof input === 'string' && ISO_DATE_PATTERN.test(input)) {
+    return { value: input, type: 'date' };
+  }
+  const fitsFormat = format?.type !== 'date' || input === null;
+  return fitsFormat ? { ...format, value: input } : { value: input };
 }
 
 function inferColumnType(cells: StoredCell[]): StoredType {
@@ -110,4 +113,29 @@ export function writeSheetCell(
 
 export function getCellFormat(cell: StoredCell | undefined): Partial<StoredFormat> {
   return { type: cell?.type, decimalCount: cell?.decimalCount, currency: cell?.currency };
+}
+
+/** Inserts an empty row that has the cell formats of the row at `formatRowIndex`. */
+export function insertFormattedRow(
+  provider: Provider,
+  sheet: StoredSheet,
+  { rowIndex, formatRowIndex }: { rowIndex: number; formatRowIndex: number },
+): void {
+  const formats = sheet.rows[formatRowIndex]?.cells.map(getCellFormat) ?? [];
+  const cells = formats.map((format) => ({ ...format, value: null }));
+  sheet.rows.splice(rowIndex, 0, createRow(provider, cells));
+}
+
+/** Converts text as a spreadsheet does when it is typed. A leading apostrophe keeps it text. */
+export function parseTypedText(text: string, format?: Partial<StoredFormat>): StoredCell {
+  if (text.startsWith("'")) {
+    return { value: text.slice(1) };
+  }
+  if (/^(true|false)$/i.test(text)) {
+    return createCell(text.toLowerCase() === 'true', format);
+  }
+  if (/^[+-]?\d+(\.\d+)?$/.test(text)) {
+    return createCell(Number(text), format);
+  }
+  return createCell(text === '' ? null : text.replace(/^([\d-]{10}) (?=\d\d:)/, '$1T'), format);
 }

@@ -65,6 +65,8 @@ export interface StoredFile {
   modifiedAt: string;
   /** A BCP 47 tag. Only Google Sheets reports one. */
   locale?: string;
+  /** An Excel workbook's named ranges and constants. */
+  definedNames?: string[];
   sheets: StoredSheet[];
 }
 
