@@ -11,9 +11,21 @@ import { createDevEndpoints } from '@/dev/endpoints';
 import { createProviderServer } from '@/dev/provider-servers/create-provider-server';
 import { createStore, type ProviderStore } from '@/dev/provider-servers/store';
 import type { Provider } from '@/engine/configuration';
+import { type User, writeAccount } from '@/services/account/session';
 import { writeConnection } from '@/services/sources/connections';
 import type { PlatformServices } from '@/services/widget-services';
+import { FREE_LIMITS } from '@/test/factories/configuration';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
+import { createNotionRelay } from '@/test/support/provider-server-relay';
+
+const USER: User = {
+  id: 'user-1',
+  email: 'alex@example.com',
+  displayName: 'Alex',
+  premium: false,
+  premiumUntil: null,
+  limits: FREE_LIMITS,
+};
 
 export interface ConnectedAccount {
   readonly provider: Provider;
@@ -38,7 +50,8 @@ export interface ProviderServer {
 /** Serves the fake providers on a free loopback port. */
 export async function startProviderServer(): Promise<ProviderServer> {
   const store = createStore();
-  const server = createServer(getRequestListener(createProviderServer(store).fetch));
+  const app = createProviderServer(store).route('/api/oauth/notion', createNotionRelay(store));
+  const server = createServer(getRequestListener(app.fetch));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const control = createControlClient(url);
@@ -70,6 +83,7 @@ export async function startProviderServer(): Promise<ProviderServer> {
         accountLabel: email,
         isExpired: false,
       });
+      await writeAccount(platform, { sessionId: email, user: USER, isSessionExpired: false });
       return { provider, email, platform };
     },
     close: async () => {
