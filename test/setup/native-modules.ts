@@ -53,6 +53,14 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// BottomTabView sets state from its own timer after mounting, which no test can wrap in `act`.
+const logError = console.error;
+console.error = (message, ...args) => {
+  if (!(String(message).includes('not wrapped in act') && args[0] === 'BottomTabView')) {
+    logError(message, ...args);
+  }
+};
+
 beforeEach(async () => {
   onlineManager.setOnline(true);
   hideToast();
