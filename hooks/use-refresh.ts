@@ -5,7 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { DEVICE_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
@@ -53,22 +53,29 @@ export function useRefreshProject(projectId: string): ProjectRefresh {
     mutationKey,
     mutationFn: async (signal: AbortSignal) => {
       const options = { mode: 'app', signal, onProgress: setFetchedRowCount } as const;
-      const { cause } = await refreshProject(services, projectId, options);
-      if (cause !== null && !signal.aborted) {
-        throw createFailureError(cause);
+      // The refresh may be waiting for another one, which this signal does not abort.
+      const cancellation = new Promise<null>((resolve) => {
+        signal.addEventListener('abort', () => resolve(null));
+      });
+      const status = await Promise.race([
+        refreshProject(services, projectId, options),
+        cancellation,
+      ]);
+      if (status?.cause) {
+        throw createFailureError(status.cause);
       }
     },
     // The refresh also pulled the configuration, which other queries hold.
     onSettled: () => publishFileChange(DEVICE_KEY),
   });
 
-  function refresh(): void {
+  const refresh = useCallback(() => {
     if (!isRefreshing) {
       controllerRef.current = new AbortController();
       setFetchedRowCount(0);
       mutate(controllerRef.current.signal);
     }
-  }
+  }, [isRefreshing, mutate]);
 
   return {
     refresh,

@@ -5,8 +5,8 @@ import { useCallback } from 'react';
 import type { WidgetReference } from '@/engine/configuration';
 import { LINK_PREFIX } from '@/engine/links';
 import type { WidgetAction } from '@/engine/scene/scene';
-import { DEVICE_KEY } from '@/hooks/query-keys';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useRefreshProject } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
 import { getProjectActivityKey, usePublishFileChange } from '@/hooks/use-snapshot';
 import { handleWidgetAction } from '@/services/sync/handle-widget-action';
@@ -21,10 +21,10 @@ export function useWidgetAction(reference: WidgetReference): (action: WidgetActi
   const linkTo = useLinkTo();
   const getErrorMessage = useErrorMessage();
   const publishFileChange = usePublishFileChange();
+  const { refresh } = useRefreshProject(projectId);
 
   async function applyAction(action: WidgetAction): Promise<void> {
-    const queryKey = action.type === 'refresh' ? DEVICE_KEY : getProjectActivityKey(projectId);
-    const redraw = (): Promise<void> => publishFileChange(queryKey);
+    const redraw = (): Promise<void> => publishFileChange(getProjectActivityKey(projectId));
     await handleWidgetAction(services, reference, action, { mode: 'app', redraw });
 
     const { writeRefusal } = await loadRefreshStatus(services, projectId);
@@ -45,10 +45,12 @@ export function useWidgetAction(reference: WidgetReference): (action: WidgetActi
     (action) => {
       if (action.type === 'openLink') {
         linkTo(action.url.replace(LINK_PREFIX, '/'));
+      } else if (action.type === 'refresh') {
+        refresh();
       } else {
         mutate(action);
       }
     },
-    [linkTo, mutate],
+    [linkTo, mutate, refresh],
   );
 }

@@ -50,7 +50,7 @@ export async function readCellWrites(
     ),
   );
   return writes
-    .filter((write) => write !== null)
+    .flatMap((write) => (write?.outcome ? write : []))
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 

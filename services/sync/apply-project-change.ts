@@ -1,6 +1,7 @@
 import { loadProject } from '@/services/projects/load-projects';
 import { loadWidgetSnapshot } from '@/services/sync/load-snapshot';
 import { deleteProjectData, syncProjectAssets } from '@/services/sync/project-assets';
+import { withRefreshLock } from '@/services/sync/refresh-lock';
 import { refreshProjectIfDue } from '@/services/sync/refresh-project';
 import { bindToSession } from '@/services/sync/session-guard';
 import { deriveWidgetSnapshot } from '@/services/sync/store-snapshot';
@@ -27,9 +28,16 @@ export async function syncProjectChange(
 ): Promise<void> {
   const services = await bindToSession(widgetServices);
   await refreshProjectIfDue(services, projectId, { mode: 'app' });
-  const entry = await loadProject(services, projectId);
-  if (entry.status === 'available') {
-    const snapshot = await loadWidgetSnapshot(services, entry.project);
-    await syncProjectAssets(services, entry.project, snapshot, startRun(services, { mode: 'app' }));
-  }
+  await withRefreshLock(services, projectId, 'app', async () => {
+    const entry = await loadProject(services, projectId);
+    if (entry.status === 'available') {
+      const snapshot = await loadWidgetSnapshot(services, entry.project);
+      await syncProjectAssets(
+        services,
+        entry.project,
+        snapshot,
+        startRun(services, { mode: 'app' }),
+      );
+    }
+  });
 }

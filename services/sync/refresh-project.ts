@@ -1,9 +1,9 @@
 import type { Project } from '@/engine/configuration';
 import { loadProject, loadProjects } from '@/services/projects/load-projects';
-import { withLease } from '@/services/storage/lease';
 import { readRefreshAttempt } from '@/services/storage/refresh-attempts';
 import { StorageError } from '@/services/storage/stored-file';
 import { guardAgainstOverrun } from '@/services/sync/overrun-guard';
+import { withRefreshLock } from '@/services/sync/refresh-lock';
 import { selectDueProjects } from '@/services/sync/refresh-schedule';
 import { loadRefreshStatus, type RefreshStatus } from '@/services/sync/refresh-status';
 import { runRefresh } from '@/services/sync/run-refresh';
@@ -12,7 +12,6 @@ import { bindToSession } from '@/services/sync/session-guard';
 import {
   getNowMs,
   isRunOver,
-  NETWORK_LEASE_MS,
   startRun,
   type SyncOptions,
   type SyncRun,
@@ -33,14 +32,14 @@ async function isDue(services: WidgetServices, projectId: string, run: SyncRun):
   const entry = await loadProject(services, projectId);
   if (entry.status !== 'available') {
     // A refresh replaces a configuration that is unreadable.
-    return entry.status === 'unknown';
+    return entry.status !== 'removed';
   }
   return (await selectDueProjects(services, [entry.project], run.mode)).length > 0;
 }
 
 /**
- * Refreshes while no other caller does. `isNeeded` is asked after
- * the wait, so callers that arrive together share one fetch, in one process or in several.
+ * `isNeeded` is evaluated once the lock is held, so callers that arrive together share one fetch,
+ * in one process or in several.
  */
 function refreshExclusively(
   services: WidgetServices,
@@ -48,7 +47,7 @@ function refreshExclusively(
   run: SyncRun,
   isNeeded: () => Promise<boolean>,
 ): Promise<void> {
-  return withLease(services, `refresh.${projectId}`, NETWORK_LEASE_MS, async () => {
+  return withRefreshLock(services, projectId, run.mode, async () => {
     if (isRunOver(services, run) || !(await isNeeded())) {
       return;
     }

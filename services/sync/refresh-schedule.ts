@@ -9,6 +9,7 @@ import {
   type RefreshFailureCause,
 } from '@/services/storage/refresh-attempts';
 import { readSnapshotSummary, type SnapshotSummary } from '@/services/storage/snapshots';
+import { UNDO_WINDOW_MS } from '@/services/sync/apply-cell-writes';
 import { getPauseEnd } from '@/services/sync/overrun-guard';
 import { coversWidgets, hasStableRowIds } from '@/services/sync/snapshot-coverage';
 import { getDelayEnd, getNowMs, type SyncMode } from '@/services/sync/sync-run';
@@ -19,7 +20,7 @@ const DUE_TOLERANCE_MS = 2 * millisecondsInMinute;
 const FIRST_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 const WRITE_RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
-/** The app checks for due projects only on the events that can resolve these: see its hook. */
+/** The user may have just resolved these when the app opens or reconnects. */
 const CAUSES_THAT_THE_APP_RETRIES: readonly (RefreshFailureCause | null)[] = [
   'unavailable',
   'signInNeeded',
@@ -39,7 +40,7 @@ function getRetryDelayMs(attempt: RefreshAttempt, intervalMs: number, mode: Sync
 function isSnapshotSufficient(summary: SnapshotSummary, project: Project, mode: SyncMode): boolean {
   return (
     coversWidgets(summary, project.widgets) &&
-    hasStableRowIds(summary, project.widgets) &&
+    hasStableRowIds(summary, project) &&
     (mode === 'background' || summary.isFullSnapshotCurrent)
   );
 }
@@ -104,7 +105,9 @@ export async function getNextRefreshTime(
   }
   const nowMs = getNowMs(services);
   const refreshTime = Math.max(nowMs, await getDueTime(services, entry.project, 'background'));
-  const hasPendingWrite = (await readCellWrites(services, projectId)).some(isPending);
-  const writeTime = hasPendingWrite ? nowMs + WRITE_RETRY_DELAY_MS : Infinity;
-  return new Date(Math.min(refreshTime, writeTime));
+  const writes = await readCellWrites(services, projectId);
+  const writeTime = writes.some(isPending) ? nowMs + WRITE_RETRY_DELAY_MS : Infinity;
+  // A toggled row that no longer matches the filter leaves the widget at this redraw.
+  const undoEnd = (writes.at(-1)?.toggledAt ?? 0) + UNDO_WINDOW_MS;
+  return new Date(Math.min(refreshTime, writeTime, undoEnd > nowMs ? undoEnd : Infinity));
 }

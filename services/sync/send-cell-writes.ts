@@ -1,7 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Project } from '@/engine/configuration';
-import { SourceError, type SourceErrorCode } from '@/services/sources/source-error';
+import {
+  SourceError,
+  type SourceErrorCode,
+  SourceResponseError,
+} from '@/services/sources/source-error';
 import {
   type CellWrite,
   type CellWriteOutcome,
@@ -30,6 +34,19 @@ const TRANSIENT_CODES: readonly SourceErrorCode[] = [
   'unconfirmed',
 ];
 
+const INVALID_REQUEST_STATUSES = [400, 422];
+
+/** Returns null when a later attempt can succeed. */
+function getRefusalCode(error: SourceError): SourceErrorCode | null {
+  if (!TRANSIENT_CODES.includes(error.code)) {
+    return error.code;
+  }
+  // A refusal that the adapter does not recognise would otherwise block the queue for good.
+  const isInvalidRequest =
+    error instanceof SourceResponseError && INVALID_REQUEST_STATUSES.includes(error.status);
+  return isInvalidRequest ? 'valueRejected' : null;
+}
+
 async function readPendingWrites(services: WidgetServices, project: Project): Promise<CellWrite[]> {
   return (await readCellWrites(services, project.id)).filter(isPending);
 }
@@ -48,9 +65,10 @@ async function sendWrite(
     if (!(error instanceof SourceError)) {
       throw error;
     }
-    return TRANSIENT_CODES.includes(error.code)
+    const code = getRefusalCode(error);
+    return code === null
       ? { status: 'pending' }
-      : { status: 'refused', settledAt: getNowMs(services), code: error.code };
+      : { status: 'refused', settledAt: getNowMs(services), code };
   }
 }
 

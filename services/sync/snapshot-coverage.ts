@@ -1,7 +1,10 @@
-import type { View, Widget } from '@/engine/configuration';
+import type { Project, Provider, View, Widget } from '@/engine/configuration';
 import { isSameColumnName } from '@/engine/table/columns';
 import { getToggleColumns, getUsedColumns } from '@/engine/views/used-columns';
 import type { Snapshot } from '@/services/storage/snapshots';
+
+/** Notion and Airtable give each row an id. A spreadsheet row's id is a hash of its cells. */
+const PROVIDERS_WITH_ROW_IDS: readonly Provider[] = ['notion', 'airtable'];
 
 export function listViews(widgets: readonly Widget[]): View[] {
   return widgets.flatMap((widget) => widget.views);
@@ -22,7 +25,10 @@ export function coversWidgets(
 /** When this is false, a toggle changes its row's id, and so cannot be undone. */
 export function hasStableRowIds(
   { toggleColumns }: Pick<Snapshot, 'toggleColumns'>,
-  widgets: readonly Widget[],
+  { provider, widgets }: Project,
 ): boolean {
-  return includesColumns(toggleColumns, getToggleColumns(widgets));
+  return (
+    PROVIDERS_WITH_ROW_IDS.includes(provider) ||
+    includesColumns(toggleColumns, getToggleColumns(widgets))
+  );
 }

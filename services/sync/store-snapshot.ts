@@ -7,6 +7,7 @@ import {
   readFullSnapshot,
   readSnapshotSummary,
   type Snapshot,
+  type SnapshotSummary,
   type WidgetSnapshot,
   writeFullSnapshot,
   writeWidgetSnapshot,
@@ -56,6 +57,17 @@ export function storeSnapshot(
   });
 }
 
+/** Another member's view can use a column that was added at the source after this device's fetch. */
+function hasNewColumns(
+  fullSnapshot: Snapshot,
+  summary: SnapshotSummary,
+  project: Project,
+): boolean {
+  const fetchedNames = fullSnapshot.table.columns.map((column) => column.name);
+  const keptColumns = [...fetchedNames, ...(summary.keptColumns ?? [])];
+  return coversWidgets({ keptColumns }, project.widgets);
+}
+
 /** Rebuilds the widget snapshot from the full one when the views need more than it holds. */
 export function deriveWidgetSnapshot(services: PlatformServices, project: Project): Promise<void> {
   return withSnapshotLease(services, project, async () => {
@@ -64,7 +76,10 @@ export function deriveWidgetSnapshot(services: PlatformServices, project: Projec
       return;
     }
     const fullSnapshot = await readFullSnapshot(services, project);
-    if (fullSnapshot !== null) {
+    if (
+      fullSnapshot !== null &&
+      (summary === null || hasNewColumns(fullSnapshot, summary, project))
+    ) {
       await writeWidgetSnapshot(services, project.id, createWidgetSnapshot(fullSnapshot, project), {
         // When a background refresh had newer rows, the app stays due to fetch them again.
         isFullSnapshotCurrent: summary?.isFullSnapshotCurrent ?? true,
