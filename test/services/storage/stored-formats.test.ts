@@ -1,0 +1,106 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { readImageMetadata, readUsedImageKeys } from '@/services/storage/cached-images';
+import { readPendingBackground } from '@/services/storage/pending-backgrounds';
+import { readSnapshotUpload } from '@/services/storage/snapshot-uploads';
+import { readFullSnapshot } from '@/services/storage/snapshots';
+import { readWidgetLanguage } from '@/services/storage/widget-language';
+import { sendCellWrites } from '@/services/sync/send-cell-writes';
+import { startRun } from '@/services/sync/sync-run';
+import { loadWidgetData } from '@/services/sync/widget-data';
+import type { PlatformServices } from '@/services/widget-services';
+import {
+  createMapping,
+  createProject,
+  createView,
+  createWidget,
+} from '@/test/factories/configuration';
+import { createFakeClock, createFakePlatformServices } from '@/test/fakes/platform-services';
+import { createFakeSourceProvider } from '@/test/fakes/source-provider';
+
+// Installed apps hold these files. Never edit one: add a version, a migration and a new fixture.
+const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures/stored-formats/v1');
+const STORED_AT = Date.parse('2027-01-09T09:41:00Z');
+const IMAGE_KEY = '0a1b2c3d4e5f-128';
+const WIDGET = createWidget({ id: '22222222-2222-4222-8222-222222222222' });
+const PROJECT = createProject({ id: '11111111-1111-4111-8111-111111111111', widgets: [WIDGET] });
+
+async function createServicesWithFixtures() {
+  const services = createFakePlatformServices({
+    clock: createFakeClock(new Date(STORED_AT + 60_000)),
+  });
+  for (const fileName of readdirSync(FIXTURE_DIRECTORY)) {
+    await services.fileStorage.writeFile(
+      fileName,
+      readFileSync(path.join(FIXTURE_DIRECTORY, fileName), 'utf8'),
+    );
+  }
+  return services;
+}
+
+const loadData = (services: PlatformServices) => loadWidgetData(services, PROJECT, WIDGET);
+
+test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
+  [
+    'the full snapshot',
+    (services) => readFullSnapshot(services, PROJECT),
+    { table: { rows: [{ cells: { Cost: 1.2 }, displayText: { Cost: '£1.20' } }] } },
+  ],
+  [
+    'the widget snapshot with a pending toggle',
+    loadData,
+    {
+      fetchedAt: '2027-01-09T09:41:00.000Z',
+      table: { rows: [{ cells: { Task: 'Milk', Done: true } }] },
+    },
+  ],
+  [
+    "the widget snapshot's previous widgets",
+    (services) =>
+      loadWidgetData(services, PROJECT, {
+        ...WIDGET,
+        views: [createView({ mappings: [createMapping('title', 'Cost')] })],
+      }),
+    { widget: { name: 'Shopping' } },
+  ],
+  ['the snapshot summary', loadData, { status: { fetchedAt: STORED_AT, rowCount: 1 } }],
+  ['a refresh attempt', loadData, { status: { status: 'authNeeded' } }],
+  ['an overrun', loadData, { status: { reloadsOnlyInApp: true } }],
+  ['a refused toggle', loadData, { status: { writeRefusal: 'noAccess' } }],
+  ['a widget state', loadData, { state: { pageIndex: 2, isFlipped: true } }],
+  [
+    'a snapshot upload',
+    (services) => readSnapshotUpload(services, PROJECT.id),
+    { fetchedAt: STORED_AT },
+  ],
+  ['the used image keys', (services) => readUsedImageKeys(services, PROJECT.id), [IMAGE_KEY]],
+  [
+    "an image's metadata",
+    (services) => readImageMetadata(services, IMAGE_KEY),
+    { width: 128, height: 96 },
+  ],
+  [
+    'a pending background image',
+    (services) => readPendingBackground(services, '44444444-4444-4444-8444-444444444444'),
+    { base64: 'SlBFRw==' },
+  ],
+])('opens version 1 of %s', async (_name, readData, expected) => {
+  const services = await createServicesWithFixtures();
+
+  expect(await readData(services)).toMatchObject(expected);
+});
+
+test('opens version 1 of the widget language', async () => {
+  expect(await readWidgetLanguage(await createServicesWithFixtures())).toBe('fr');
+});
+
+test('sends version 1 of a pending toggle', async () => {
+  const source = createFakeSourceProvider();
+  const sources = { gsheets: source, excel: source, notion: source, airtable: source };
+  const services = { ...(await createServicesWithFixtures()), sources };
+
+  await sendCellWrites(services, PROJECT, startRun(services, { mode: 'app' }));
+
+  expect(source.getTable().rows[0].cells.Done).toBe(true);
+});

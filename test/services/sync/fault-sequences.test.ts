@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+
+import {
+  createFaultSimulation,
+  type SimulationStep,
+  TASK_NAMES,
+} from '@/test/support/fault-simulation';
+
+const PARAMETERS = { seed: 20270109, numRuns: Number(process.env.FAULT_RUN_COUNT ?? 8) };
+const TIMEOUT_MS = 60_000 + PARAMETERS.numRuns * 2000;
+
+const deviceIndex = fc.constantFrom(0, 1);
+const task = fc.constantFrom(...TASK_NAMES);
+
+const toggleStep = fc.record({ type: fc.constant('toggle'), deviceIndex, task });
+const step: fc.Arbitrary<SimulationStep> = fc.oneof(
+  { arbitrary: toggleStep, weight: 4 },
+  fc.record({ type: fc.constantFrom('refresh', 'wakeUp', 'openApp'), deviceIndex }),
+  fc.record({
+    type: fc.constant('setNetwork'),
+    deviceIndex,
+    condition: fc.constantFrom('online', 'offline', 'losesWriteResponses', 'killsAtNextResponse'),
+  }),
+  fc.record({ type: fc.constant('failRequests'), status: fc.constantFrom(429, 500, 503) }),
+  fc.record({ type: fc.constantFrom('expireTokens', 'insertRow', 'sortRows') }),
+  fc.record({ type: fc.constant('deleteRow'), task }),
+);
+const steps = fc.array(step, { minLength: 8, maxLength: 20 });
+const provider = fc.constantFrom('gsheets', 'excel', 'notion', 'airtable');
+
+test(
+  'the source only ever holds values that a user chose for that cell',
+  async () => {
+    const property = fc.asyncProperty(provider, steps, async (providerName, sequence) => {
+      const simulation = await createFaultSimulation(providerName);
+      for (const nextStep of sequence) {
+        await simulation.runStep(nextStep);
+
+        expect(await simulation.findUnrequestedChanges()).toEqual([]);
+      }
+    });
+
+    await fc.assert(property, PARAMETERS);
+  },
+  TIMEOUT_MS,
+);
+
+test(
+  'both widgets always show rows',
+  async () => {
+    const property = fc.asyncProperty(provider, steps, async (providerName, sequence) => {
+      const simulation = await createFaultSimulation(providerName);
+      for (const nextStep of sequence) {
+        await simulation.runStep(nextStep);
+
+        expect(await simulation.loadSummaries()).toEqual([
+          expect.stringContaining('Salt'),
+          expect.stringContaining('Salt'),
+        ]);
+      }
+    });
+
+    await fc.assert(property, PARAMETERS);
+  },
+  TIMEOUT_MS,
+);

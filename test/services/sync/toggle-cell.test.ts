@@ -1,0 +1,305 @@
+import type { View } from '@/engine/configuration';
+import { SourceResponseError } from '@/services/sources/source-error';
+import { readCellWrites } from '@/services/storage/cell-writes';
+import { refreshDueProjects } from '@/services/sync/refresh-project';
+import { getNextRefreshTime } from '@/services/sync/refresh-schedule';
+import { dismissWriteRefusals } from '@/services/sync/toggle-cell';
+import { createFilter, createMapping, createView } from '@/test/factories/configuration';
+import { createTable, getColumnValues } from '@/test/factories/table';
+import { createRefreshedDevice, killDuring, type SyncDevice } from '@/test/support/sync-devices';
+
+const TABLE = createTable({ Task: ['Milk', 'Eggs'], Done: [false, false] });
+const MAPPINGS = [createMapping('title', 'Task'), createMapping('checkbox', 'Done', 'checkbox')];
+const VIEW = createView({ mappings: MAPPINGS });
+const TOGGLE_MILK = {
+  type: 'toggleCell',
+  viewId: VIEW.id,
+  rowId: 'row-1',
+  slot: 'checkbox',
+} as const;
+
+function createListDevice(rules: Partial<View> = {}, table = TABLE) {
+  return createRefreshedDevice({ table, views: [{ ...VIEW, ...rules }], reloadMinutes: 1440 });
+}
+
+/** Resolves to each checkbox's label: `Tick <title>` when it is unchecked, else `Untick <title>`. */
+async function loadCheckboxLabels(device: SyncDevice) {
+  const { nodes } = await device.loadScene();
+  return nodes.flatMap((node) =>
+    node.type === 'tapTarget' && node.action.type === 'toggleCell' ? node.accessibilityLabel : [],
+  );
+}
+
+function listWrittenValues(device: SyncDevice) {
+  return device.updateCell.mock.calls.map(([, update]) => update.value);
+}
+
+async function toggleOffline(device: SyncDevice) {
+  device.source.failWith('timeout');
+  await device.tapWidget(TOGGLE_MILK);
+  device.source.failWith(null);
+  device.updateCell.mockClear();
+}
+
+describe('a toggle', () => {
+  test('writes that one cell', async () => {
+    const device = await createListDevice();
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(getColumnValues(device.source.getTable().rows, 'Done')).toEqual([true, false]);
+  });
+
+  test('is drawn before it is sent', async () => {
+    const device = await createListDevice();
+    const redraws: unknown[] = [];
+
+    await device.tapWidget(TOGGLE_MILK, async () => {
+      redraws.push({ labels: await loadCheckboxLabels(device), values: listWrittenValues(device) });
+    });
+
+    expect(redraws[0]).toEqual({ labels: ['Untick Milk', 'Tick Eggs'], values: [] });
+  });
+
+  test('stays visible when a fetch that started before the write ends after it', async () => {
+    const device = await createListDevice();
+    device.interruptNextFetch(async () => {
+      await device.clock.sleep(1000);
+      await device.tapWidget(TOGGLE_MILK);
+    });
+
+    await device.refreshInBackground();
+
+    expect(await loadCheckboxLabels(device)).toContain('Untick Milk');
+  });
+
+  test("gives way to someone else's later change", async () => {
+    const device = await createListDevice();
+    await device.tapWidget(TOGGLE_MILK);
+    device.advanceMinutes(1);
+    device.source.setTable(TABLE);
+
+    await device.refreshInBackground();
+
+    expect(await loadCheckboxLabels(device)).toContain('Tick Milk');
+  });
+
+  test('leaves no file after a refresh on the next day', async () => {
+    const device = await createListDevice();
+    await device.tapWidget(TOGGLE_MILK);
+    device.advanceMinutes(25 * 60);
+
+    await device.refreshInBackground();
+
+    expect(await readCellWrites(device.services, device.projectId)).toEqual([]);
+  });
+
+  test('is ignored when the view no longer has that checkbox', async () => {
+    const device = await createListDevice({ mappings: [MAPPINGS[0]] });
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(device.updateCell).not.toHaveBeenCalled();
+  });
+});
+
+describe('an offline toggle', () => {
+  test('survives a refresh that arrives before the write', async () => {
+    const device = await createListDevice();
+    await killDuring(device.updateCell, () => device.tapWidget(TOGGLE_MILK));
+    device.advanceMinutes(10);
+
+    const status = await device.refreshInBackground();
+
+    expect(status).toMatchObject({
+      fetchedAt: device.clock.getNow().getTime(),
+      pendingWriteCount: 1,
+    });
+    expect(await loadCheckboxLabels(device)).toContain('Untick Milk');
+  });
+
+  test('is sent at the next wake-up, although the project is not due', async () => {
+    const device = await createListDevice();
+    await toggleOffline(device);
+
+    await device.runBackgroundTask();
+
+    expect(listWrittenValues(device)).toEqual([true]);
+    expect(device.fetchRows).not.toHaveBeenCalled();
+  });
+
+  test('brings the next wake-up forward', async () => {
+    const device = await createListDevice();
+    await toggleOffline(device);
+
+    device.clock.setNow(new Date(2027, 0, 9, 10, 0));
+
+    expect(await getNextRefreshTime(device.services, device.projectId)).toEqual(
+      new Date(2027, 0, 9, 10, 15),
+    );
+  });
+
+  test('sends only the last of several values', async () => {
+    const device = await createListDevice();
+    await toggleOffline(device);
+    await toggleOffline(device);
+
+    await device.runBackgroundTask();
+
+    expect(listWrittenValues(device)).toEqual([false]);
+  });
+
+  test('is sent by the app after the widget process was killed while sending it', async () => {
+    const device = await createListDevice();
+    await killDuring(device.updateCell, () => device.tapWidget(TOGGLE_MILK));
+
+    await refreshDueProjects(device.services, { mode: 'app' });
+
+    expect(getColumnValues(device.source.getTable().rows, 'Done')).toEqual([true, false]);
+  });
+});
+
+describe('undo', () => {
+  const OPEN_ITEMS = { filters: [createFilter('Done', 'unchecked')] };
+
+  test('a second tap writes the previous value', async () => {
+    const device = await createListDevice();
+    await device.tapWidget(TOGGLE_MILK);
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(listWrittenValues(device)).toEqual([true, false]);
+  });
+
+  test('two simultaneous taps cancel out', async () => {
+    const device = await createListDevice();
+
+    await Promise.all([device.tapWidget(TOGGLE_MILK), device.tapWidget(TOGGLE_MILK)]);
+
+    expect(getColumnValues(device.source.getTable().rows, 'Done')).toEqual([false, false]);
+  });
+
+  test.each([
+    [1, ['Untick Milk', 'Tick Eggs']],
+    [6, ['Tick Eggs']],
+  ])(
+    '%i minutes after a row left the filter, a reload shows %j',
+    async (minuteCount, expectedLabels) => {
+      const device = await createListDevice(OPEN_ITEMS);
+      await device.tapWidget(TOGGLE_MILK);
+      device.advanceMinutes(minuteCount);
+
+      await device.refreshInBackground();
+
+      expect(await loadCheckboxLabels(device)).toEqual(expectedLabels);
+    },
+  );
+
+  test('the widget wakes up when the undo window ends', async () => {
+    const device = await createListDevice(OPEN_ITEMS);
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(await getNextRefreshTime(device.services, device.projectId)).toEqual(
+      new Date(2027, 0, 9, 9, 47),
+    );
+  });
+
+  test('another view shows the toggled row at once', async () => {
+    const doneView = createView({ mappings: MAPPINGS, filters: [createFilter('Done', 'checked')] });
+    const device = await createRefreshedDevice({
+      table: TABLE,
+      views: [{ ...VIEW, ...OPEN_ITEMS }, doneView],
+    });
+    await device.tapWidget(TOGGLE_MILK);
+
+    await device.tapWidget({ type: 'selectView', viewId: doneView.id });
+
+    expect(await loadCheckboxLabels(device)).toEqual(['Untick Milk']);
+  });
+
+  test.each(['2027-01-05', null])(
+    'a task last done on %s gets today, then that value again',
+    async (lastDone) => {
+      const table = createTable({
+        Task: ['Water', 'Dust'],
+        Last: [lastDone, '2027-01-01'],
+        Every: [3, 7],
+      });
+      const recurrence = { kind: 'interval', dateColumn: 'Last', intervalColumn: 'Every' } as const;
+      const device = await createListDevice({ mappings: [MAPPINGS[0]], recurrence }, table);
+      await device.tapWidget(TOGGLE_MILK);
+      device.advanceMinutes(60);
+      await device.refreshInBackground();
+
+      await device.tapWidget(TOGGLE_MILK);
+
+      expect(listWrittenValues(device)).toEqual(['2027-01-09', lastDone]);
+    },
+  );
+});
+
+describe('a refused toggle', () => {
+  test.each(['noAccess', 'rowMissing', 'rowAmbiguous', 'cellComputed', 'signInNeeded'] as const)(
+    'reverts and records %s',
+    async (code) => {
+      const device = await createListDevice();
+      device.source.failWith(code);
+
+      await device.tapWidget(TOGGLE_MILK);
+
+      expect(await loadCheckboxLabels(device)).toContain('Tick Milk');
+      expect(await device.loadStatus()).toMatchObject({ writeRefusal: code, pendingWriteCount: 0 });
+    },
+  );
+
+  test.each([
+    ['noAccess', "Couldn't save your tick"],
+    ['signInNeeded', 'Sign in to source'],
+  ] as const)('%s shows "%s" on the widget', async (code, warning) => {
+    const device = await createListDevice();
+    device.source.failWith(code);
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(await device.loadSummary()).toContain(warning);
+  });
+
+  test.each([
+    [400, 0],
+    [503, 1],
+  ])('with an unrecognised %i leaves %i writes pending', async (status, expectedCount) => {
+    const device = await createListDevice();
+    device.updateCell.mockRejectedValue(
+      new SourceResponseError('unavailable', { status, body: {} }),
+    );
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect((await device.loadStatus()).pendingWriteCount).toBe(expectedCount);
+  });
+
+  test('on a computed column makes no request', async () => {
+    const columns = TABLE.columns.map((column) => ({ ...column, isComputed: true }));
+    const device = await createListDevice({}, { ...TABLE, columns });
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(device.updateCell).not.toHaveBeenCalled();
+  });
+
+  test.each<[string, (device: SyncDevice) => Promise<unknown>]>([
+    ['a dismissal', ({ services, projectId }) => dismissWriteRefusals(services, projectId)],
+    ['the next toggle', (device) => device.tapWidget(TOGGLE_MILK)],
+    ['a refresh that proves the sign-in', (device) => device.refreshInApp()],
+  ])('is forgotten after %s', async (_name, resolveRefusal) => {
+    const device = await createListDevice();
+    device.source.failWith('signInNeeded');
+    await device.tapWidget(TOGGLE_MILK);
+    device.source.failWith(null);
+
+    await resolveRefusal(device);
+
+    expect((await device.loadStatus()).writeRefusal).toBeNull();
+  });
+});
