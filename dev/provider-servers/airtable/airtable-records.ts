@@ -7,7 +7,6 @@ import {
   type FormulaSyntax,
   readValue,
 } from '@/dev/provider-servers/database/database-cells';
-import { encodeFileKey } from '@/dev/provider-servers/database/hosted-files';
 import { createHexString } from '@/dev/provider-servers/ids';
 import type { StoredColumn, StoredRow, StoredSheet } from '@/dev/provider-servers/store';
 import type { CellValue } from '@/engine/table/table';
@@ -29,7 +28,7 @@ export interface RecordFormat {
 /** The id lasts as long as the file does, and every response has a new URL. */
 function serializeAttachment(storedUrl: string, origin: string): object {
   const expiresAt = Date.now() + ATTACHMENT_URL_LIFETIME_MS;
-  const url = `${origin}/airtable/files/${expiresAt}/${createHexString(22)}/${encodeFileKey(storedUrl)}`;
+  const url = `${origin}/airtable/files/${expiresAt}/${createHexString(22)}/${storedUrl}`;
   return {
     id: `att${createHash('sha256').update(storedUrl).digest('hex').slice(0, 14)}`,
     url,

@@ -223,8 +223,8 @@ export function createAirtableRoutes(store: ProviderStore): Hono {
   addAccountRoutes(app, store);
   addSchemaRoutes(app, store);
   addRecordRoutes(app, store);
-  app.get('/files/:expiresAt/:signature/:key', (context) =>
-    serveHostedFile(context, context.req.param('key'), Number(context.req.param('expiresAt'))),
+  app.get('/files/:expiresAt/:signature/:url{.+}', (context) =>
+    serveHostedFile(context, Number(context.req.param('expiresAt'))),
   );
   return app;
 }

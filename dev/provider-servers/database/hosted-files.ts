@@ -1,14 +1,9 @@
 import type { Context } from 'hono';
 
-/** A path segment that stands for the stored image URL. */
-export function encodeFileKey(url: string): string {
-  return Buffer.from(url).toString('base64url');
-}
-
-/** `expiresAt` is in epoch milliseconds. */
-export function serveHostedFile(context: Context, fileKey: string, expiresAt: number): Response {
-  if (expiresAt > Date.now()) {
-    return context.redirect(Buffer.from(fileKey, 'base64url').toString());
-  }
-  return context.text('Request has expired', 403);
+/** Answers a route whose `url` parameter is the stored image. `expiresAt` is in epoch milliseconds. */
+export function serveHostedFile(context: Context, expiresAt: number): Response {
+  const url = context.req.param('url');
+  return url && expiresAt > Date.now()
+    ? context.redirect(url)
+    : context.text('Request has expired', 403);
 }

@@ -3,7 +3,6 @@ import {
   type FormulaSyntax,
   readValue,
 } from '@/dev/provider-servers/database/database-cells';
-import { encodeFileKey } from '@/dev/provider-servers/database/hosted-files';
 import { createHexString } from '@/dev/provider-servers/ids';
 import type { DataSource, Page } from '@/dev/provider-servers/notion/notion-access';
 import type {
@@ -74,7 +73,7 @@ function serializeFile(url: string, origin: string): object {
     'X-Amz-Signature': createHexString(32),
   });
   const file = {
-    url: `${origin}/notion/files/${encodeFileKey(url)}?${signature}`,
+    url: `${origin}/notion/files/${url}?${signature}`,
     expiry_time: new Date(Date.now() + FILE_URL_LIFETIME_SECONDS * 1000).toISOString(),
   };
   return { name, type: 'file', file };

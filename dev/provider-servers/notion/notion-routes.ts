@@ -100,10 +100,10 @@ export function createNotionRoutes(store: ProviderStore): Hono {
 
   addNotionOAuthRoutes(app, store);
 
-  app.get('/files/:key', (context) => {
+  app.get('/files/:url{.+}', (context) => {
     const signedAt = Date.parse(context.req.query('X-Amz-Date') ?? '');
     const lifetimeMs = Number(context.req.query('X-Amz-Expires')) * 1000;
-    return serveHostedFile(context, context.req.param('key'), signedAt + lifetimeMs);
+    return serveHostedFile(context, signedAt + lifetimeMs);
   });
 
   app.post('/v1/search', async (context) => {

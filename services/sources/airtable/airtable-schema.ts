@@ -2,7 +2,7 @@ import { findColumn } from '@/engine/table/columns';
 import { hashText } from '@/engine/table/hash-text';
 import type { AirtableApi, TableLocation } from '@/services/sources/airtable/airtable-api';
 import type { FieldSchema } from '@/services/sources/airtable/airtable-types';
-import { type AirtableField, describeField } from '@/services/sources/airtable/field-types';
+import { type AirtableField, describeFields } from '@/services/sources/airtable/field-types';
 import { SourceError, SourceResponseError } from '@/services/sources/source-error';
 import type { RequestLimits } from '@/services/sources/source-provider';
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
@@ -35,11 +35,12 @@ function getSchemaFile({ sourceRef, sheetId }: TableLocation): StoredFile {
   return { name: `airtable-schema.${hashText(`${sourceRef}/${sheetId}`)}.json`, version: 1 };
 }
 
-/** A request that is refused with 422 changes nothing, so repeating it is safe. */
+/** A changed field gives 422 and a deleted table 403. Neither writes, so repeating is safe. */
 function mayBeStale(error: unknown): boolean {
-  const isInvalid =
-    error instanceof SourceResponseError && error.status === 422 && error.code !== 'rowMissing';
-  return isInvalid || error instanceof StaleSchemaError;
+  if (error instanceof SourceResponseError) {
+    return [403, 422].includes(error.status) && error.code !== 'rowMissing';
+  }
+  return error instanceof StaleSchemaError;
 }
 
 async function readCachedFields(
@@ -83,7 +84,7 @@ export async function runWithFields<Result>(
   const cachedFields = await readCachedFields(platform, request);
   if (cachedFields) {
     try {
-      return await operation(cachedFields.map(describeField));
+      return await operation(describeFields(cachedFields));
     } catch (error) {
       if (!mayBeStale(error)) {
         throw error;
@@ -91,5 +92,5 @@ export async function runWithFields<Result>(
     }
   }
   const fields = await fetchFields(platform, api, request);
-  return operation(fields.map(describeField));
+  return operation(describeFields(fields));
 }

@@ -7,6 +7,7 @@ export interface FieldType {
     readonly symbol?: string;
     readonly max?: number;
     readonly durationFormat?: string;
+    readonly formula?: string;
     readonly choices?: readonly { readonly name: string }[];
     /** The type of a computed field's values. Null when its formula is invalid. */
     readonly result?: FieldType | null;

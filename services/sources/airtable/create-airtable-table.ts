@@ -13,7 +13,7 @@ import type {
 } from '@/engine/templates/template-table';
 import type { AirtableApi, TableLocation } from '@/services/sources/airtable/airtable-api';
 import type { TableSchema } from '@/services/sources/airtable/airtable-types';
-import { describeField } from '@/services/sources/airtable/field-types';
+import { describeFields } from '@/services/sources/airtable/field-types';
 import { createRecordFields } from '@/services/sources/airtable/write-fields';
 import { getExampleValues } from '@/services/sources/database/field-values';
 import type { SourceSheet, TemplateTableRequest } from '@/services/sources/source-provider';
@@ -66,7 +66,7 @@ async function addExampleRows(
   schema: TableSchema,
   rows: TemplateTable['rows'],
 ): Promise<void> {
-  const fields = schema.fields.map(describeField);
+  const fields = describeFields(schema.fields);
   const records = rows.map((cells) => createRecordFields(getExampleValues(fields, cells)));
   for (let index = 0; index < records.length; index += MAX_BATCH_SIZE) {
     await api.createRecords(location, records.slice(index, index + MAX_BATCH_SIZE));

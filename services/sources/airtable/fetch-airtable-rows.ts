@@ -50,14 +50,12 @@ async function fetchRecords(
   api: AirtableApi,
   request: RowsRequest,
   fields: readonly AirtableField[],
-  primaryField: AirtableField,
 ): Promise<FetchedRecord[]> {
   const { options, locale } = request;
-  // An empty list would request every field.
-  const requestedFields = fields.length > 0 ? fields : [primaryField];
-  const fieldIds = new Set(requestedFields.map(({ schema }) => schema.id));
+
+  const fieldIds = new Set(fields.map(({ schema }) => schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
-  const query = { fields: requestedFields.map(({ name }) => name) };
+  const query = { fields: fields.map(({ name }) => name) };
   const records: FetchedRecord[] = [];
   await visitPages(api, request, query, (page) => {
     for (const { id, createdTime, fields: values } of page.records) {
@@ -122,7 +120,7 @@ export async function fetchAirtableRows(
     columnCount: allFields.length,
     retainedColumnCount: fields.length,
   });
-  const records = await fetchRecords(api, request, fields, allFields[0]);
+  const records = await fetchRecords(api, request, fields);
   await resolveLinks(api, request, fields, records);
-  return buildTable(fields, records, request.locale);
+  return buildTable(fields, records, { ...request.options, locale: request.locale });
 }

@@ -5,6 +5,9 @@ export interface AirtableField extends DatabaseField {
   readonly schema: FieldSchema;
 }
 
+/** The guard that a template's formula has against blank operands. */
+const TEMPLATE_FORMULA_PATTERN = /^IF\(OR\(.+\),\s*ERROR\(\),/;
+
 /** An unlisted field is read-only, and its cells decide its column type. */
 const TRAITS_BY_TYPE: Partial<Record<string, FieldTraits>> = {
   singleLineText: { inputType: 'text' },
@@ -34,7 +37,7 @@ export function getValueType(field: FieldType): FieldType {
   return field.options?.result ?? field;
 }
 
-export function describeField(schema: FieldSchema): AirtableField {
+function describeField(schema: FieldSchema): AirtableField {
   return {
     name: schema.name,
     type: TRAITS_BY_TYPE[getValueType(schema).type]?.type,
@@ -42,4 +45,16 @@ export function describeField(schema: FieldSchema): AirtableField {
     options: schema.options?.choices?.map(({ name }) => name),
     schema,
   };
+}
+
+/** The API cannot set a formula's format, and the templates' formulas are amounts. */
+function addCurrencyFormat(schema: FieldSchema, currencyField: FieldType | undefined): FieldSchema {
+  const { formula = '', result } = schema.options ?? {};
+  const needsFormat = result?.type === 'number' && TEMPLATE_FORMULA_PATTERN.test(formula);
+  return needsFormat && currencyField ? { ...schema, options: { result: currencyField } } : schema;
+}
+
+export function describeFields(schemas: readonly FieldSchema[]): AirtableField[] {
+  const currencyField = schemas.find(({ type }) => type === 'currency');
+  return schemas.map((schema) => describeField(addCurrencyFormat(schema, currencyField)));
 }

@@ -1,5 +1,7 @@
 import type { ColumnDefinition } from '@/engine/table/build-column';
-import { findColumn } from '@/engine/table/columns';
+import { findColumn, selectColumns } from '@/engine/table/columns';
+import type { GridOptions } from '@/engine/table/grid';
+import { isBlankRow } from '@/engine/table/grid-cells';
 import { normalizeRecords, type SourceRecord } from '@/engine/table/normalize-records';
 import type { Table } from '@/engine/table/table';
 
@@ -13,7 +15,10 @@ export interface FieldTraits extends Pick<ColumnDefinition, 'type'> {
 /** A Notion property or an Airtable field. */
 export interface DatabaseField extends FieldTraits, Pick<ColumnDefinition, 'name' | 'options'> {}
 
-/** Keeps the schema's order. Unknown names in `keepColumns` are ignored. */
+/**
+ * The fields to request: those in `keepColumns`, and always the first, the primary field, which
+ * shows whether a record is empty.
+ */
 export function selectFields<Field extends DatabaseField>(
   fields: readonly Field[],
   keepColumns: readonly string[] | undefined,
@@ -21,18 +26,21 @@ export function selectFields<Field extends DatabaseField>(
   if (keepColumns === undefined) {
     return fields;
   }
-  const keptFields = new Set(keepColumns.map((name) => findColumn(fields, name)));
+  const keptFields = new Set([fields[0], ...keepColumns.map((name) => findColumn(fields, name))]);
   return fields.filter((field) => keptFields.has(field));
 }
 
+/** Drops the empty records, and the primary field unless `keepColumns` has it. */
 export function buildTable(
   fields: readonly DatabaseField[],
   records: readonly SourceRecord[],
-  locale: string,
+  { locale, keepColumns }: Pick<GridOptions, 'locale' | 'keepColumns'>,
 ): Table {
   const definitions = fields.map((field) => ({
     ...field,
     isComputed: field.inputType === undefined,
   }));
-  return normalizeRecords(definitions, records, { locale });
+  const filledRecords = records.filter(({ cells }) => !isBlankRow(cells));
+  const table = normalizeRecords(definitions, filledRecords, { locale });
+  return keepColumns ? selectColumns(table, keepColumns) : table;
 }

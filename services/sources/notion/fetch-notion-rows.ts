@@ -1,4 +1,4 @@
-import { findColumn, selectColumns } from '@/engine/table/columns';
+import { findColumn, isSameColumnName, selectColumns } from '@/engine/table/columns';
 import type { GridRow } from '@/engine/table/grid';
 import type { SourceRecord } from '@/engine/table/normalize-records';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
@@ -22,10 +22,14 @@ const PAGE_FIELDS: readonly PageField[] = [
   { name: 'Page icon', key: 'icon' },
 ];
 
-/** The cover and the icon are further columns, unless a property has that name or no room is left. */
-function getPageFields(properties: readonly NotionProperty[]): PageField[] {
-  const fields = PAGE_FIELDS.filter(({ name }) => findColumn(properties, name) === null);
-  return fields.slice(0, MAX_COLUMN_COUNT - properties.length);
+/** The cover and the icon become columns, within the column limit. A property's name wins. */
+function getPageFields(
+  properties: readonly NotionProperty[],
+  keepColumns: readonly string[] | undefined,
+): PageField[] {
+  return PAGE_FIELDS.filter(({ name }) => findColumn(properties, name) === null)
+    .slice(0, MAX_COLUMN_COUNT - properties.length)
+    .filter(({ name }) => keepColumns?.some((column) => isSameColumnName(column, name)) ?? true);
 }
 
 /** Matches by id, so that a rename between two requests loses no cell. */
@@ -49,7 +53,7 @@ export async function fetchNotionRows(
 ): Promise<Table> {
   const allProperties = readProperties(await api.getDataSource(dataSourceId, options));
   const properties = selectFields(allProperties, options.keepColumns);
-  const pageFields = selectFields(getPageFields(allProperties), options.keepColumns);
+  const pageFields = getPageFields(allProperties, options.keepColumns);
   const columnCounts = {
     columnCount: allProperties.length,
     retainedColumnCount: properties.length,
@@ -77,7 +81,7 @@ export async function fetchNotionRows(
     cursor = result.nextCursor;
   } while (cursor !== null);
 
-  const table = buildTable([...properties, ...pageFields], records, locale);
+  const table = buildTable([...properties, ...pageFields], records, { ...options, locale });
   if (options.keepColumns) {
     return table;
   }
