@@ -33,7 +33,7 @@ export function defineFlashCard(labels: TemplateLabels): TemplateDefinition {
       { name: back, type: 'text' },
       { name: learned, type: 'checkbox' },
     ],
-    rows: Object.values(examples).map((card) => [card.front, card.back, false]),
+    rows: Object.values(examples).map((card) => [card.front, card.back, card === examples.stroll]),
     widgets: [
       {
         name: widgets.card,

@@ -81,8 +81,8 @@ export function defineStockPortfolio(labels: TemplateLabels): TemplateDefinition
             layout: 'card',
             cardArrangement: '2x1',
             mappings: [
-              { slot: 'cell1', column: value },
-              { slot: 'cell2', column: gain },
+              { slot: 'cell1', column: gain },
+              { slot: 'cell2', column: value },
             ],
             aggregation: SUM,
           },
