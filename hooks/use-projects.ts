@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Project } from '@/engine/configuration';
-import { DEVICE_KEY } from '@/hooks/query-keys';
+import { DEVICE_KEY, SYNC_KEY } from '@/hooks/query-keys';
+import { usePublishProjectChanges } from '@/hooks/use-project-changes';
 import { useServices } from '@/hooks/use-services';
 import { loadProjects } from '@/services/projects/load-projects';
+import { pullProjects } from '@/services/projects/pull-projects';
 
 const PROJECTS_KEY = [...DEVICE_KEY, 'projects'];
 
@@ -20,5 +22,19 @@ export function useProject(projectId: string): UseQueryResult<Project | null> {
     queryKey: PROJECTS_KEY,
     queryFn: () => loadProjects(services),
     select: (projects) => projects.find(({ id }) => id === projectId) ?? null,
+  });
+}
+
+/** Fetches the server's projects into the cache. Its data is the ids of those that changed. */
+export function useProjectsPull(): UseQueryResult<string[]> {
+  const services = useServices();
+  const publishProjectChanges = usePublishProjectChanges();
+  return useQuery({
+    queryKey: [...SYNC_KEY, 'projects'],
+    queryFn: async () => {
+      const changedIds = await pullProjects(services);
+      await publishProjectChanges(changedIds);
+      return changedIds;
+    },
   });
 }

@@ -1,0 +1,39 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { DEVICE_KEY } from '@/hooks/query-keys';
+import { useServices } from '@/hooks/use-services';
+import { applyProjectChange, syncProjectChange } from '@/services/sync/apply-project-change';
+
+/**
+ * Returns a function that brings the screens, snapshots and widgets in line with changed projects.
+ * It resolves once the device is up to date. The part that needs the network follows afterwards.
+ */
+export function usePublishProjectChanges(): (projectIds: readonly string[]) => Promise<void> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+
+  async function showChanges(): Promise<void> {
+    await queryClient.invalidateQueries({ queryKey: DEVICE_KEY });
+    await services.homeScreen.redrawWidgets();
+  }
+
+  async function syncChanges(projectIds: readonly string[]): Promise<void> {
+    for (const projectId of projectIds) {
+      await syncProjectChange(services, projectId);
+    }
+    await showChanges();
+  }
+
+  return async (projectIds) => {
+    if (projectIds.length === 0) {
+      return;
+    }
+    const { reportError } = services.crashReporter;
+    // The change itself is stored, and the next refresh rebuilds the files that derive from it.
+    for (const projectId of projectIds) {
+      await applyProjectChange(services, projectId).catch(reportError);
+    }
+    await showChanges().catch(reportError);
+    syncChanges(projectIds).catch(reportError);
+  };
+}
