@@ -1,0 +1,67 @@
+import '@/dev/browser/preview.css';
+
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+
+import { Root } from '@/app/root';
+import { API_URL, PROVIDERS_URL } from '@/dev/addresses';
+import { DevPage, HomeScreenPage, WorkbenchPage } from '@/dev/browser/dev-pages';
+import { createFakeImageCache } from '@/dev/browser/fake-image-cache';
+import { createFakeQrScanner } from '@/dev/browser/fake-qr-scanner';
+import { createFakeFileStorage, createFakeSecureStorage } from '@/dev/browser/fake-storage';
+import { createDevEndpoints } from '@/dev/endpoints';
+import { createFakeBilling } from '@/dev/fake-billing';
+import { GalleryScreen } from '@/dev/gallery/gallery-screen';
+import { createFakeHomeScreen } from '@/dev/home-screen/fake-home-screen';
+import type { AppServices } from '@/services/app-services';
+import { createWidgetServices } from '@/services/create-widget-services';
+
+const OAUTH_RETURN_PATH = '/oauth';
+const MIN_WORKBENCH_WIDTH = 860;
+
+function createBrowserServices(): AppServices {
+  const fileStorage = createFakeFileStorage();
+  const returnUrl = `${location.origin}${OAUTH_RETURN_PATH}`;
+  return {
+    ...createWidgetServices({
+      http: axios.create({ adapter: 'fetch' }),
+      endpoints: createDevEndpoints({ apiUrl: API_URL, providersUrl: PROVIDERS_URL, returnUrl }),
+      secureStorage: createFakeSecureStorage(),
+      fileStorage,
+      imageCache: createFakeImageCache(),
+      clock: {
+        getNow: () => new Date(),
+        sleep: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+      },
+      locale: navigator.language,
+    }),
+    billing: createFakeBilling(fileStorage),
+    homeScreen: createFakeHomeScreen(fileStorage),
+    qrScanner: createFakeQrScanner(fileStorage),
+    crashReporter: { reportError: console.error },
+  };
+}
+
+function selectDevPage(services: AppServices): ReactNode {
+  if (location.pathname === '/gallery') {
+    return <GalleryScreen />;
+  }
+  if (location.pathname === '/home-screen') {
+    return <HomeScreenPage services={services} />;
+  }
+  return window.innerWidth >= MIN_WORKBENCH_WIDTH ? <WorkbenchPage services={services} /> : null;
+}
+
+export function startBrowserPreview(): void {
+  if (location.pathname === OAUTH_RETURN_PATH) {
+    maybeCompleteAuthSession();
+    return;
+  }
+  const services = createBrowserServices();
+  const devPage = selectDevPage(services);
+  registerRootComponent(() =>
+    devPage === null ? <Root services={services} /> : <DevPage>{devPage}</DevPage>,
+  );
+}
