@@ -213,7 +213,7 @@ function limitSeries(points: readonly ChartPoint[], maxCount: number): readonly 
   return isChronological ? points.slice(-maxCount) : points.slice(0, maxCount);
 }
 
-/** Dates and short names get upright bars. Names too long to stand under a bar get level ones. */
+/** Bars are vertical for dates and for names that fit below them, and horizontal otherwise. */
 export function drawBarChart(context: LayoutContext, { points }: ChartData): LayoutOutput {
   const { theme, frame } = context;
   if (points[0].day !== null) {
@@ -221,7 +221,10 @@ export function drawBarChart(context: LayoutContext, { points }: ChartData): Lay
       points,
       Math.max(1, countFittingItems(frame.width, MIN_COLUMN_WIDTH)),
     );
-    return { nodes: drawColumns(context, shownPoints) };
+    return {
+      nodes: drawColumns(context, shownPoints),
+      hiddenItemCount: points.length - shownPoints.length,
+    };
   }
   const columnWidth = frame.width / points.length;
   const labelStyle = getCaptionStyle(theme);

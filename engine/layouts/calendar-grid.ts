@@ -3,7 +3,7 @@ import type { FormattedRow } from '@/engine/pipeline/pipeline-result';
 import { formatCalendarDay } from '@/engine/scene/date-format';
 import { alignFrame, alignSquare, splitBottom, splitGrid, splitTop } from '@/engine/scene/frames';
 import type { Frame, SceneNode } from '@/engine/scene/scene';
-import { drawAccentFill, drawCapsule } from '@/engine/scene/shapes';
+import { drawAccentFill, drawDot } from '@/engine/scene/shapes';
 import {
   drawText,
   getBodyStyle,
@@ -18,8 +18,8 @@ export interface CalendarItem {
   readonly row: FormattedRow;
 }
 
-const DOT_SIZE = 3.6;
-const DOT_SPACING = 5.6;
+const DOT_SIZE = 4;
+const DOT_SPACING = 6;
 const MAX_DOT_COUNT = 3;
 const DISC_SIZE_EMS = 1.85;
 const NUMBER_SCALE = 0.95;
@@ -62,7 +62,7 @@ function drawDay(
     ...(day === today ? [drawAccentFill(theme, discFrame)] : []),
     ...drawText(String(splitDay(day).dayOfMonth), numberFrame, day === today ? todayStyle : style),
     ...dotFrames.map((dotFrame, index) =>
-      drawCapsule(alignSquare(dotFrame, DOT_SIZE), getItemColor(context, items[index])),
+      drawDot(dotFrame, DOT_SIZE, getItemColor(context, items[index])),
     ),
   ];
 }

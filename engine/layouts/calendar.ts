@@ -113,7 +113,7 @@ function drawMonth(context: LayoutContext, items: readonly CalendarItem[]): Over
     measureGridHeight(context, weekCount),
     lowerFrame.height * MAX_MONTH_SHARE,
   );
-  const [gridFrame, itemsFrame] = splitTop(lowerFrame, gridHeight);
+  const [gridFrame, itemsFrame] = splitTop(lowerFrame, gridHeight, SECTION_GAP);
   const isInMonth = (day: string): boolean => day >= monthStart && day < monthEnd;
   const nodes = [
     ...drawFittedText(

@@ -34,7 +34,9 @@ import { measureText } from '@/engine/scene/text-metrics';
 
 const CARD_PADDING = 8;
 const WIDE_CARD_PADDING = 12;
-const MAX_HINT_HEIGHT = 28;
+const TOP_PADDING_SHARE = 0.11;
+const MAX_TOP_PADDING = 16;
+const MAX_HINT_HEIGHT = 44;
 const HINT_HEIGHT_SHARE = 0.28;
 const HINT_ICON_WIDTH_EMS = 1.4;
 const SPEECH_BUTTON_WIDTH = 36;
@@ -63,7 +65,10 @@ function drawHint(text: string, frame: Frame, style: TextStyle): SceneNode[] {
 
 function drawFace(context: LayoutContext, cell: Cell, frame: Frame): SceneNode[] {
   const { theme, size, state } = context;
-  const [, contentFrame] = splitTop(frame, Math.min(CARD_PADDING, frame.height / 8));
+  const [, contentFrame] = splitTop(
+    frame,
+    Math.min(frame.height * TOP_PADDING_SHARE, MAX_TOP_PADDING),
+  );
   if (cell.render === 'image') {
     return drawImage(theme, cell.image, contentFrame);
   }

@@ -2,7 +2,14 @@ import { readText } from '@/engine/layouts/cell';
 import { type LayoutContext, type LayoutOutput, limitFontSize } from '@/engine/layouts/layout';
 import { drawSections, type Line } from '@/engine/layouts/sections';
 import type { FormattedRow } from '@/engine/pipeline/pipeline-result';
-import { alignFrame, insetFrame, isWide, splitColumns, sumNumbers } from '@/engine/scene/frames';
+import {
+  alignFrame,
+  insetFrame,
+  isTall,
+  isWide,
+  splitColumns,
+  sumNumbers,
+} from '@/engine/scene/frames';
 import { drawSurface, TILE_GAP } from '@/engine/scene/shapes';
 import {
   drawText,
@@ -13,6 +20,7 @@ import {
 } from '@/engine/scene/text';
 import { measureText } from '@/engine/scene/text-metrics';
 
+const LARGE_METRICS = { fontScale: 1.05, horizontalPaddingEms: 0.9, verticalPaddingEms: 0.5 };
 const WIDE_METRICS = { fontScale: 0.95, horizontalPaddingEms: 0.72, verticalPaddingEms: 0.38 };
 const NARROW_METRICS = { fontScale: 0.88, horizontalPaddingEms: 0.5, verticalPaddingEms: 0.26 };
 const MAX_STRETCH_EMS = 0.35;
@@ -28,7 +36,8 @@ function createChipLine(
   maxHeight: number,
 ): Line {
   const { theme, size } = context;
-  const metrics = isWide(size) ? WIDE_METRICS : NARROW_METRICS;
+  const wideMetrics = isTall(size) ? LARGE_METRICS : WIDE_METRICS;
+  const metrics = isWide(size) ? wideMetrics : NARROW_METRICS;
   const fontSize = theme.fontSize * metrics.fontScale;
   const horizontalPadding = metrics.horizontalPaddingEms * theme.fontSize;
   const verticalPadding = metrics.verticalPaddingEms * theme.fontSize;

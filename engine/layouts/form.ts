@@ -13,6 +13,7 @@ import {
   clampNumber,
   countFittingItems,
   insetFrame,
+  isTall,
   isWide,
   shrinkLengths,
   splitGrid,
@@ -35,7 +36,9 @@ import {
 import { measureWidestText } from '@/engine/scene/text-metrics';
 
 const ROW_PADDING_EMS = 0.25;
-const MAX_STRETCH_EMS = 2;
+const MAX_STRETCH_EMS = 3.2;
+const MAX_ROOMY_FIELD_COUNT = 5;
+const ROOMY_FONT_SCALE = 1.25;
 const COLUMN_GAP_EMS = 0.7;
 const MAX_LABEL_SHARE = 0.36;
 const MIN_STACKED_WIDTH_EMS = 6.5;
@@ -156,7 +159,15 @@ function drawStackedFields(
 }
 
 export function drawForm(baseContext: LayoutContext): LayoutOutput {
-  const context = limitFontSize(baseContext, { lineCount: 2, emCount: 4 });
+  const isRoomy =
+    isTall(baseContext.size) &&
+    isWide(baseContext.size) &&
+    Object.keys(baseContext.result.slots).length <= MAX_ROOMY_FIELD_COUNT;
+  const context = limitFontSize(baseContext, {
+    lineCount: 2,
+    emCount: 5,
+    scale: isRoomy ? ROOMY_FONT_SCALE : 1,
+  });
   const { theme, frame, size, result } = context;
   const cells = readCells(context, getCurrentRow(result));
   const paging = getPaging(result);

@@ -1,7 +1,7 @@
 import { readText } from '@/engine/layouts/cell';
 import { isSideBySide, splitFigure } from '@/engine/layouts/figure';
+import { DIAL_ASPECT_RATIO, drawDial, type Gauge } from '@/engine/layouts/gauge-dial';
 import {
-  countSkippedCells,
   drawBodyMessage,
   getCurrentRow,
   getPaging,
@@ -9,22 +9,13 @@ import {
   type LayoutOutput,
   limitFontSize,
 } from '@/engine/layouts/layout';
-import {
-  alignFrame,
-  insetFrame,
-  isTall,
-  isWide,
-  splitBottom,
-  splitGrid,
-  splitTop,
-} from '@/engine/scene/frames';
-import { formatGauge, type GaugeTexts, getGaugeReading } from '@/engine/scene/gauge-reading';
+import { countSkippedCells, getTotalColor } from '@/engine/layouts/totals';
+import { insetFrame, isTall, isWide, splitBottom, splitGrid } from '@/engine/scene/frames';
+import { formatGauge, getGaugeReading } from '@/engine/scene/gauge-reading';
 import { fillLabel } from '@/engine/scene/labels';
-import { parsePath } from '@/engine/scene/paths';
-import type { Frame, PathNode, SceneNode } from '@/engine/scene/scene';
+import type { Frame, SceneNode } from '@/engine/scene/scene';
 import { drawSurface, TILE_GAP } from '@/engine/scene/shapes';
 import {
-  drawFittedText,
   drawText,
   drawTextStack,
   fitTextStyle,
@@ -35,78 +26,16 @@ import {
   getSecondaryStyle,
   measureTextHeight,
   type StyledText,
+  type TextStyle,
 } from '@/engine/scene/text';
 
-interface Gauge extends GaugeTexts {
-  readonly fraction: number;
-  readonly title: string;
-  readonly ruleColor: string | null;
-}
-
-const SWEEP_ANGLE = (4 * Math.PI) / 3;
-const TRACK_OPACITY = 0.16;
-const MIN_VISIBLE_FRACTION = 0.001;
-const DIAL_MARGIN = 2;
-// Shares of the dial's width.
-const STROKE_SHARE = 0.1;
-const HEIGHT_SHARE = 0.78;
-const PERCENT_BOX = { top: 0.3, width: 0.64, height: 0.29 };
-const TARGET_BOX = { top: 0.59, width: 0.64, height: 0.15 };
-/** A narrower dial has no room for the target below the percentage. */
-const MIN_TARGET_DIAL_WIDTH = 80;
-
-const PERCENT_SCALE = 2;
-const TALL_PERCENT_SCALE = 4;
 const VALUE_SCALE = 1.9;
+const SMALL_TITLE_SCALE = 0.85;
+const LARGE_TITLE_SCALE = 1.15;
 const STATISTIC_SCALE = 1.4;
 const STATISTIC_LINE_COUNT = 3.4;
 const MAX_TITLE_SHARE = 0.3;
 const SECTION_GAP = 8;
-
-function drawArc(frame: Frame, fraction: number, color: string, opacity: number): PathNode {
-  const strokeWidth = frame.width * STROKE_SHARE;
-  const center = frame.width / 2;
-  const radius = center - strokeWidth / 2;
-  const formatPoint = (angle: number): string =>
-    `${center + radius * Math.sin(angle)} ${center - radius * Math.cos(angle)}`;
-  const startAngle = -SWEEP_ANGLE / 2;
-  const sweepAngle = SWEEP_ANGLE * fraction;
-  const largeArcFlag = sweepAngle > Math.PI ? 1 : 0;
-  const arc = `A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(startAngle + sweepAngle)}`;
-  const commands = parsePath(`M${formatPoint(startAngle)}${arc}`);
-  return { type: 'path', frame, color, opacity, strokeWidth, commands };
-}
-
-function drawDial(
-  context: LayoutContext,
-  gauge: Gauge,
-  area: Frame,
-  hasTarget: boolean,
-): SceneNode[] {
-  const { theme, size, labels } = context;
-  const width = Math.min(area.width, (area.height - 2 * DIAL_MARGIN) / HEIGHT_SHARE);
-  const frame = alignFrame(area, { width, height: width * HEIGHT_SHARE });
-  const getBoxFrame = (box: typeof PERCENT_BOX): Frame => ({
-    ...alignFrame(frame, { width: width * box.width, height: width * box.height }),
-    y: frame.y + width * box.top,
-  });
-  const centred = { align: 'center', lineLimit: 1 } as const;
-  const scale = isTall(size) ? TALL_PERCENT_SCALE : PERCENT_SCALE;
-  const percentStyle = { ...getHeadlineStyle(theme, scale, gauge.ruleColor), ...centred };
-  const arcColor = gauge.ruleColor === null ? theme.colors.accent : percentStyle.color;
-  const target =
-    hasTarget && width >= MIN_TARGET_DIAL_WIDTH
-      ? fillLabel(labels.ofTarget, { value: gauge.max })
-      : '';
-  return [
-    drawArc(frame, 1, theme.colors.text, TRACK_OPACITY),
-    ...(gauge.fraction >= MIN_VISIBLE_FRACTION
-      ? [drawArc(frame, gauge.fraction, arcColor, 1)]
-      : []),
-    ...drawFittedText(gauge.percent, getBoxFrame(PERCENT_BOX), percentStyle),
-    ...drawFittedText(target, getBoxFrame(TARGET_BOX), { ...getSecondaryStyle(theme), ...centred }),
-  ];
-}
 
 function createFigureText(
   context: LayoutContext,
@@ -121,7 +50,7 @@ function createFigureText(
 
 function drawSideBySide(context: LayoutContext, gauge: Gauge): SceneNode[] {
   const { theme, labels } = context;
-  const [dialFrame, textFrame] = splitFigure(context, 1 / HEIGHT_SHARE);
+  const [dialFrame, textFrame] = splitFigure(context, DIAL_ASPECT_RATIO);
   const texts = [
     { text: gauge.title, style: getBodyStyle(theme, gauge.ruleColor) },
     createFigureText(context, gauge, gauge.value, VALUE_SCALE, textFrame),
@@ -153,13 +82,14 @@ function drawStacked(context: LayoutContext, gauge: Gauge): SceneNode[] {
   const gap = isLarge ? SECTION_GAP : 0;
   const statisticsHeight = isLarge ? STATISTIC_LINE_COUNT * getLineHeight(theme) : 0;
   const [statisticsFrame, upperFrame] = splitBottom(frame, statisticsHeight, gap);
-  const titleStyle = {
-    ...(isLarge ? getBodyStyle : getSecondaryStyle)(theme, gauge.ruleColor),
-    lineLimit: theme.lineLimit,
+  const titleStyle: TextStyle = {
+    ...getHeadlineStyle(theme, isLarge ? LARGE_TITLE_SCALE : SMALL_TITLE_SCALE, gauge.ruleColor),
+    fontWeight: 'medium',
+    align: 'center',
   };
   const maxTitleSize = { width: frame.width, height: upperFrame.height * MAX_TITLE_SHARE };
   const titleHeight = measureTextHeight(gauge.title, maxTitleSize, titleStyle);
-  const [titleFrame, dialFrame] = splitTop(upperFrame, titleHeight, gap);
+  const [titleFrame, dialFrame] = splitBottom(upperFrame, titleHeight + gap);
   return [
     ...drawText(gauge.title, titleFrame, titleStyle),
     ...drawDial(context, gauge, dialFrame, true),
@@ -186,7 +116,7 @@ export function drawGauge(baseContext: LayoutContext): LayoutOutput {
     ...formatGauge(reading, view, result, locale),
     fraction: reading.fraction,
     title: row ? readText(context, row, 'title') : '',
-    ruleColor: row?.textColor ?? null,
+    ruleColor: row ? row.textColor : getTotalColor(context, 'value'),
   };
   const draw = isSideBySide(context) ? drawSideBySide : drawStacked;
   return { nodes: draw(context, gauge), ...status };

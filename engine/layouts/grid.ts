@@ -31,13 +31,29 @@ const MIN_NARROW_TILE_WIDTH_EMS = 4.4;
 const HORIZONTAL_PADDING_SHARE = 0.09;
 const VERTICAL_PADDING_EMS = 0.4;
 const VALUE_SCALE = 1.22;
-const TALL_VALUE_SCALE = 1.55;
+const LARGE_VALUE_SCALE = 1.9;
+const LARGE_FONT_SCALE = 1.15;
+const NARROW_IMAGE_FONT_SCALE = 0.82;
 const MIN_IMAGE_HEIGHT_SHARE = 0.5;
 const MAX_STRETCH_EMS = 3.5;
 /** A large widget shows up to this many tiles in two columns, which fills it better than three. */
-const MAX_TWO_COLUMN_TILE_COUNT = 8;
+const MAX_LARGE_TILE_COUNT = 8;
+const MAX_LARGE_IMAGE_TILE_COUNT = 4;
 
-function countColumns({ theme, frame, size, result }: LayoutContext): number {
+function hasLargeTiles({ size, result }: LayoutContext): boolean {
+  const maxTileCount = result.slots.image ? MAX_LARGE_IMAGE_TILE_COUNT : MAX_LARGE_TILE_COUNT;
+  return isTall(size) && !result.groups && result.filteredRowCount <= maxTileCount;
+}
+
+function getFontScale(context: LayoutContext): number {
+  if (context.result.slots.image) {
+    return isWide(context.size) ? 1 : NARROW_IMAGE_FONT_SCALE;
+  }
+  return hasLargeTiles(context) ? LARGE_FONT_SCALE : 1;
+}
+
+function countColumns(context: LayoutContext): number {
+  const { theme, frame, size, result } = context;
   const minWidth = (isWide(size) ? MIN_TILE_WIDTH_EMS : MIN_NARROW_TILE_WIDTH_EMS) * theme.fontSize;
   const tileCount = result.filteredRowCount;
   const maxColumnCount = clampNumber(
@@ -45,7 +61,7 @@ function countColumns({ theme, frame, size, result }: LayoutContext): number {
     1,
     tileCount,
   );
-  if (isTall(size) && !result.groups && tileCount <= MAX_TWO_COLUMN_TILE_COUNT) {
+  if (hasLargeTiles(context)) {
     return Math.min(maxColumnCount, 2);
   }
   // Four tiles make two lines of two, not lines of three and one. Image tiles need the height.
@@ -54,15 +70,16 @@ function countColumns({ theme, frame, size, result }: LayoutContext): number {
 }
 
 function getTileStyles(
-  { theme, result, size }: LayoutContext,
+  context: LayoutContext,
   ruleColor: string | null,
 ): { titleStyle: TextStyle; valueStyle: TextStyle } {
+  const { theme, result } = context;
   const secondaryStyle = getSecondaryStyle(theme, ruleColor);
   const isValueDominant = result.slots.value?.mapping.render === 'text' && !result.slots.image;
   if (!isValueDominant) {
     return { titleStyle: getBodyStyle(theme, ruleColor), valueStyle: secondaryStyle };
   }
-  const valueScale = isTall(size) ? TALL_VALUE_SCALE : VALUE_SCALE;
+  const valueScale = hasLargeTiles(context) ? LARGE_VALUE_SCALE : VALUE_SCALE;
   return {
     titleStyle: { ...secondaryStyle, lineLimit: theme.lineLimit },
     valueStyle: { ...getHeadlineStyle(theme, valueScale, ruleColor), lineLimit: 1 },
@@ -128,7 +145,11 @@ function createTileLine(
 
 export function drawGrid(baseContext: LayoutContext): LayoutOutput {
   const lineCount = baseContext.result.slots.image ? 4.5 : 3;
-  const context = limitFontSize(baseContext, { lineCount, emCount: 4 });
+  const context = limitFontSize(baseContext, {
+    lineCount,
+    emCount: 5,
+    scale: getFontScale(baseContext),
+  });
   const columnCount = countColumns(context);
   const hasImages = context.result.slots.image !== undefined;
   return drawSections(context, {

@@ -4,7 +4,7 @@ import type { FormattedRow, RowGroup } from '@/engine/pipeline/pipeline-result';
 import { formatGroupLabel } from '@/engine/scene/cell-format';
 import { getSeriesColor } from '@/engine/scene/chart-slices';
 import {
-  alignSquare,
+  alignFrame,
   clampNumber,
   countFittingItems,
   EPSILON,
@@ -16,7 +16,7 @@ import {
   sumNumbers,
 } from '@/engine/scene/frames';
 import type { Frame, SceneNode } from '@/engine/scene/scene';
-import { drawCapsule, drawSurface, TILE_GAP } from '@/engine/scene/shapes';
+import { drawDot, drawSurface, TILE_GAP } from '@/engine/scene/shapes';
 import {
   drawText,
   drawTextStack,
@@ -38,13 +38,24 @@ const MIN_SUMMARY_LANE_LINE_COUNT = 1.8;
 const DOT_SIZE_EMS = 0.52;
 const DOT_WIDTH_EMS = 0.9;
 const TITLE_SCALE = 0.9;
-const CARD_PADDING_EMS = { horizontal: 0.5, vertical: 0.36, tallVertical: 0.55 };
+const CARD_PADDING_EMS = { horizontal: 0.5, vertical: 0.36, tallVertical: 0.65 };
 const CARD_RADIUS = 8;
 const CARD_GAP = 4;
+// Lanes usually run from open to done: amber, blue, purple and pink, with green for the last.
+const LANE_SERIES_INDEXES = [1, 0, 4, 5];
+const LAST_LANE_SERIES_INDEX = 3;
 
 interface Cards {
   readonly nodes: SceneNode[];
   readonly cardCount: number;
+}
+
+function getLaneColor({ theme, result }: LayoutContext, laneIndex: number): string {
+  const isLast = laneIndex > 0 && laneIndex + 1 === result.groups?.length;
+  const seriesIndex = isLast
+    ? LAST_LANE_SERIES_INDEX
+    : LANE_SERIES_INDEXES[laneIndex % LANE_SERIES_INDEXES.length];
+  return getSeriesColor(seriesIndex, theme.colors.background);
 }
 
 function drawLaneHeader(
@@ -59,13 +70,16 @@ function drawLaneHeader(
   const label = formatGroupLabel(group, context);
   const count = String(group.rowCount);
   const countGap = measureText(' ', countStyle) / 2;
-  const [dotFrame, textFrame] = splitLeft(frame, DOT_WIDTH_EMS * theme.fontSize);
+  const dotWidth = DOT_WIDTH_EMS * theme.fontSize;
+  const width =
+    dotWidth + measureText(label, labelStyle) + countGap + measureText(count, countStyle);
+  const [dotFrame, textFrame] = splitLeft(alignFrame(frame, { width }, theme.align), dotWidth);
   const maxLabelWidth = textFrame.width - measureText(count, countStyle) - countGap;
   const labelWidth = Math.min(measureText(label, labelStyle), maxLabelWidth);
   const [labelFrame, countFrame] = splitLeft(textFrame, labelWidth, countGap);
-  const color = getSeriesColor(index, theme.colors.background);
+
   return [
-    drawCapsule(alignSquare(dotFrame, DOT_SIZE_EMS * theme.fontSize, 'left'), color),
+    drawDot(dotFrame, DOT_SIZE_EMS * theme.fontSize, getLaneColor(context, index), 'left'),
     ...drawText(label, labelFrame, labelStyle),
     ...drawText(count, countFrame, countStyle),
   ];
@@ -126,7 +140,10 @@ function drawCards(
 export function drawKanban(baseContext: LayoutContext): LayoutOutput {
   const context = limitFontSize(baseContext, { lineCount: 3.6, emCount: MIN_LANE_WIDTH_EMS });
   const { theme, frame, result } = context;
-  const groups = result.groups ?? [];
+  // When the lane column is missing, every card is in one lane without a value.
+  const groups = result.groups ?? [
+    { value: null, label: '', rowCount: result.filteredRowCount, rows: result.rows },
+  ];
   const maxColumnCount = countFittingItems(
     frame.width,
     MIN_LANE_WIDTH_EMS * theme.fontSize,

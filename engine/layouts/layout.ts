@@ -8,7 +8,8 @@ import type { Frame, SceneNode } from '@/engine/scene/scene';
 import type { SceneEnvironment, SceneInput } from '@/engine/scene/scene-input';
 import type { Theme } from '@/engine/scene/theme';
 
-export interface LayoutContext extends SceneEnvironment, Pick<SceneInput, 'state' | 'images'> {
+export interface LayoutContext
+  extends SceneEnvironment, Pick<SceneInput, 'widget' | 'state' | 'images'> {
   readonly reference: WidgetReference;
   readonly view: View;
   readonly result: PipelineResult;
@@ -24,16 +25,16 @@ export interface LayoutOutput extends FooterStatus {
 }
 
 /**
- * Reduces the font size until the frame is `lineCount` lines high and `emCount` ems wide, which is
- * what the calling layout needs for one whole item.
+ * Applies `scale` to the font size, then reduces it until the frame is `lineCount` lines high and
+ * `emCount` ems wide, which is what the calling layout needs for one whole item.
  */
 export function limitFontSize(
   context: LayoutContext,
-  { lineCount, emCount }: { lineCount: number; emCount: number },
+  { lineCount, emCount, scale = 1 }: { lineCount: number; emCount: number; scale?: number },
 ): LayoutContext {
   const { theme, frame } = context;
   const heightLimit = frame.height / (lineCount * LINE_HEIGHT_RATIOS[theme.fontFamily]);
-  const fontSize = Math.min(theme.fontSize, heightLimit, frame.width / emCount);
+  const fontSize = Math.min(theme.fontSize * scale, heightLimit, frame.width / emCount);
   return { ...context, theme: { ...theme, fontSize } };
 }
 
@@ -44,13 +45,6 @@ export function getCurrentRow(result: PipelineResult): FormattedRow {
 
 export function getPaging(result: PipelineResult): Paging {
   return { pageIndex: result.pageIndex, pageCount: result.filteredRowCount };
-}
-
-export function countSkippedCells({ totals }: PipelineResult): number {
-  return Object.values(totals ?? {}).reduce(
-    (sum, total) => sum + (total?.skippedCellCount ?? 0),
-    0,
-  );
 }
 
 export function drawBodyMessage(

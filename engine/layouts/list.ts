@@ -3,7 +3,14 @@ import { drawCell, measureCellHeight, measureCellWidth } from '@/engine/layouts/
 import { type LayoutContext, type LayoutOutput, limitFontSize } from '@/engine/layouts/layout';
 import { drawSections, type Line } from '@/engine/layouts/sections';
 import type { FormattedRow } from '@/engine/pipeline/pipeline-result';
-import { alignSquare, isTall, splitLeft, splitRight, stackRows } from '@/engine/scene/frames';
+import {
+  alignSquare,
+  isTall,
+  isWide,
+  splitLeft,
+  splitRight,
+  stackRows,
+} from '@/engine/scene/frames';
 import type { Frame, SceneNode } from '@/engine/scene/scene';
 import {
   getBodyStyle,
@@ -20,6 +27,8 @@ const MIN_TALL_ROW_HEIGHT_EMS = 2.15;
 const ROW_PADDING_EMS = 0.3;
 const TALL_ROW_PADDING_EMS = 0.75;
 const MAX_STRETCH_EMS = 0.55;
+const MIN_CONTENT_WIDTH_EMS = 5;
+const NARROW_FONT_SCALE = 0.93;
 const MAX_VALUE_SHARE = 0.45;
 /** A value that would leave the title less than this moves below the title. */
 const MIN_TITLE_WIDTH_EMS = 8.5;
@@ -46,6 +55,13 @@ function splitLeadingFrames(
   );
   const [imageColumn, contentFrame] = splitLeft(rest, imageSize, imageGap);
   return { checkboxFrame, imageFrame: alignSquare(imageColumn, imageSize), contentFrame };
+}
+
+function extendTapTargetToEdge(node: SceneNode): SceneNode {
+  const { frame } = node;
+  return node.type === 'tapTarget'
+    ? { ...node, frame: { ...frame, x: 0, width: frame.x + frame.width } }
+    : node;
 }
 
 function readRowCells(context: LayoutContext, row: FormattedRow): RowCells {
@@ -109,7 +125,9 @@ function createRowLine(
     const [valueFrame, textFrame] = splitRight(contentFrame, valueWidth, valueGap);
     const [titleFrame, subtitleFrame] = stackRows(textFrame, [titleHeight, subtitleHeight]);
     return [
-      ...drawCell(context, cells.checkbox, checkboxFrame, { ...titleStyle, align: 'left' }),
+      ...drawCell(context, cells.checkbox, checkboxFrame, { ...titleStyle, align: 'left' }).map(
+        extendTapTargetToEdge,
+      ),
       ...drawCell(context, cells.image, imageFrame, titleStyle),
       ...drawCell(context, cells.title, subtitleHeight > 0 ? titleFrame : textFrame, titleStyle),
       ...drawCell(
@@ -128,7 +146,11 @@ function createRowLine(
 export function drawList(baseContext: LayoutContext): LayoutOutput {
   const { checkbox, image } = readRowCells(baseContext, baseContext.result.rows[0]);
   const leadingEms = (checkbox ? CHECKBOX_WIDTH_EMS : 0) + (image ? IMAGE_SIZE_EMS : 0);
-  const context = limitFontSize(baseContext, { lineCount: 2.3, emCount: leadingEms + 4 });
+  const context = limitFontSize(baseContext, {
+    lineCount: 2.3,
+    emCount: leadingEms + MIN_CONTENT_WIDTH_EMS,
+    scale: isWide(baseContext.size) ? 1 : NARROW_FONT_SCALE,
+  });
   const isValueInline = hasRoomForValues(context);
 
   return drawSections(context, {

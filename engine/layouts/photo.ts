@@ -8,10 +8,16 @@ import {
   limitFontSize,
 } from '@/engine/layouts/layout';
 import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
-import { isTall, splitBottom, splitTop } from '@/engine/scene/frames';
+import { getChromeTheme } from '@/engine/scene/chrome';
+import { isTall, splitBottom, splitTop, sumNumbers } from '@/engine/scene/frames';
 import type { Frame, LocalImage, SceneNode } from '@/engine/scene/scene';
 import { drawScrim } from '@/engine/scene/shapes';
-import { drawText, getHeadlineStyle, measureTextHeight } from '@/engine/scene/text';
+import {
+  drawTextStack,
+  getCaptionStyle,
+  getHeadlineStyle,
+  measureTextStack,
+} from '@/engine/scene/text';
 import type { Theme } from '@/engine/scene/theme';
 
 const TITLE_SCALE = 1.1;
@@ -20,11 +26,12 @@ const TITLE_GAP = 3;
 const MAX_PLACEHOLDER_TITLE_SHARE = 0.5;
 
 // A scene has no gradients, so each fade is a stack of faint rectangles of growing height.
-const FADE_STEP_COUNT = 20;
-const FADE_STEP_OPACITY = 0.042;
-/** A fade is at full strength this far inside the text, and ends `FADE_LENGTH` further on. */
-const FADE_INSET = 12;
-const FADE_LENGTH = 40;
+const FADE_STEP_COUNT = 28;
+const FADE_STEP_OPACITY = 0.03;
+/** A fade is at full strength this far inside the text. */
+const FADE_INSET = 20;
+const MAX_FADE_LENGTH = 96;
+const MAX_FADE_SHARE = 0.38;
 
 /** Returns the current row's image, when it has been downloaded. */
 export function findPhoto(
@@ -35,51 +42,60 @@ export function findPhoto(
   return column && result.rows.length > 0 ? findImage(images, getCurrentRow(result), column) : null;
 }
 
-/** Draws the photo over all of `widgetFrame`, shaded behind the header, the title and the footer. */
+/** Steps lie closest together in the middle of the fade, so that neither end shows an edge. */
+function getFadeOffset(stepIndex: number, widgetHeight: number): number {
+  const length = Math.min(widgetHeight * MAX_FADE_SHARE, MAX_FADE_LENGTH);
+  const progress = (stepIndex + 0.5) / FADE_STEP_COUNT;
+  return (length * Math.acos(1 - 2 * progress)) / Math.PI - FADE_INSET;
+}
+
+/** Draws the photo over all of `frame`, shaded behind the nodes at its top and at its bottom. */
 export function drawPhotoBackdrop(
   theme: Theme,
   photo: LocalImage,
-  widgetFrame: Frame,
-  bodyFrame: Frame,
-  bodyNodes: readonly SceneNode[],
+  frame: Frame,
+  { topNodes, bottomNodes }: Record<'topNodes' | 'bottomNodes', readonly SceneNode[]>,
 ): SceneNode[] {
-  const lowerTextTop = Math.min(
-    bodyFrame.y + bodyFrame.height,
-    ...bodyNodes.map((node) => node.frame.y),
-  );
-  const fades = Array.from({ length: FADE_STEP_COUNT }, (_, index) => {
-    const offset = (FADE_LENGTH * index) / FADE_STEP_COUNT - FADE_INSET;
-    const [topFrame] = splitTop(widgetFrame, bodyFrame.y + offset - TITLE_GAP);
-    const [bottomFrame] = splitBottom(widgetFrame, widgetFrame.height - lowerTextTop + offset);
-    return [topFrame, bottomFrame].map((frame) =>
-      drawScrim(frame, theme.colors.background, FADE_STEP_OPACITY),
-    );
-  });
-  return [{ type: 'image', frame: widgetFrame, image: photo, cornerRadius: 0 }, ...fades.flat()];
+  const drawFade = (split: typeof splitTop, height: number): SceneNode[] =>
+    Array.from({ length: FADE_STEP_COUNT }, (_, index) => {
+      const [stepFrame] = split(frame, height + getFadeOffset(index, frame.height));
+      return drawScrim(stepFrame, theme.colors.background, FADE_STEP_OPACITY);
+    });
+  const topHeight = Math.max(0, ...topNodes.map((node) => node.frame.y + node.frame.height / 2));
+  const bottomHeight = Math.max(0, ...bottomNodes.map((node) => frame.height - node.frame.y));
+  return [
+    { type: 'image', frame, image: photo, cornerRadius: 0 },
+    ...(topNodes.length > 0 ? drawFade(splitTop, topHeight) : []),
+    ...drawFade(splitBottom, bottomHeight),
+  ];
 }
 
-/** Draws the title. The photo lies behind the header too, so `drawPhotoBackdrop` draws it. */
+/** Draws the title. The photo fills the whole widget, so `drawPhotoBackdrop` draws it. */
 export function drawPhoto(baseContext: LayoutContext): LayoutOutput {
   const context = limitFontSize(baseContext, { lineCount: 2.4, emCount: 6 });
-  const { theme, frame, size, result, images } = context;
+  const { theme, frame, size, result, images, widget } = context;
   const row = getCurrentRow(result);
   const hasPhoto = findPhoto(result, images) !== null;
-  const title = readText(context, row, 'title');
-  const style = getHeadlineStyle(
+  // Without tabs there is no header over the photo, so the widget's name joins the title.
+  const name = hasPhoto && widget.views.length === 1 ? widget.name.toUpperCase() : '';
+  const titleStyle = getHeadlineStyle(
     theme,
     isTall(size) ? TALL_TITLE_SCALE : TITLE_SCALE,
     row.textColor,
   );
-  const maxTitleHeight = frame.height * (hasPhoto ? 1 : MAX_PLACEHOLDER_TITLE_SHARE);
-  const titleHeight = measureTextHeight(
-    title,
-    { width: frame.width, height: maxTitleHeight },
-    style,
+  const texts = [
+    { text: name, style: getCaptionStyle(getChromeTheme(theme, size)) },
+    { text: readText(context, row, 'title'), style: titleStyle },
+  ];
+  const maxTextHeight = frame.height * (hasPhoto ? 1 : MAX_PLACEHOLDER_TITLE_SHARE);
+  const textHeight = sumNumbers(
+    measureTextStack(texts, { width: frame.width, height: maxTextHeight }),
   );
-  const [titleFrame, placeholderFrame] = splitBottom(frame, titleHeight, TITLE_GAP);
+  const [textFrame, placeholderFrame] = splitBottom(frame, textHeight, TITLE_GAP);
   const placeholder = hasPhoto ? [] : drawImage(theme, null, placeholderFrame);
   return {
-    nodes: [...placeholder, ...drawText(title, titleFrame, style)],
+    nodes: [...placeholder, ...drawTextStack(texts, textFrame)],
     paging: getPaging(result),
+    summary: texts[1].text,
   };
 }

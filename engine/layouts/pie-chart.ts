@@ -1,37 +1,31 @@
 import { arc, pie } from 'd3-shape';
 
-import { formatFittingValues, readPointLabel } from '@/engine/layouts/chart-text';
+import { formatFittingValues } from '@/engine/layouts/chart-text';
 import { isSideBySide, splitFigure } from '@/engine/layouts/figure';
 import type { LayoutContext, LayoutOutput } from '@/engine/layouts/layout';
+import { drawLegend, drawLegendLabel, getSlicePaint } from '@/engine/layouts/pie-legend';
 import type { ChartData, ChartPoint } from '@/engine/pipeline/pipeline-result';
-import { getSeriesColor, mergeSlices, SERIES_COLORS } from '@/engine/scene/chart-slices';
+import { mergeSlices, SERIES_COLORS } from '@/engine/scene/chart-slices';
 import {
   alignFrame,
   alignSquare,
   clampNumber,
   countFittingItems,
+  insetFrame,
   isTall,
   splitBottom,
   splitGrid,
-  splitLeft,
-  splitRight,
-  sumNumbers,
 } from '@/engine/scene/frames';
-import { formatNumber, PERCENT_FORMAT } from '@/engine/scene/number-format';
 import { parsePath } from '@/engine/scene/paths';
 import type { Frame, PathNode, SceneNode } from '@/engine/scene/scene';
-import { drawCapsule, drawSurface } from '@/engine/scene/shapes';
+import { drawSurface } from '@/engine/scene/shapes';
 import {
   drawFittedText,
-  drawText,
-  getBodyStyle,
   getCaptionStyle,
   getHeadlineStyle,
   getLineHeight,
-  getSecondaryStyle,
   type TextStyle,
 } from '@/engine/scene/text';
-import { measureWidestText } from '@/engine/scene/text-metrics';
 
 const HOLE_SHARE = 0.7;
 const TOTAL_WIDTH_SHARE = 0.62;
@@ -41,14 +35,8 @@ const BASE_DIAMETER = 92;
 const MIN_TOTAL_SCALE = 0.72;
 const SLICE_GAP = 2;
 const SLICE_CORNER_RADIUS = 3;
+const RING_MARGIN = 3;
 
-const LEGEND_SCALE = 0.92;
-const DOT_SIZE_EMS = 0.66;
-const DOT_WIDTH_EMS = 1.1;
-const LEGEND_GAP = 6;
-const MAX_VALUE_SHARE = 0.45;
-const PERCENT_WIDTH_EMS = 3.4;
-const MIN_PERCENT_LEGEND_WIDTH_EMS = 18;
 const SIDE_LEGEND_SPACING = { min: 1.15, max: 1.45 };
 const TALL_LEGEND = { spacing: 1.35, maxShare: 0.48, gap: 12 };
 const SMALL_LEGEND = { columnCount: 2, maxRowCount: 2, maxShare: 0.36, gap: 3 };
@@ -73,9 +61,9 @@ function drawRing(
       outerRadius: radius,
       padAngle: SLICE_GAP / radius,
     });
-    const color = getSeriesColor(index, theme.colors.background);
+    const paint = getSlicePaint(context, index);
     return pathData && sector.value > 0
-      ? [{ type: 'path', frame, color, opacity: 1, commands: parsePath(pathData, radius, radius) }]
+      ? [{ type: 'path', frame, ...paint, commands: parsePath(pathData, radius, radius) }]
       : [];
   });
   const nodes = sliceNodes.length > 0 ? sliceNodes : [drawSurface(theme, frame, radius)];
@@ -99,58 +87,6 @@ function drawRing(
   return [...nodes, ...drawFittedText(total, totalFrame, style)];
 }
 
-function drawLegendLabel(
-  context: LayoutContext,
-  slice: ChartPoint,
-  index: number,
-  frame: Frame,
-  fontSize: number,
-): SceneNode[] {
-  const { theme } = context;
-  const [dotFrame, labelFrame] = splitLeft(frame, DOT_WIDTH_EMS * fontSize);
-  const style = { ...getBodyStyle(theme, slice.textColor), fontSize, lineLimit: 1 };
-  return [
-    drawCapsule(
-      alignSquare(dotFrame, DOT_SIZE_EMS * fontSize, 'left'),
-      getSeriesColor(index, theme.colors.background),
-    ),
-    ...drawText(readPointLabel(context, slice), labelFrame, {
-      ...style,
-      fontWeight: 'regular',
-      align: 'left',
-    }),
-  ];
-}
-
-function drawLegend(
-  context: LayoutContext,
-  slices: readonly ChartPoint[],
-  frame: Frame,
-): SceneNode[] {
-  const { theme, locale } = context;
-  const values = slices.map((slice) => slice.value);
-  const sum = sumNumbers(values);
-  const baseStyle = getHeadlineStyle(theme, LEGEND_SCALE);
-  const valueTexts = formatFittingValues(context, values, frame.width * MAX_VALUE_SHARE, baseStyle);
-  const valueWidth = measureWidestText(valueTexts, baseStyle);
-  const hasPercent = sum > 0 && frame.width >= MIN_PERCENT_LEGEND_WIDTH_EMS * theme.fontSize;
-  const percentWidth = hasPercent ? PERCENT_WIDTH_EMS * theme.fontSize : 0;
-  const rightAligned = { align: 'right', lineLimit: 1 } as const;
-
-  return splitGrid(frame, slices.length, 1).flatMap((lineFrame, index) => {
-    const slice = slices[index];
-    const [percentFrame, leftFrame] = splitRight(lineFrame, percentWidth);
-    const [valueFrame, labelFrame] = splitRight(leftFrame, valueWidth, LEGEND_GAP);
-    const valueStyle = getHeadlineStyle(theme, LEGEND_SCALE, slice.textColor);
-    const percent = hasPercent ? formatNumber(slice.value / sum, PERCENT_FORMAT, locale) : '';
-    return [
-      ...drawLegendLabel(context, slice, index, labelFrame, baseStyle.fontSize),
-      ...drawText(valueTexts[index], valueFrame, { ...valueStyle, ...rightAligned }),
-      ...drawText(percent, percentFrame, { ...getSecondaryStyle(theme), ...rightAligned }),
-    ];
-  });
-}
-
 function limitSlices(
   context: LayoutContext,
   chart: ChartData,
@@ -165,7 +101,8 @@ function limitSlices(
 
 function drawWithSideLegend(context: LayoutContext, chart: ChartData): SceneNode[] {
   const lineHeight = getLineHeight(context.theme);
-  const [ringFrame, legendArea] = splitFigure(context, 1);
+  const [ringArea, legendArea] = splitFigure(context, 1);
+  const ringFrame = insetFrame(ringArea, RING_MARGIN);
   const slices = limitSlices(
     context,
     chart,
@@ -202,7 +139,7 @@ function drawWithSmallLegend(context: LayoutContext, chart: ChartData): SceneNod
   const slices = limitSlices(context, chart, Math.min(fittingRowCount, maxRowCount) * columnCount);
   const rowCount = Math.ceil(slices.length / columnCount);
   const [legendFrame, ringFrame] = splitBottom(frame, rowCount * getLineHeight(style), gap);
-  const labelFrames = splitGrid(legendFrame, rowCount, columnCount, gap);
+  const labelFrames = splitGrid(legendFrame, rowCount, columnCount);
   return [
     ...drawRing(context, chart, slices, ringFrame),
     ...slices.flatMap((slice, index) =>

@@ -34,10 +34,14 @@ const MIN_MODULE_SIZE = 1.25;
 /** The capacity of the largest QR code at error correction level L. */
 const MAX_BYTE_COUNT = 2953;
 
+// A screen is never torn or stained, and the lowest correction level has the largest modules. Every
+// mask pattern gives a valid code, and scoring all eight takes most of the encoding time.
+const CODE_OPTIONS = { errorCorrectionLevel: 'L', maskPattern: 2 } as const;
+
 const WIDE_TITLE_SCALE = 1.3;
 const NARROW_TITLE_SCALE = 0.85;
 const MAX_TITLE_SHARE = 0.25;
-const TITLE_GAP = 2;
+const TITLE_GAP_SHARE = 0.025;
 /** A lower frame gives all its height to the code. */
 const MIN_TITLED_HEIGHT = 84;
 
@@ -55,8 +59,8 @@ function createMatrix(value: string, side: number): BitMatrix | null {
   if (data.length > MAX_BYTE_COUNT) {
     return null;
   }
-  // A screen is never torn or stained, and the lowest correction level has the largest modules.
-  const { modules } = createQrCode([{ mode: 'byte', data }], { errorCorrectionLevel: 'L' });
+
+  const { modules } = createQrCode([{ mode: 'byte', data }], CODE_OPTIONS);
   return side / (modules.size + 2 * QUIET_ZONE) >= MIN_MODULE_SIZE ? modules : null;
 }
 
@@ -121,7 +125,11 @@ function arrangeCode(
   const maxTitleSize = { width: frame.width, height: frame.height * MAX_TITLE_SHARE };
   const titleHeight =
     frame.height < MIN_TITLED_HEIGHT ? 0 : measureTextHeight(title.text, maxTitleSize, title.style);
-  const [titleFrame, codeFrame] = splitBottom(frame, titleHeight, Math.min(titleHeight, TITLE_GAP));
+  const [titleFrame, codeFrame] = splitBottom(
+    frame,
+    titleHeight,
+    Math.min(titleHeight, frame.height * TITLE_GAP_SHARE),
+  );
   return [
     codeFrame,
     drawTextStack([{ ...title, style: { ...title.style, align: 'center' } }], titleFrame),
@@ -129,7 +137,7 @@ function arrangeCode(
 }
 
 export function drawQrCode(baseContext: LayoutContext): LayoutOutput {
-  const context = limitFontSize(baseContext, { lineCount: 3, emCount: 8 });
+  const context = limitFontSize(baseContext, { lineCount: 4, emCount: 8 });
   const { theme, size, result, labels } = context;
   const row = getCurrentRow(result);
   const paging = getPaging(result);

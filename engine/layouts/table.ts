@@ -44,7 +44,9 @@ interface ColumnLayout {
   readonly gap: number;
 }
 
-const COLUMN_GAP_EMS = 0.6;
+const COLUMN_GAP_EMS = 0.5;
+const ROOMY_COLUMN_GAP_EMS = 0.9;
+const ROOMY_COLUMN_WIDTH_EMS = 4.8;
 const MIN_TEXT_WIDTH_EMS = 4.6;
 const MAX_FIGURE_WIDTH_EMS = 8;
 const ROW_PADDING_EMS = 0.36;
@@ -134,12 +136,9 @@ function createRowLine(
 }
 
 export function drawTable(baseContext: LayoutContext): LayoutOutput {
-  const fontScale = isWide(baseContext.size) ? WIDE_FONT_SCALE : NARROW_FONT_SCALE;
-  const scaledTheme = { ...baseContext.theme, fontSize: baseContext.theme.fontSize * fontScale };
-  const context = limitFontSize(
-    { ...baseContext, theme: scaledTheme },
-    { lineCount: 2.7, emCount: 4 },
-  );
+  const scale = isWide(baseContext.size) ? WIDE_FONT_SCALE : NARROW_FONT_SCALE;
+  const lineCount = isTall(baseContext.size) ? 3.6 : 2.7;
+  const context = limitFontSize(baseContext, { lineCount, emCount: 4, scale });
   const { theme, frame, result } = context;
 
   const maxRowCount = Math.ceil(frame.height / (getLineHeight(theme) + getRowPadding(context)));
@@ -150,7 +149,11 @@ export function drawTable(baseContext: LayoutContext): LayoutOutput {
       cellsByRow.map((cells) => cells[index]),
     ),
   );
-  const layout = fitColumns(allColumns, frame.width, COLUMN_GAP_EMS * theme.fontSize);
+  const isRoomy =
+    isWide(context.size) &&
+    frame.width / allColumns.length >= ROOMY_COLUMN_WIDTH_EMS * theme.fontSize;
+  const gap = (isRoomy ? ROOMY_COLUMN_GAP_EMS : COLUMN_GAP_EMS) * theme.fontSize;
+  const layout = fitColumns(allColumns, frame.width, gap);
 
   const headerStyle = getCaptionStyle(theme);
   const headerHeight = getLineHeight(headerStyle) + HEADER_PADDING_EMS * theme.fontSize;

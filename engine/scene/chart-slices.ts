@@ -26,30 +26,32 @@ export function getSeriesColor(index: number, background: string): string {
   );
 }
 
+/** A pie can have a point for every row, so only the largest go through the slower object sort. */
+function findLargestPoints(points: readonly ChartPoint[], count: number): ChartPoint[] {
+  const threshold =
+    new Float64Array(points.map((point) => point.value)).sort().at(-count) ?? -Infinity;
+  return points
+    .filter((point) => point.value >= threshold)
+    .sort((first, second) => second.value - first.value)
+    .slice(0, count);
+}
+
 /** Returns at most `maxSliceCount` slices, largest first. The last one sums those that do not fit. */
 export function mergeSlices(
   points: readonly ChartPoint[],
   maxSliceCount: number,
   otherLabel: string,
 ): ChartPoint[] {
-  const slices = [...points].sort((first, second) => second.value - first.value);
-  if (slices.length <= maxSliceCount) {
-    return slices;
+  const largestPoints = findLargestPoints(points, maxSliceCount);
+  if (points.length <= maxSliceCount) {
+    return largestPoints;
   }
   // The user's own "Other" category joins the merged slice, so that the legend has only one.
-  const isOther = (slice: ChartPoint): boolean =>
-    slice.label.toLowerCase() === otherLabel.toLowerCase();
-  const keptSlices = slices
-    .slice(0, maxSliceCount)
-    .filter((slice) => !isOther(slice))
+  const slices = largestPoints
+    .filter((point) => point.label.toLowerCase() !== otherLabel.toLowerCase())
     .slice(0, maxSliceCount - 1);
-  const mergedValues = slices
-    .filter((slice) => !keptSlices.includes(slice))
-    .map((slice) => slice.value);
-  return [
-    ...keptSlices,
-    { label: otherLabel, day: null, value: sumNumbers(mergedValues), textColor: null },
-  ];
+  const value = sumNumbers(points.map((point) => (slices.includes(point) ? 0 : point.value)));
+  return [...slices, { label: otherLabel, day: null, value, textColor: null }];
 }
 
 export function formatPointLabel(

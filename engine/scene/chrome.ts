@@ -1,20 +1,14 @@
 import { DEFAULT_STYLE } from '@/engine/configuration';
-import { clampNumber, isTall, isWide } from '@/engine/scene/frames';
+import { clampNumber, isCompact, isTall, isWide } from '@/engine/scene/frames';
 import type { Frame, Size } from '@/engine/scene/scene';
 import type { Theme } from '@/engine/scene/theme';
 
-/** Below this side, which only Android launchers offer, padding and chrome are reduced. */
-const COMPACT_SIDE = 140;
 const PADDING = { horizontal: 14, top: 13, bottom: 9 };
 const COMPACT_PADDING = { horizontal: 10, top: 9, bottom: 7 };
 
 const MIN_CHROME_FONT_SIZE = 11;
 const MAX_WIDE_CHROME_FONT_SIZE = 14.5;
 const MAX_LARGE_CHROME_FONT_SIZE = 16;
-
-function isCompact(size: Size): boolean {
-  return Math.min(size.width, size.height) < COMPACT_SIDE;
-}
 
 /** Returns the widget's area inside its padding. */
 export function getContentFrame(size: Size): Frame {

@@ -6,8 +6,14 @@ export const EPSILON = 0.001;
 
 /** Between the small widget's side and the medium widget's width on every phone. */
 const SIZE_CLASS_THRESHOLD = 240;
+/** Only Android launchers offer a shorter side. */
+const COMPACT_THRESHOLD = 140;
 
 const ALIGN_FACTORS: Record<TextAlign, number> = { left: 0, center: 0.5, right: 1 };
+
+export function isCompact(size: Size): boolean {
+  return Math.min(size.width, size.height) < COMPACT_THRESHOLD;
+}
 
 export function isWide(size: Size): boolean {
   return size.width >= SIZE_CLASS_THRESHOLD;

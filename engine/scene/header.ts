@@ -147,8 +147,8 @@ export function drawHeader(context: HeaderContext, frame: Frame): Header {
       Math.min(tabsWidth, maxTabsWidth),
       TITLE_GAP,
     );
-    const nodes = [...drawTitle(context, titleFrame), ...drawTabs(context, tabsFrame, 'right')];
-    return { nodes, remainingFrame };
+    const titleNodes = drawTitle({ ...context, theme: { ...theme, align: 'left' } }, titleFrame);
+    return { nodes: [...titleNodes, ...drawTabs(context, tabsFrame, 'right')], remainingFrame };
   }
 
   const hasTitle = size.height >= MIN_TWO_LINE_WIDGET_HEIGHT;

@@ -19,7 +19,7 @@ const ICON_NAMES: Record<MessageSceneKind, IconName> = {
 /** Builds the scene of a placement that has no widget to show. */
 export function buildMessageScene(kind: MessageSceneKind, environment: SceneEnvironment): Scene {
   const size = resolveSize(environment.size, WIDGET_SIZES.small);
-  const theme = getChromeTheme(createTheme(DEFAULT_STYLE, environment), size);
+  const theme = getChromeTheme(createTheme(DEFAULT_STYLE, { ...environment, size }), size);
   const message = { icon: ICON_NAMES[kind], ...environment.labels.messages[kind] };
   return {
     size,

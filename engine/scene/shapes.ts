@@ -1,4 +1,5 @@
-import { splitBottom } from '@/engine/scene/frames';
+import type { TextAlign } from '@/engine/configuration';
+import { alignSquare, splitBottom } from '@/engine/scene/frames';
 import type { Frame, RectNode, TapTargetNode, WidgetAction } from '@/engine/scene/scene';
 import { sanitizeText } from '@/engine/scene/text';
 import { SURFACE_OPACITY, type Theme } from '@/engine/scene/theme';
@@ -24,6 +25,16 @@ export function drawRect(
 /** Draws a rectangle with fully rounded ends: a circle when `frame` is square. */
 export function drawCapsule(frame: Frame, color: string, opacity: number = 1): RectNode {
   return drawRect(frame, color, Infinity, opacity);
+}
+
+/** The diameter is a whole number, so that snapping to pixels leaves the dot round. */
+export function drawDot(
+  frame: Frame,
+  diameter: number,
+  color: string,
+  align?: TextAlign,
+): RectNode {
+  return drawCapsule(alignSquare(frame, Math.round(diameter), align), color);
 }
 
 export function drawSurface(theme: Theme, frame: Frame, radius: number = TILE_RADIUS): RectNode {

@@ -5,7 +5,7 @@ import type { TextNode } from '@/engine/scene/scene';
 type Font = Pick<TextNode, 'fontFamily' | 'fontWeight' | 'fontSize'>;
 
 /** Platforms round glyph positions differently, and an underestimate would truncate the text. */
-const SAFETY_FACTOR = 1.03;
+const SAFETY_FACTOR = 1.02;
 const SAFETY_MARGIN_EMS = 0.1;
 const MEDIUM_WEIGHT_FACTOR = 1.02;
 
@@ -33,7 +33,7 @@ function measureAdvance(text: string, font: Font): number {
       code <= LAST_CODE_POINT ? (widths[code - FIRST_CODE_POINT] ?? 0) : getRangeWidth(code);
   }
   const weightFactor = font.fontWeight === 'medium' ? MEDIUM_WEIGHT_FACTOR : 1;
-  return (advance / FULL_WIDTH) * font.fontSize * weightFactor * SAFETY_FACTOR;
+  return (advance / FULL_WIDTH) * font.fontSize * weightFactor;
 }
 
 function getRangeWidth(code: number): number {
@@ -42,7 +42,9 @@ function getRangeWidth(code: number): number {
 
 /** Estimates the width that `text` needs on one line. It is proportional to the font size. */
 export function measureText(text: string, font: Font): number {
-  return text === '' ? 0 : measureAdvance(text, font) + SAFETY_MARGIN_EMS * font.fontSize;
+  return text === ''
+    ? 0
+    : measureAdvance(text, font) * SAFETY_FACTOR + SAFETY_MARGIN_EMS * font.fontSize;
 }
 
 export function measureWidestText(texts: readonly string[], font: Font): number {

@@ -1,5 +1,5 @@
 import { LINE_HEIGHT_RATIOS } from '@/engine/scene/font-metrics';
-import { alignFrame, countFittingItems, stackRows } from '@/engine/scene/frames';
+import { alignFrame, countFittingItems, EPSILON, stackRows } from '@/engine/scene/frames';
 import type { Frame, Size, TextNode } from '@/engine/scene/scene';
 import { countLines, measureText, measureWidestText } from '@/engine/scene/text-metrics';
 import type { Theme } from '@/engine/scene/theme';
@@ -102,7 +102,7 @@ export function measureTextHeight(text: string, size: Size, style: TextStyle): n
 function isTextComplete(text: string, size: Size, style: TextStyle): boolean {
   const lineLimit = Math.min(style.lineLimit, countFittingItems(size.height, getLineHeight(style)));
   if (lineLimit <= 1) {
-    return measureText(text, style) <= size.width;
+    return measureText(text, style) <= size.width + EPSILON;
   }
   return (
     countLines(text, style, size.width, lineLimit + 1) <= lineLimit &&

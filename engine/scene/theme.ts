@@ -10,6 +10,7 @@ import {
   WHITE,
   type WidgetColors,
 } from '@/engine/scene/colors';
+import { isCompact } from '@/engine/scene/frames';
 import type { SceneEnvironment } from '@/engine/scene/scene-input';
 import { memoize } from '@/engine/table/memoize';
 
@@ -25,8 +26,9 @@ export interface Theme extends Pick<Style, 'fontFamily' | 'fontSize' | 'align' |
 /** Tiles and chips are the text colour at this opacity. */
 export const SURFACE_OPACITY = 0.07;
 /** The background colour covers a background image at this opacity. */
-export const SCRIM_OPACITY = 0.66;
+export const SCRIM_OPACITY = 0.58;
 
+const COMPACT_FONT_SCALE = 0.88;
 const SECONDARY_OPACITIES = [0.72, 0.86];
 
 /** `backdrop` is the least favourable colour that can lie behind text. */
@@ -41,12 +43,13 @@ function assembleTheme(
       getContrast(blendColors(colors.text, backdrop, opacity), backdrop) >= MIN_TEXT_CONTRAST,
   );
 
+  const sizeScale = isCompact(environment.size) ? COMPACT_FONT_SCALE : 1;
   return {
     colors,
     onAccentColor: ensureContrast(colors.background, colors.accent),
     secondaryOpacity: secondaryOpacity ?? 1,
     fontFamily: style.fontFamily,
-    fontSize: style.fontSize * (environment.fontScale ?? 1),
+    fontSize: style.fontSize * (environment.fontScale ?? 1) * sizeScale,
     align: style.align,
     lineLimit: style.lineLimit,
     getReadableColor: memoize((color: string) => ensureContrast(color, backdrop)),
@@ -65,15 +68,12 @@ export function createTheme(style: Style, environment: SceneEnvironment): Theme 
 export function createImageTheme(style: Style, environment: SceneEnvironment): Theme {
   const hasDarkText = style.fontColor !== null && isDarkColor(style.fontColor);
   const background = style.bgColor ?? (hasDarkText ? WHITE : BLACK);
-  const { text, accent } = resolveColors(
-    { ...style, bgColor: background },
-    environment.colorScheme,
-  );
+  const { text } = resolveColors({ ...style, bgColor: background }, environment.colorScheme);
   const backdrop = blendColors(background, isDarkColor(background) ? WHITE : BLACK, SCRIM_OPACITY);
   const colors = {
     background,
     text: ensureContrast(text, backdrop),
-    accent: ensureContrast(accent, backdrop),
+    accent: ensureContrast(style.accentColor ?? text, backdrop),
   };
   return assembleTheme(style, environment, colors, backdrop);
 }

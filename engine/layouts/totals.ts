@@ -1,0 +1,22 @@
+import type { LayoutContext } from '@/engine/layouts/layout';
+import { compileFormats, formatRow } from '@/engine/pipeline/format-rules';
+import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
+import { sumNumbers } from '@/engine/scene/frames';
+import { replaceCell } from '@/engine/table/cell-values';
+
+export function countSkippedCells({ totals }: PipelineResult): number {
+  return sumNumbers(Object.values(totals ?? {}).map((total) => total?.skippedCellCount ?? 0));
+}
+
+/** Returns the colour of the first format rule on the slot's column that its total matches. */
+export function getTotalColor(context: LayoutContext, slot: string): string | null {
+  const { view, result } = context;
+  const column = result.slots[slot]?.column;
+  const total = result.totals?.[slot];
+  // A count is not in its column's unit, so the column's rules say nothing about it.
+  if (!column || !total || view.aggregation?.function === 'count') {
+    return null;
+  }
+  const row = replaceCell({ id: slot, cells: {} }, column.name, total.value);
+  return formatRow(row, compileFormats([column], view.formats, context)).textColor;
+}
