@@ -4,72 +4,85 @@ import type { PipelineResult, Total, ViewRules } from '@/engine/pipeline/pipelin
 import { getCell, isChecked, isEmptyCell } from '@/engine/table/cell-values';
 import type { Column, Row } from '@/engine/table/table';
 
-/** The statistics of a set of cells, from which each aggregation function is derived. */
+/** A partial aggregate of a set of cells. */
 export interface Summary {
-  readonly count: number;
-  readonly sum: number;
-  readonly min: number;
-  readonly max: number;
-  readonly skippedCellCount: number;
+  count: number;
+  /** The extreme of the numbers for `min` and `max`, else their sum. */
+  accumulator: number;
+  skippedCellCount: number;
 }
 
-export const EMPTY_SUMMARY: Summary = {
-  count: 0,
-  sum: 0,
-  min: Infinity,
-  max: -Infinity,
-  skippedCellCount: 0,
-};
+export type RowAccumulator = (summary: Summary, row: Row) => void;
 
 /** The precision of a spreadsheet. Rounding to it turns 0.1 + 0.2 into 0.3. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
+/** `invertSign` applies to the cells, so the maximum of inverted cells is the negated minimum. */
+function getExtremeSelector(aggregation: Aggregation): typeof Math.max | null {
+  if (aggregation.function === 'max') {
+    return aggregation.invertSign ? Math.min : Math.max;
+  }
+  if (aggregation.function === 'min') {
+    return aggregation.invertSign ? Math.max : Math.min;
+  }
+  return null;
+}
+
+export function createSummary(): Summary {
+  return { count: 0, accumulator: 0, skippedCellCount: 0 };
+}
+
+/** Returns a function that adds a row's cell in `columnName` to a summary. */
+export function createCellAccumulator(
+  columnName: string,
+  aggregation: Aggregation,
+  locale: string,
+): RowAccumulator {
+  const selectExtreme = getExtremeSelector(aggregation);
+  return (summary, row) => {
+    const value = row.cells[columnName];
+    const number = typeof value === 'number' ? value : readNumber(value, locale);
+    if (number !== null) {
+      summary.accumulator =
+        selectExtreme && summary.count > 0
+          ? selectExtreme(summary.accumulator, number)
+          : summary.accumulator + number;
+      summary.count++;
+    } else if (!isEmptyCell(row, columnName)) {
+      summary.skippedCellCount++;
+    }
+  };
+}
+
 export function summarizeNumbers(
   rows: readonly Row[],
   columnName: string,
+  aggregation: Aggregation,
   locale: string,
 ): Summary {
-  let { count, sum, min, max, skippedCellCount } = EMPTY_SUMMARY;
-  for (let index = 0; index < rows.length; index++) {
-    const value = rows[index].cells[columnName];
-    const number = typeof value === 'number' ? value : readNumber(value, locale);
-    if (number !== null) {
-      count++;
-      sum += number;
-      min = number < min ? number : min;
-      max = number > max ? number : max;
-    } else if (!isEmptyCell(rows[index], columnName)) {
-      skippedCellCount++;
-    }
-  }
-  return { count, sum, min, max, skippedCellCount };
+  const summary = createSummary();
+  const addRow = createCellAccumulator(columnName, aggregation, locale);
+  rows.forEach((row) => addRow(summary, row));
+  return summary;
 }
 
-export function mergeSummaries(first: Summary, second: Summary): Summary {
+export function mergeSummaries(first: Summary, second: Summary, aggregation: Aggregation): Summary {
+  const selectExtreme = first.count > 0 && second.count > 0 && getExtremeSelector(aggregation);
   return {
     count: first.count + second.count,
-    sum: first.sum + second.sum,
-    min: Math.min(first.min, second.min),
-    max: Math.max(first.max, second.max),
+    accumulator: selectExtreme
+      ? selectExtreme(first.accumulator, second.accumulator)
+      : first.accumulator + second.accumulator,
     skippedCellCount: first.skippedCellCount + second.skippedCellCount,
   };
 }
 
-/** `invertSign` applies to the cells, so the maximum of inverted cells is the negated minimum. */
-function computeAggregate({ count, sum, min, max }: Summary, aggregation: Aggregation): number {
-  const { invertSign } = aggregation;
-  switch (aggregation.function) {
-    case 'count':
-      return count;
-    case 'sum':
-      return invertSign ? -sum : sum;
-    case 'average':
-      return (invertSign ? -sum : sum) / count;
-    case 'min':
-      return invertSign ? -max : min;
-    case 'max':
-      return invertSign ? -min : max;
+function computeAggregate({ count, accumulator }: Summary, aggregation: Aggregation): number {
+  if (aggregation.function === 'count') {
+    return count;
   }
+  const value = aggregation.invertSign ? -accumulator : accumulator;
+  return aggregation.function === 'average' ? value / count : value;
 }
 
 export function getTotal(summary: Summary, aggregation: Aggregation): Total {
@@ -107,12 +120,13 @@ export function computeTotals(
       totals[slotName] = countCells(rows, column);
       continue;
     }
-    const summary = summarizeNumbers(rows, column.name, locale);
+    // A budget stays positive when the spending that it bounds is inverted.
+    const slotAggregation =
+      slotName === 'max' ? { ...aggregation, invertSign: false } : aggregation;
+    const summary = summarizeNumbers(rows, column.name, slotAggregation, locale);
     const isLabel = column.type !== 'number' && summary.count === 0 && summary.skippedCellCount > 0;
     if (layout === 'gauge' || !isLabel) {
-      // A budget stays positive when the spending that it bounds is inverted.
-      const invertSign = aggregation.invertSign && slotName !== 'max';
-      totals[slotName] = getTotal(summary, { ...aggregation, invertSign });
+      totals[slotName] = getTotal(summary, slotAggregation);
     }
   }
   return totals;

@@ -1,15 +1,16 @@
 import type { Aggregation } from '@/engine/configuration';
 import {
-  EMPTY_SUMMARY,
+  createCellAccumulator,
+  createSummary,
   getTotal,
   mergeSummaries,
-  summarizeNumbers,
+  type Summary,
 } from '@/engine/pipeline/aggregate';
+import { summarizeByRow, summarizeByValue } from '@/engine/pipeline/chart-groups';
 import type { CompiledFormat } from '@/engine/pipeline/format-rules';
-import { createGroup, getBucketDay, type Group, groupRows } from '@/engine/pipeline/group-rows';
+import { getBucketDay, type Group } from '@/engine/pipeline/group-rows';
 import type { ChartData, ChartPoint, ViewRules } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
-import { sortRows } from '@/engine/pipeline/sort-rows';
 import { replaceCell } from '@/engine/table/cell-values';
 import type { Column, Table } from '@/engine/table/table';
 
@@ -68,43 +69,36 @@ function limitPoints(points: ChartPoint[], view: ResolvedView): ChartPoint[] {
   return points.filter((point) => latestPoints.has(point));
 }
 
-/** Returns the rows of each point: one row, or with an aggregation all rows of one x value. */
-function getPointGroups(
-  table: Table,
-  view: ResolvedView,
-  xColumn: Column,
-  locale: string,
-): Group[] {
-  if (view.aggregation) {
-    return groupRows(sortRows(table, view.sorts, locale), xColumn, view.aggregation.dateBucket);
-  }
-  const isChronological = xColumn.type === 'date' && view.sorts.length === 0;
-  const sorts = isChronological ? [{ column: xColumn.name, dir: 'asc' as const }] : view.sorts;
-  return sortRows(table, sorts, locale).map((row) => createGroup([row], xColumn.name));
+function countRow(summary: Summary): void {
+  summary.count++;
 }
 
-/** `table` holds every filtered row except the user's Total rows. */
-export function computeChartData(table: Table, view: ResolvedView, locale: string): ChartData {
+/** `table` holds every filtered row. */
+export function computeChartData(
+  table: Table,
+  view: ResolvedView,
+  locale: string,
+): { chart: ChartData; excludedTotalRowCount: number } {
   const aggregation = view.aggregation ?? PLAIN_SUM;
   const isCount = aggregation.function === 'count';
   const xColumn = view.slots.x?.column;
   const yColumn = isCount ? null : (view.slots.y?.column ?? null);
   if (!xColumn || (!yColumn && !isCount)) {
-    return EMPTY_CHART;
+    return { chart: EMPTY_CHART, excludedTotalRowCount: 0 };
   }
   const aggregatedColumn = view.aggregation ? yColumn : null;
+  const addRow = yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
+  const summarizeRows = view.aggregation ? summarizeByValue : summarizeByRow;
+  const groups = summarizeRows(table, { view, xColumn, addRow, locale });
 
   const points: ChartPoint[] = [];
-  let chartSummary = EMPTY_SUMMARY;
-  for (const group of getPointGroups(table, view, xColumn, locale)) {
-    const summary = yColumn
-      ? summarizeNumbers(group.rows, yColumn.name, locale)
-      : { ...EMPTY_SUMMARY, count: group.rows.length };
-    const { value } = getTotal(summary, aggregation);
+  let chartSummary = createSummary();
+  for (const group of groups) {
+    const { value } = getTotal(group.summary, aggregation);
     if (value !== null && value < 0 && isPieChart(view)) {
       continue;
     }
-    chartSummary = mergeSummaries(chartSummary, summary);
+    chartSummary = mergeSummaries(chartSummary, group.summary, aggregation);
     if (value !== null) {
       points.push({
         label: group.label,
@@ -116,5 +110,9 @@ export function computeChartData(table: Table, view: ResolvedView, locale: strin
   }
 
   const orderedPoints = view.aggregation ? orderAggregatedPoints(points, view) : points;
-  return { points: limitPoints(orderedPoints, view), total: getTotal(chartSummary, aggregation) };
+  const groupedRowCount = groups.reduce((rowCount, group) => rowCount + group.rows.length, 0);
+  return {
+    chart: { points: limitPoints(orderedPoints, view), total: getTotal(chartSummary, aggregation) },
+    excludedTotalRowCount: table.rows.length - groupedRowCount,
+  };
 }

@@ -8,7 +8,7 @@ import { foldText } from '@/engine/table/fold-text';
 import { memoize } from '@/engine/table/memoize';
 import { parseDateText } from '@/engine/table/parse-date';
 import { parseNumberText } from '@/engine/table/parse-number';
-import type { CellValue, Row } from '@/engine/table/table';
+import type { CellValue, Column, Row } from '@/engine/table/table';
 
 export type RowPredicate = (row: Row) => boolean;
 
@@ -16,6 +16,8 @@ export type RowPredicate = (row: Row) => boolean;
 const RELATIVE_TOLERANCE = 4 * Number.EPSILON;
 /** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
 const MAX_ZONE_SHIFT_DAYS = 2;
+const MIN_DAY = '0000';
+const MAX_DAY = '9999-99';
 
 /** Returns a number cell's value, or the number that a text cell spells. */
 export function readNumber(value: CellValue, locale: string): number | null {
@@ -32,19 +34,23 @@ function parseNumberOperand(operand: string, locale: string): number | null {
   return isCanonical ? number : parseNumberText(operand, locale);
 }
 
-function compileDayRange(columnName: string, { start, end }: DayRange): RowPredicate {
-  // ISO strings compare in date order, so most cells are rejected without being parsed.
-  const lowerBound = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : '0000';
-  const upperBound = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : '9999-99';
-  const isInRange = memoize((value: string) => {
-    const day = getCalendarDay(value);
-    return day !== null && (!start || day >= start) && (!end || day < end);
-  });
+function compileDayRange({ name, type }: Column, { start, end }: DayRange): RowPredicate {
+  // ISO strings compare in date order, so only the dates near a bound are parsed.
+  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : MIN_DAY;
+  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : MIN_DAY;
+  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : MAX_DAY;
+  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : MAX_DAY;
+  const isDateColumn = type === 'date';
   return (row) => {
-    const value = row.cells[columnName];
-    return (
-      typeof value === 'string' && value >= lowerBound && value < upperBound && isInRange(value)
-    );
+    const value = row.cells[name];
+    if (typeof value !== 'string' || value >= outerEnd) {
+      return false;
+    }
+    if (isDateColumn && value >= innerStart && value < innerEnd) {
+      return true;
+    }
+    const day = value >= outerStart ? getCalendarDay(value) : null;
+    return day !== null && day >= (start ?? MIN_DAY) && day < (end ?? MAX_DAY);
   };
 }
 
@@ -73,15 +79,28 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
 
 function compileContains(columnName: string, operand: string): RowPredicate {
   const text = foldText(operand);
-  return (row) => foldText(getDisplayText(row, columnName)).includes(text);
+  // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
+  const isCaseless = text === text.toUpperCase();
+  return (row) => {
+    const cellText = getDisplayText(row, columnName).normalize('NFKC');
+    return (isCaseless ? cellText : cellText.toLowerCase()).includes(text);
+  };
+}
+
+function compileCheckboxState(columnName: string, expectedState: boolean): RowPredicate {
+  return (row) => {
+    const value = row.cells[columnName];
+    return (typeof value === 'boolean' ? value : isChecked(value)) === expectedState;
+  };
 }
 
 function compileComparison(
-  columnName: string,
+  column: Column,
   op: 'gt' | 'lt',
   operand: string,
   locale: string,
 ): RowPredicate {
+  const columnName = column.name;
   const isGreater = op === 'gt';
   const bound = parseNumberOperand(operand, locale);
   if (bound !== null) {
@@ -95,15 +114,16 @@ function compileComparison(
   if (day === null) {
     return () => false;
   }
-  return compileDayRange(columnName, isGreater ? { start: addDays(day, 1) } : { end: day });
+  return compileDayRange(column, isGreater ? { start: addDays(day, 1) } : { end: day });
 }
 
-/** Parses the rule's operand once and returns its test. `columnName` is a `Column.name`. */
+/** Parses the rule's operand once and returns its test. */
 export function compileCondition(
   rule: Pick<FilterRule, 'op' | 'value'>,
-  columnName: string,
+  column: Column,
   { now, locale }: PipelineContext,
 ): RowPredicate {
+  const columnName = column.name;
   const operand = rule.value ?? '';
   switch (rule.op) {
     case 'eq':
@@ -116,20 +136,19 @@ export function compileCondition(
       return compileContains(columnName, operand);
     case 'gt':
     case 'lt':
-      return compileComparison(columnName, rule.op, operand, locale);
+      return compileComparison(column, rule.op, operand, locale);
     case 'empty':
       return (row) => isEmptyCell(row, columnName);
     case 'notEmpty':
       return (row) => !isEmptyCell(row, columnName);
     case 'checked':
-      return (row) => isChecked(row.cells[columnName]);
     case 'unchecked':
-      return (row) => !isChecked(row.cells[columnName]);
+      return compileCheckboxState(columnName, rule.op === 'checked');
     default: {
       const dayCount = parseNumberOperand(operand, locale);
       const range = RELATIVE_DAY_RANGES[rule.op]?.(getLocalDay(now), dayCount);
       // An operator from a later release matches nothing, so it cannot reveal hidden rows.
-      return range ? compileDayRange(columnName, range) : () => false;
+      return range ? compileDayRange(column, range) : () => false;
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { FilterRule } from '@/engine/configuration';
-import { compileCondition } from '@/engine/pipeline/conditions';
+import { compileCondition, type RowPredicate } from '@/engine/pipeline/conditions';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import { findColumn } from '@/engine/table/columns';
 import type { Row, Table } from '@/engine/table/table';
@@ -18,8 +18,9 @@ export function filterRows(
     ...filters.filter((filter) => filter.op !== 'contains'),
     ...filters.filter((filter) => filter.op === 'contains'),
   ];
-  return orderedFilters.reduce((rows, filter) => {
+  const predicates = orderedFilters.map((filter): RowPredicate => {
     const column = findColumn(table.columns, filter.column);
-    return column ? rows.filter(compileCondition(filter, column.name, context)) : [];
-  }, table.rows);
+    return column ? compileCondition(filter, column, context) : () => false;
+  });
+  return predicates.reduce((rows, predicate) => rows.filter(predicate), table.rows);
 }

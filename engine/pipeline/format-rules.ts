@@ -21,14 +21,17 @@ export function compileFormats(
     if (!column) {
       return [];
     }
-    const matchesRow = compileCondition(rule, column.name, context);
+    const matchesRow = compileCondition(rule, column, context);
     return { column, matchesRow, textColor: rule.textColor };
   });
 }
 
 /** The first rule that matches wins. */
 export function formatRow(row: Row, formats: readonly CompiledFormat[]): FormattedRow {
-  const textColor = formats.find((format) => format.matchesRow(row))?.textColor ?? null;
+  let textColor: string | null = null;
+  for (let index = 0; index < formats.length && textColor === null; index++) {
+    textColor = formats[index].matchesRow(row) ? formats[index].textColor : null;
+  }
   const { id, cells, displayText, isTotal } = row;
   return { id, cells, displayText, isTotal, textColor };
 }

@@ -1,13 +1,19 @@
 import type { Aggregation } from '@/engine/configuration';
-import { getTextKey, partitionRows } from '@/engine/pipeline/partition-rows';
 import { getMonthStart, getWeekStart } from '@/engine/table/calendar-days';
 import { getCalendarDay, getCell, getDisplayText } from '@/engine/table/cell-values';
+import { foldText } from '@/engine/table/fold-text';
+import { memoize } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 
 export interface Group {
   readonly value: CellValue;
   readonly label: string;
   readonly rows: readonly Row[];
+}
+
+/** Returns null for an empty cell. */
+export function getTextKey(value: CellValue): string | null {
+  return foldText(`${value ?? ''}`) || null;
 }
 
 /** Returns the first day of the bucket that holds a date cell, or null for any other cell. */
@@ -25,21 +31,30 @@ export function createGroup(rows: readonly Row[], columnName: string): Group {
   return { value, label: value === null ? '' : getDisplayText(rows[0], columnName), rows };
 }
 
-/** Groups in order of first appearance, with empty cells last. Dates group by `dateBucket`. */
-export function groupRows(
-  rows: readonly Row[],
+/**
+ * Returns a function from a cell of `column` to its group's entry. It calls `createEntry` once for
+ * each group, and folds each distinct cell once. Dates group by `dateBucket`.
+ */
+export function createGroupLookup<Entry>(
   column: Column,
-  dateBucket: Aggregation['dateBucket'] = 'day',
-): Group[] {
-  const getDateKey = (value: CellValue): string | null =>
-    getBucketDay(value, dateBucket) ?? getTextKey(value);
-  const getKey = column.type === 'date' ? getDateKey : getTextKey;
-  const partitions = partitionRows(rows, column.name, getKey);
-  const emptyRows = partitions.get(null);
-  if (emptyRows) {
-    // A Map iterates in insertion order.
-    partitions.delete(null);
-    partitions.set(null, emptyRows);
-  }
-  return Array.from(partitions.values(), (partition) => createGroup(partition, column.name));
+  dateBucket: Aggregation['dateBucket'],
+  createEntry: () => Entry,
+): (value: CellValue) => Entry {
+  const getEntry = memoize<string | null, Entry>(createEntry);
+  return memoize((value) => {
+    const day = column.type === 'date' ? getBucketDay(value, dateBucket) : null;
+    return getEntry(day ?? getTextKey(value));
+  });
+}
+
+/** Returns the groups in order of first appearance. Dates group by day. */
+export function groupRows(rows: readonly Row[], column: Column): Group[] {
+  const partitions: Row[][] = [];
+  const getPartition = createGroupLookup(column, 'day', () => {
+    const partition: Row[] = [];
+    partitions.push(partition);
+    return partition;
+  });
+  rows.forEach((row) => getPartition(row.cells[column.name]).push(row));
+  return partitions.map((partition) => createGroup(partition, column.name));
 }

@@ -1,10 +1,11 @@
 import { selectCalendarWindow } from '@/engine/pipeline/calendar-window';
+import { createRowComparator } from '@/engine/pipeline/compare-rows';
 import { type Group, groupRows } from '@/engine/pipeline/group-rows';
 import { orderKanbanGroups } from '@/engine/pipeline/kanban-order';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import { allocateEvenly, allocateInOrder } from '@/engine/pipeline/row-quotas';
-import { sortRows } from '@/engine/pipeline/sort-rows';
+import { selectFirstRows, sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
 import { getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
@@ -35,14 +36,16 @@ function selectGroups(
   locale: string,
 ): Pick<RowWindow, 'rows' | 'groups'> {
   const isKanban = view.layout === 'kanban';
-  let allGroups = groupRows(sortRows(table, view.sorts, locale), column);
+  const compare = createRowComparator(table, view.sorts, locale);
+  let allGroups = sortGroups(groupRows(table.rows, column), compare);
   if (isKanban && view.sorts[0]?.column !== column.name) {
     allGroups = orderKanbanGroups(allGroups, column);
   }
   const allocateRows = isKanban ? allocateEvenly : allocateInOrder;
   const groups = allocateRows(allGroups, view.rowLimit).flatMap((quota, index) => {
     const { value, label, rows } = allGroups[index];
-    return quota === 0 ? [] : { value, label, rowCount: rows.length, rows: rows.slice(0, quota) };
+    const firstRows = selectFirstRows(rows, compare, quota);
+    return quota === 0 ? [] : { value, label, rowCount: rows.length, rows: firstRows };
   });
   return { rows: groups.flatMap((group) => group.rows), groups };
 }

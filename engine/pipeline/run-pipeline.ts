@@ -22,18 +22,19 @@ function hasAggregates(view: ViewRules): boolean {
 }
 
 function computeAggregates(table: Table, view: ResolvedView, locale: string): Aggregates {
-  if (!hasAggregates(view)) {
+  const { layout, aggregation } = view;
+  if (layout === 'chart') {
+    return { ...computeChartData(table, view, locale), totals: null };
+  }
+  if (!aggregation || !canAggregate(layout)) {
     return { chart: null, totals: null, excludedTotalRowCount: 0 };
   }
-  const { layout, aggregation } = view;
   const rows = table.rows.filter((row) => !row.isTotal);
-  const excludedTotalRowCount = table.rows.length - rows.length;
-  if (layout !== 'chart' && aggregation) {
-    const totals = computeTotals(rows, view.slots, { layout, aggregation }, locale);
-    return { chart: null, totals, excludedTotalRowCount };
-  }
-  const chart = computeChartData({ columns: table.columns, rows }, view, locale);
-  return { chart, totals: null, excludedTotalRowCount };
+  return {
+    chart: null,
+    totals: computeTotals(rows, view.slots, { layout, aggregation }, locale),
+    excludedTotalRowCount: table.rows.length - rows.length,
+  };
 }
 
 /** Returns the rows that the rules read, and the current version of each toggled row by id. */

@@ -1,92 +1,62 @@
 import type { SortRule } from '@/engine/configuration';
-import { getTextKey, type PartitionKey, partitionRows } from '@/engine/pipeline/partition-rows';
-import { getTimestamp, isChecked } from '@/engine/table/cell-values';
-import { findColumn } from '@/engine/table/columns';
-import { memoize } from '@/engine/table/memoize';
-import type { CellValue, ColumnType, Row, Table } from '@/engine/table/table';
-
-type TextComparator = (first: string, second: string) => number;
-
-const getCollator = memoize((locale: string) => new Intl.Collator(locale, { numeric: true }));
-
-// A cell of the column's own type gets a numeric key. Any other gets a text key, and sorts later.
-const SORT_KEY_GETTERS: Record<ColumnType, (value: CellValue) => PartitionKey> = {
-  text: getTextKey,
-  image: getTextKey,
-  number: (value) => (typeof value === 'number' ? value : getTextKey(value)),
-  date: (value) => getTimestamp(value) ?? getTextKey(value),
-  boolean: (value) => (typeof value === 'string' ? getTextKey(value) : Number(isChecked(value))),
-};
-
-/** Returns the first `limit` texts in order. A text past the current cut-off costs one comparison. */
-function selectFirstTexts(texts: string[], compare: TextComparator, limit: number): string[] {
-  let selection: string[] = [];
-  let cutoff: string | null = null;
-  for (const text of texts) {
-    if (cutoff === null || compare(text, cutoff) < 0) {
-      selection.push(text);
-    }
-    if (selection.length >= 2 * limit) {
-      selection = selection.sort(compare).slice(0, limit);
-      cutoff = selection[limit - 1];
-    }
-  }
-  return selection.sort(compare).slice(0, limit);
-}
-
-/** Returns the first `limit` keys: numbers, then texts, then null, in either direction. */
-function sortKeys(
-  keys: readonly PartitionKey[],
-  dir: SortRule['dir'],
-  locale: string,
-  limit: number,
-): PartitionKey[] {
-  // A typed array sorts natively, without calling a comparator.
-  const numbers = new Float64Array(keys.filter((key) => typeof key === 'number')).sort();
-  if (dir === 'desc') {
-    numbers.reverse();
-  }
-  const { compare } = getCollator(locale);
-  const texts = selectFirstTexts(
-    keys.filter((key) => typeof key === 'string'),
-    dir === 'asc' ? compare : (first, second) => compare(second, first),
-    limit,
-  );
-  return [...numbers.subarray(0, limit), ...texts, null].slice(0, Math.min(limit, keys.length));
-}
+import { createRowComparator, type RowComparator } from '@/engine/pipeline/compare-rows';
+import type { Group } from '@/engine/pipeline/group-rows';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
+import type { Row, Table } from '@/engine/table/table';
 
 /**
- * Returns the first `limit` rows in stable order. Each rule sorts distinct values only, and a later
- * rule runs only on the ties that fall within `limit`. A rule on a missing column is skipped.
+ * Returns the first `limit` rows in stable order without sorting them all. A sorted sample gives a
+ * cut-off row, and only the rows up to it are sorted. If they are too few, the rest follow likewise.
  */
+export function selectFirstRows(
+  rows: readonly Row[],
+  compare: RowComparator | null,
+  limit: number,
+): Row[] {
+  if (!compare || limit <= 0) {
+    return rows.slice(0, Math.max(0, limit));
+  }
+  if (rows.length < 2 * limit) {
+    return rows.slice().sort(compare).slice(0, limit);
+  }
+  const sample = sampleEvenly(rows, Math.ceil(Math.sqrt(rows.length))).sort(compare);
+  const cutoff = sample[Math.ceil((sample.length * limit) / rows.length)];
+  const firstRows: Row[] = [];
+  const laterRows: Row[] = [];
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
+    (compare(row, cutoff) <= 0 ? firstRows : laterRows).push(row);
+  }
+  const nextRows = selectFirstRows(laterRows, compare, limit - firstRows.length);
+  return firstRows.sort(compare).slice(0, limit).concat(nextRows);
+}
+
+/** Sorts stably and returns the first `limit` rows. A rule on a missing column is skipped. */
 export function sortRows(
   table: Table,
   sorts: readonly Pick<SortRule, 'column' | 'dir'>[],
   locale: string,
   limit = Infinity,
 ): Row[] {
-  const rules = sorts.flatMap(({ column: name, dir }) => {
-    const column = findColumn(table.columns, name);
-    return column ? { column, dir } : [];
-  });
-  if (rules.length === 0) {
-    return table.rows.slice(0, limit);
-  }
-  const sortedRows: Row[] = [];
+  return selectFirstRows(table.rows, createRowComparator(table, sorts, locale), limit);
+}
 
-  function appendSorted(rows: readonly Row[], ruleIndex: number): void {
-    if (rows.length === 1 || ruleIndex === rules.length) {
-      rows.forEach((row) => sortedRows.push(row));
-      return;
-    }
-    const { column, dir } = rules[ruleIndex];
-    const partitions = partitionRows(rows, column.name, SORT_KEY_GETTERS[column.type]);
-    const keys = sortKeys(Array.from(partitions.keys()), dir, locale, limit - sortedRows.length);
-    for (let index = 0; index < keys.length && sortedRows.length < limit; index++) {
-      appendSorted(partitions.get(keys[index]) ?? [], ruleIndex + 1);
-    }
+/** Orders groups by the row of each that sorts first. The group of empty cells comes last. */
+export function sortGroups<Item extends Group>(
+  groups: readonly Item[],
+  compare: RowComparator | null,
+): Item[] {
+  const emptyGroups = groups.filter((group) => group.value === null);
+  const filledGroups = groups.filter((group) => group.value !== null);
+  if (!compare) {
+    return filledGroups.concat(emptyGroups);
   }
-
-  appendSorted(table.rows, 0);
-  return sortedRows.slice(0, limit);
+  return filledGroups
+    .map((group) => ({
+      group,
+      firstRow: group.rows.reduce((first, row) => (compare(row, first) < 0 ? row : first)),
+    }))
+    .sort((first, second) => compare(first.firstRow, second.firstRow))
+    .map(({ group }) => group)
+    .concat(emptyGroups);
 }

@@ -5,6 +5,7 @@ export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MAX_TIMESTAMP = Date.parse('9999-12-31');
 
 export function padNumber(value: number, digitCount = 2): string {
   return String(value).padStart(digitCount, '0');
@@ -46,8 +47,9 @@ export function getLocalMidnight(day: string): Date {
   return new Date(year, month - 1, dayOfMonth);
 }
 
+/** The result stops at 9999-12-31, since a longer year would not compare as a string. */
 export function addDays(day: string, dayCount: number): string {
-  const date = new Date(Date.parse(day) + dayCount * MILLISECONDS_PER_DAY);
+  const date = new Date(Math.min(Date.parse(day) + dayCount * MILLISECONDS_PER_DAY, MAX_TIMESTAMP));
   return formatDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 

@@ -9,22 +9,35 @@ const LOW_MULTIPLIER = 0x9e3779b1 | 0;
 const HIGH_MULTIPLIER = 0x85ebca6b | 0;
 const LANE_DIGIT_COUNT = 6;
 
+const floatView = new Float64Array(1);
+const wordView = new Int32Array(floatView.buffer);
+
 /** Adds the hash of `text` under `seed` to `sum`. The order of additions does not matter. */
 export function addTextHash(sum: HashSum, text: string, seed: number): void {
   const { imul } = Math;
   const { length } = text;
   let low = seed;
-  let high = imul(seed + length, HIGH_MULTIPLIER);
+  let high = length;
   for (let index = 0; index < length; index += 2) {
     // Past the end, charCodeAt returns NaN, which shifts to 0.
-    const word = text.charCodeAt(index) | (text.charCodeAt(index + 1) << 16);
-    low = imul(low ^ word, LOW_MULTIPLIER);
+    low = imul(low ^ text.charCodeAt(index) ^ (text.charCodeAt(index + 1) << 16), LOW_MULTIPLIER);
     low ^= low >>> 15;
-    high = imul(high ^ word, HIGH_MULTIPLIER);
-    high ^= high >>> 13;
+    // `high` accumulates every state of `low`, so a collision in `low` alone does not carry over.
+    high = (((high << 5) | (high >>> 27)) + low) | 0;
   }
   sum.low = (sum.low + imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
-  sum.high = (sum.high + imul(high ^ (low >>> 16), LOW_MULTIPLIER)) | 0;
+  sum.high = (sum.high + high) | 0;
+}
+
+/** Like `addTextHash`, on the bits of `value`, which is much faster than printing it. */
+export function addNumberHash(sum: HashSum, value: number, seed: number): void {
+  floatView[0] = value;
+  let low = Math.imul(seed ^ wordView[1], LOW_MULTIPLIER);
+  low ^= low >>> 15;
+  let high = Math.imul(low ^ wordView[0], HIGH_MULTIPLIER);
+  high ^= high >>> 13;
+  sum.low = (sum.low + Math.imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
+  sum.high = (sum.high + high) | 0;
 }
 
 function formatLane(lane: number): string {

@@ -1,9 +1,10 @@
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { memoize } from '@/engine/table/memoize';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { ColumnType } from '@/engine/table/table';
 import { getTextType } from '@/engine/table/text-types';
 
-/** A prime, so that a sheet's repeating row pattern is unlikely to align with the sample. */
+/** A prime, so that a sheet's repeating row pattern is unlikely to align with the probe. */
 const PROBE_SIZE = 13;
 /** The first of these wins a tie. */
 const TYPE_PRECEDENCE: readonly ColumnType[] = ['number', 'date', 'image', 'text', 'boolean'];
@@ -11,15 +12,6 @@ const PLACEHOLDER =
   /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
 const LEADING_ZERO_CODE = /^0\d+$/;
 const DIGITS = /^\d+$/;
-
-/** Returns at most `sampleSize` items, evenly spaced. */
-export function sampleEvenly<Item>(items: readonly Item[], sampleSize: number): readonly Item[] {
-  if (items.length <= sampleSize) {
-    return items;
-  }
-  const stride = items.length / sampleSize;
-  return Array.from({ length: sampleSize }, (_, index) => items[Math.floor(index * stride)]);
-}
 
 /** Returns each text's type, or null for a placeholder such as `n/a`. */
 function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (ColumnType | null)[] {

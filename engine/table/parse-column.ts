@@ -1,4 +1,4 @@
-import { formatCellValue } from '@/engine/table/cell-values';
+import { formatCellValue, startsWithDigit } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-readings';
@@ -68,7 +68,9 @@ export function parseColumnTexts(
 
   buffer.textRowIndexes.forEach((rowIndex, index) => {
     const text = texts[index];
-    const value = valuesByText.get(text) ?? text;
+    // Text such as 2027-02-30 becomes an error cell, so rules need not validate each date again.
+    const unparsedValue = type === 'date' && startsWithDigit(text) ? null : text;
+    const value = valuesByText.get(text) ?? unparsedValue;
     buffer.values[rowIndex] = value;
     if (formatCellValue(value) !== text) {
       buffer.displayTexts[rowIndex] ??= text;

@@ -87,7 +87,7 @@ export function parseDateWithOrder(text: string, order: DateOrder): string | nul
   if (text.length > MAX_TEXT_LENGTH || !/[\d０-９]{2}/.test(text)) {
     return null;
   }
-  if (getCalendarDay(text) !== null) {
+  if (getCalendarDay(text) === text) {
     return text;
   }
   const foldedText = foldAccents(normalizePunctuation(text)).replace(/ {2,}/g, ' ');

@@ -1,6 +1,6 @@
 import { foldText } from '@/engine/table/fold-text';
 import type { GridRow } from '@/engine/table/grid';
-import { addTextHash, formatHash } from '@/engine/table/hash-text';
+import { addNumberHash, addTextHash, formatHash } from '@/engine/table/hash-text';
 import type { Row } from '@/engine/table/table';
 
 const REPEATED_ROW_ID = /^[0-9a-z]+-\d+$/;
@@ -33,10 +33,15 @@ function hashCells(
       continue;
     }
     const { value } = cell;
-    if (value !== null && value !== '') {
-      addTextHash(sum, `${value}`, hashSeed);
-      hasCell = true;
+    if (value === null || value === '') {
+      continue;
     }
+    if (typeof value === 'string') {
+      addTextHash(sum, value, hashSeed);
+    } else {
+      addNumberHash(sum, Number(value), hashSeed);
+    }
+    hasCell = true;
   }
   return hasCell ? formatHash(sum) : null;
 }

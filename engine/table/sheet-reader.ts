@@ -1,6 +1,7 @@
 import { getColumnLetters, getHeaderNames, getUniqueName } from '@/engine/table/column-names';
 import { isSameColumnName } from '@/engine/table/columns';
 import {
+  createHeaderMatcher,
   detectHeaderRowIndex,
   HEADER_SAMPLE_ROW_COUNT,
   type IndexedRow,
@@ -41,14 +42,14 @@ function createColumn(name: string, columnIndex: number, options: GridOptions): 
 function splitSample(
   sample: readonly IndexedRow[],
   options: GridOptions,
-): { headerRowIndex: number; columns: SheetColumn[]; dataRows: IndexedRow[] } {
+): { headerRowIndex: number; headerRow: GridRow; columns: SheetColumn[]; dataRows: IndexedRow[] } {
   const headerRowIndex = options.headerRowIndex ?? detectHeaderRowIndex(sample);
   const headerRow = sample.find((row) => row.rowIndex === headerRowIndex)?.cells ?? [];
   const columns = getHeaderNames(headerRow).flatMap((name, columnIndex) =>
     name === '' ? [] : createColumn(name, columnIndex, options),
   );
   const dataRows = sample.filter((row) => row.rowIndex > headerRowIndex);
-  return { headerRowIndex, columns, dataRows };
+  return { headerRowIndex, headerRow, columns, dataRows };
 }
 
 function getFilledWidth(row: GridRow): number {
@@ -67,6 +68,7 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
   /** Null once the header row is decided. */
   let sample: IndexedRow[] | null = [];
   let headerRowIndex = 0;
+  let isRepeatedHeader = createHeaderMatcher([]);
   let nextRowIndex = 0;
   let rowCount = 0;
   const columns: SheetColumn[] = [];
@@ -83,6 +85,9 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
   }
 
   function readDataRow(row: GridRow, rowIndex: number): void {
+    if (isRepeatedHeader(row)) {
+      return;
+    }
     assertWithinLimit('rows', ++rowCount);
     // A column with a blank header exists from its first filled cell on.
     for (let index = firstUnusedIndex; index < row.length; index++) {
@@ -100,6 +105,7 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
       const split = splitSample(sample, options);
       sample = null;
       headerRowIndex = split.headerRowIndex;
+      isRepeatedHeader = createHeaderMatcher(split.headerRow);
       split.columns.forEach(addColumn);
       split.dataRows.forEach((row) => readDataRow(row.cells, row.rowIndex));
     }

@@ -1,8 +1,8 @@
 import type { RenderType } from '@/engine/configuration';
-import { getTextKey } from '@/engine/pipeline/partition-rows';
+import { getTextKey } from '@/engine/pipeline/group-rows';
 import { getCell, getImageUrl, MAX_RATING } from '@/engine/table/cell-values';
-import { sampleEvenly } from '@/engine/table/infer-column-type';
 import { memoize } from '@/engine/table/memoize';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { CellValue, Column, ColumnType, Table } from '@/engine/table/table';
 import { type ColumnRole, hasRole } from '@/engine/views/column-roles';
 

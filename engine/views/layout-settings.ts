@@ -54,9 +54,10 @@ function suggestGaugeMax(view: ViewRules, table: Table, columnName: string): num
   const rows = table.rows.filter(
     (row) => !row.isTotal && typeof row.cells[columnName] === 'number',
   );
+  const aggregation: Aggregation = view.aggregation ?? { ...COUNT, function: 'max' };
   // Every cell is typed, so the locale has no effect.
-  const summary = summarizeNumbers(rows, columnName, 'en');
-  const highest = getTotal(summary, view.aggregation ?? { ...COUNT, function: 'max' }).value ?? 0;
+  const summary = summarizeNumbers(rows, columnName, aggregation, 'en');
+  const highest = getTotal(summary, aggregation).value ?? 0;
   if (findColumn(table.columns, columnName)?.numberFormat?.isPercent && highest <= 1) {
     return 1;
   }

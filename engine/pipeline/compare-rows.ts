@@ -1,0 +1,140 @@
+import type { SortRule } from '@/engine/configuration';
+import { getTimestamp, isChecked, startsWithDigit } from '@/engine/table/cell-values';
+import { findColumn } from '@/engine/table/columns';
+import { memoize } from '@/engine/table/memoize';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
+import type { CellValue, Column, ColumnType, Row, Table } from '@/engine/table/table';
+
+export type RowComparator = (first: Row, second: Row) => number;
+type ValueComparator = (first: CellValue, second: CellValue) => number;
+
+const WALL_CLOCK_LENGTH = '2027-01-09T08:30:00'.length;
+const RANK_SAMPLE_SIZE = 31;
+
+const keepOrder: RowComparator = () => 0;
+
+// Texts that differ only in letter case tie, so the next rule orders them.
+const getCollator = memoize(
+  (locale: string) => new Intl.Collator(locale, { numeric: true, sensitivity: 'accent' }),
+);
+
+/** Each returns a number for a cell of the column's own type, and null for any other. */
+const SORT_KEY_GETTERS: Partial<Record<ColumnType, (value: CellValue) => number | null>> = {
+  number: (value) => (typeof value === 'number' ? value : null),
+  date: getTimestamp,
+  // A blank checkbox is unchecked.
+  boolean: (value) => (typeof value === 'string' ? null : Number(isChecked(value))),
+};
+
+/** Orders cells of the column's type, then other cells as text, then empty cells. */
+function createValueComparator(type: ColumnType, sign: number, locale: string): ValueComparator {
+  const { compare } = getCollator(locale);
+  const compareAsText: ValueComparator = (first, second) =>
+    first === null || second === null
+      ? Number(first === null) - Number(second === null)
+      : sign * compare(`${first}`, `${second}`);
+  const getUncachedKey = SORT_KEY_GETTERS[type];
+  if (!getUncachedKey) {
+    return compareAsText;
+  }
+  const getKey = memoize(getUncachedKey);
+  return (first, second) => {
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
+    if (firstKey !== null && secondKey !== null) {
+      return sign * (firstKey - secondKey);
+    }
+    return Number(firstKey === null) - Number(secondKey === null) || compareAsText(first, second);
+  };
+}
+
+/** Tests whether the dates are all local or all in UTC, in which case they order as strings. */
+function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
+  let hasLocalDate = false;
+  let hasUtcDate = false;
+  for (let index = 0; index < rows.length; index++) {
+    const value = rows[index].cells[columnName];
+    if (typeof value !== 'string') {
+      continue;
+    }
+    const isLocal = value.length <= WALL_CLOCK_LENGTH;
+    if (!startsWithDigit(value) || !(isLocal || value.endsWith('Z'))) {
+      return false;
+    }
+    hasLocalDate ||= isLocal;
+    hasUtcDate ||= !isLocal;
+  }
+  return !(hasLocalDate && hasUtcDate);
+}
+
+/** A collator call is slow, so a column of few distinct texts compares them by cached ranks. */
+function createTextComparator(
+  rows: readonly Row[],
+  columnName: string,
+  locale: string,
+): (first: string, second: string) => number {
+  const { compare } = getCollator(locale);
+  const sample = sampleEvenly(rows, RANK_SAMPLE_SIZE).map((row) => `${row.cells[columnName]}`);
+  const texts = Array.from(new Set(sample));
+  if (texts.length > sample.length / 2) {
+    return compare;
+  }
+  const ranks = new Map<string, number>();
+  let rank = 0;
+  texts.sort(compare).forEach((text, index) => {
+    rank += index > 0 && compare(texts[index - 1], text) === 0 ? 0 : 1;
+    ranks.set(text, rank);
+  });
+  return (first, second) => {
+    const firstRank = ranks.get(first);
+    const secondRank = ranks.get(second);
+    return firstRank && secondRank ? firstRank - secondRank : compare(first, second);
+  };
+}
+
+function createRuleComparator(
+  rows: readonly Row[],
+  { name, type }: Column,
+  sign: number,
+  locale: string,
+  compareTies: RowComparator,
+): RowComparator {
+  const compareValues = createValueComparator(type, sign, locale);
+  const compareText = type === 'text' ? createTextComparator(rows, name, locale) : null;
+  const isNumberColumn = type === 'number';
+  const isIsoColumn = type === 'date' && hasOneTimeZone(rows, name);
+  return (firstRow, secondRow) => {
+    const first = firstRow.cells[name];
+    const second = secondRow.cells[name];
+    if (first === second) {
+      return compareTies(firstRow, secondRow);
+    }
+    // Two cells of the column's own type skip the general comparison.
+    if (typeof first === 'string' && typeof second === 'string') {
+      if (isIsoColumn) {
+        return first < second ? -sign : sign;
+      }
+      if (compareText) {
+        return sign * compareText(first, second) || compareTies(firstRow, secondRow);
+      }
+    } else if (isNumberColumn && typeof first === 'number' && typeof second === 'number') {
+      return first < second ? -sign : sign;
+    }
+    return compareValues(first, second) || compareTies(firstRow, secondRow);
+  };
+}
+
+/** Returns a comparator for the rows of `table`, or null when no rule names one of its columns. */
+export function createRowComparator(
+  { columns, rows }: Table,
+  sorts: readonly Pick<SortRule, 'column' | 'dir'>[],
+  locale: string,
+): RowComparator | null {
+  return sorts.reduceRight<RowComparator | null>((compareTies, sort) => {
+    const column = findColumn(columns, sort.column);
+    const sign = sort.dir === 'asc' ? 1 : -1;
+    return column
+      ? createRuleComparator(rows, column, sign, locale, compareTies ?? keepOrder)
+      : compareTies;
+  }, null);
+}
