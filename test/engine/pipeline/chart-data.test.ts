@@ -1,0 +1,147 @@
+import type { View } from '@/engine/configuration';
+import { addDays } from '@/engine/table/calendar-days';
+import type { Table } from '@/engine/table/table';
+import { createFormat, createMapping, createSort } from '@/test/factories/configuration';
+import { createAggregation, createSequence, repeatValue, runView } from '@/test/factories/pipeline';
+import { createSheetTable, createTable, ERROR_CELL } from '@/test/factories/table';
+
+const SUMMED_DOUGHNUT: Partial<View> = { chartType: 'doughnut', aggregation: createAggregation() };
+
+function runChart(table: Table, view: Partial<View> = {}) {
+  const mappings = [createMapping('x', 'X'), createMapping('y', 'Y')];
+  return runView(table, { layout: 'chart', chartType: 'bar', mappings, ...view });
+}
+
+function describePoints(table: Table, view: Partial<View> = {}) {
+  return runChart(table, view).chart?.points.map(
+    (point) => `${point.day ?? point.label} ${point.value}`,
+  );
+}
+
+test('skips rows that are not numbers', () => {
+  const table = createTable({ X: ['a', 'b', 'c', 'd'], Y: [-5, 'n/a', null, ERROR_CELL] });
+
+  expect(describePoints(table)).toEqual(['a -5']);
+});
+
+test('keeps values of zero or more in a pie', () => {
+  const table = createTable({ X: ['a', 'b', 'c'], Y: [-5, 0, 5] });
+
+  expect(describePoints(table, { chartType: 'pie' })).toEqual(['b 0', 'c 5']);
+});
+
+test('has no points when the y column is missing', () => {
+  expect(describePoints(createTable({ X: ['a'] }))).toEqual([]);
+});
+
+test('sums every row beyond the cap into descending slices', () => {
+  const table = createSheetTable([
+    ['X', 'Y'],
+    ...repeatValue(['Food', 5], 200),
+    ...repeatValue(['Travel', 10], 59),
+    ['Rent', 900],
+  ]);
+
+  expect(describePoints(table, SUMMED_DOUGHNUT)).toEqual(['Food 1000', 'Rent 900', 'Travel 590']);
+});
+
+test("leaves out the user's Total row and reports it", () => {
+  const table = createSheetTable([
+    ['X', 'Y'],
+    ['Food', 20],
+    ['Travel', 30],
+    ['Total', 50],
+  ]);
+
+  expect(runChart(table, SUMMED_DOUGHNUT)).toMatchObject({
+    chart: { points: [{ label: 'Travel' }, { label: 'Food' }], total: { value: 50 } },
+    excludedTotalRowCount: 1,
+  });
+});
+
+test('totals the spending of an inverted bank export without its income', () => {
+  const table = createTable({ X: ['Food', 'Food', 'Salary'], Y: [-30, 5, 2000] });
+  const aggregation = createAggregation({ invertSign: true });
+
+  expect(runChart(table, { chartType: 'pie', aggregation }).chart?.total.value).toBe(25);
+});
+
+test('counts the skipped cells of a category without any number', () => {
+  const table = createTable({ X: ['a', 'b'], Y: [5, ERROR_CELL] });
+
+  expect(runChart(table, SUMMED_DOUGHNUT).chart?.total).toEqual({ value: 5, skippedCellCount: 1 });
+});
+
+test.each([
+  ['average', 4],
+  ['min', 1],
+  ['max', 9],
+] as const)('takes the total %s over rows, not over points', (name, expected) => {
+  const table = createTable({ X: ['a', 'a', 'b'], Y: [1, 2, 9] });
+
+  const { chart } = runChart(table, { aggregation: createAggregation({ function: name }) });
+
+  expect(chart?.total.value).toBe(expected);
+});
+
+test('counts rows without a y mapping', () => {
+  const view = {
+    mappings: [createMapping('x', 'X')],
+    aggregation: createAggregation({ function: 'count' }),
+  };
+
+  expect(describePoints(createTable({ X: ['a', 'b', 'A'] }), view)).toEqual(['a 2', 'b 1']);
+});
+
+test('sorts aggregated bars by their value for a sort on y', () => {
+  const table = createTable({ X: ['a', 'b', 'b'], Y: [5, 3, 4] });
+  const view = { aggregation: createAggregation(), sorts: [createSort('Y', 'desc')] };
+
+  expect(describePoints(table, view)).toEqual(['b 7', 'a 5']);
+});
+
+test('tests a format rule on y against the aggregated value', () => {
+  const table = createTable({ X: ['a', 'b', 'b'], Y: [5, 3, 4] });
+  const formats = [createFormat('Y', 'gt', '6', '#FF0000')];
+
+  const { chart } = runChart(table, { aggregation: createAggregation(), formats });
+
+  expect(chart?.points.map((point) => point.textColor)).toEqual([null, '#FF0000']);
+});
+
+test('keeps every slice of a pie with more than 200', () => {
+  const table = createTable({ X: createSequence(300), Y: createSequence(300) });
+
+  expect(describePoints(table, { chartType: 'pie' })).toHaveLength(300);
+});
+
+describe('dates on x', () => {
+  const table = createTable({ X: ['2027-02-01', '2027-01-10', '2027-01-09'], Y: [1, 2, 4] });
+
+  test('orders points chronologically', () => {
+    expect(describePoints(table)).toEqual(['2027-01-09 4', '2027-01-10 2', '2027-02-01 1']);
+  });
+
+  test("follows the view's sort", () => {
+    expect(describePoints(table, { sorts: [createSort('Y')] })?.[0]).toBe('2027-02-01 1');
+  });
+
+  test.each([
+    ['week', ['2027-01-04 6', '2027-02-01 1']],
+    ['month', ['2027-01-01 6', '2027-02-01 1']],
+  ] as const)('sums by %s', (dateBucket, expected) => {
+    expect(describePoints(table, { aggregation: createAggregation({ dateBucket }) })).toEqual(
+      expected,
+    );
+  });
+
+  test('keeps the latest 200 points', () => {
+    const values = createSequence(300);
+    const series = createTable({
+      X: values.map((value) => addDays('2026-01-01', value)),
+      Y: values,
+    });
+
+    expect(runChart(series).chart?.points.map((point) => point.value)).toEqual(values.slice(100));
+  });
+});
