@@ -15,8 +15,12 @@ import type {
   SourceFile,
   SourceProvider,
   SourceSheet,
+  TemplateTableRequest,
 } from '@/services/sources/source-provider';
 import type { PlatformServices } from '@/services/widget-services';
+
+/** Notion states no indexing time, so this is an estimate. */
+const SEARCH_INDEX_DELAY_MS = 10_000;
 
 function describeFile(sourceRef: string, source: NotionDatabase | NotionDataSource): SourceFile {
   return { sourceRef, name: getPlainText(source.title), modifiedAt: source.last_edited_time };
@@ -30,7 +34,22 @@ function getSheets(database: NotionDatabase): SourceSheet[] {
 export function createNotionProvider(platform: PlatformServices): SourceProvider {
   const api = createNotionApi(platform);
   // Notion's search lags, so it may not find the database of an attempt that has only just failed.
-  const databasesByIdempotencyKey = new Map<string, NotionDatabase>();
+  // Null marks an attempt that got no database back, but may have created one.
+  const databasesByIdempotencyKey = new Map<string, NotionDatabase | null>();
+
+  async function getTemplateDatabase(request: TemplateTableRequest): Promise<NotionDatabase> {
+    const knownDatabase = databasesByIdempotencyKey.get(request.idempotencyKey);
+    if (knownDatabase) {
+      return knownDatabase;
+    }
+    if (knownDatabase === null) {
+      await platform.clock.sleep(SEARCH_INDEX_DELAY_MS);
+    }
+    databasesByIdempotencyKey.set(request.idempotencyKey, null);
+    const database = await findOrCreateDatabase(api, request);
+    databasesByIdempotencyKey.set(request.idempotencyKey, database);
+    return database;
+  }
 
   /** Search finds only data sources. A database that has just one shares its title. */
   async function describeDatabase(
@@ -75,10 +94,7 @@ export function createNotionProvider(platform: PlatformServices): SourceProvider
       fetchNotionRows(api, sheetId, options, platform.locale),
 
     createTemplateTable: async (request) => {
-      const database =
-        databasesByIdempotencyKey.get(request.idempotencyKey) ??
-        (await findOrCreateDatabase(api, request));
-      databasesByIdempotencyKey.set(request.idempotencyKey, database);
+      const database = await getTemplateDatabase(request);
       const [sheet] = getSheets(database);
       await addExampleRows(api, sheet.sheetId, request.table);
       return { file: describeFile(database.id, database), sheet };

@@ -145,6 +145,18 @@ test('creates no second database while search has not indexed the first', async 
   expect((await source.createTemplateTable(request)).sheet).toEqual(first.sheet);
 });
 
+test('gives search time to index before it retries a lost creation', async () => {
+  const { source, injectFault, platform } = await openSheet('notion', TASK_ROWS);
+  const request = createTemplateRequest('toDoList');
+  await injectFault({ pathIncludes: '/databases', effect: { kind: 'lostResponse' } });
+  await Promise.allSettled([source.createTemplateTable(request)]);
+  const failedAt = platform.clock.getNow().getTime();
+
+  await source.createTemplateTable(request);
+
+  expect(platform.clock.getNow().getTime() - failedAt).toBe(10_000);
+});
+
 test('creates no second database after a restart', async () => {
   const { source, platform } = await openSheet('notion', TASK_ROWS);
   const request = createTemplateRequest('toDoList');
