@@ -84,6 +84,7 @@ export function defineStockPortfolio(labels: TemplateLabels): TemplateDefinition
               { slot: 'cell1', column: gain },
               { slot: 'cell2', column: value },
             ],
+            formats: gainFormats,
             aggregation: SUM,
           },
         ],
