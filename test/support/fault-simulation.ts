@@ -176,5 +176,5 @@ export async function createFaultSimulation(provider: Provider) {
   const loadSummaries = () =>
     Promise.all(devices.map(async (device) => (await device.loadScene()).accessibilitySummary));
 
-  return { runStep, findUnrequestedChanges, loadSummaries };
+  return { devices, runStep, findUnrequestedChanges, loadSummaries };
 }

@@ -1,7 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { readAccount } from '@/services/account/session';
+import { loadProjects } from '@/services/projects/load-projects';
 import { readImageMetadata, readUsedImageKeys } from '@/services/storage/cached-images';
+import { isRedrawRequested, readExtensionSettings } from '@/services/storage/extension-files';
 import { readPendingBackground } from '@/services/storage/pending-backgrounds';
 import { readSnapshotUpload } from '@/services/storage/snapshot-uploads';
 import { readFullSnapshot } from '@/services/storage/snapshots';
@@ -18,6 +21,7 @@ import {
 } from '@/test/factories/configuration';
 import { createFakeClock, createFakePlatformServices } from '@/test/fakes/platform-services';
 import { createFakeSourceProvider } from '@/test/fakes/source-provider';
+import { applyPlacementRequest, readPlacedWidget } from '@/widgets/android/placements';
 
 // Installed apps hold these files. Never edit one: add a version, a migration and a new fixture.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures/stored-formats/v1');
@@ -40,6 +44,12 @@ async function createServicesWithFixtures() {
 }
 
 const loadData = (services: PlatformServices) => loadWidgetData(services, PROJECT, WIDGET);
+
+async function placeRequestedWidget(services: PlatformServices) {
+  const placement = { widgetName: 'Medium', widgetId: 8 };
+  await applyPlacementRequest(services, placement);
+  return readPlacedWidget(services, placement);
+}
 
 test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
   [
@@ -85,6 +95,20 @@ test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
     (services) => readPendingBackground(services, '44444444-4444-4444-8444-444444444444'),
     { base64: 'SlBFRw==' },
   ],
+  ['the account', readAccount, { user: { email: 'owner@example.com' } }],
+  ['a cached project', loadProjects, [{ name: 'Home', widgets: [{ name: 'Shopping' }] }]],
+  ['a queued save', loadProjects, [{ reloadMinutes: 60 }]],
+  [
+    "the extension's settings",
+    ({ fileStorage }) => readExtensionSettings(fileStorage),
+    { fontScale: 1.5 },
+  ],
+  [
+    'a placement',
+    (services) => readPlacedWidget(services, { widgetName: 'Medium', widgetId: 7 }),
+    { widgetId: WIDGET.id },
+  ],
+  ['a placement request', placeRequestedWidget, { widgetId: WIDGET.id }],
 ])('opens version 1 of %s', async (_name, readData, expected) => {
   const services = await createServicesWithFixtures();
 
@@ -93,6 +117,10 @@ test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
 
 test('opens version 1 of the widget language', async () => {
   expect(await readWidgetLanguage(await createServicesWithFixtures())).toBe('fr');
+});
+
+test('opens version 1 of a redraw request', async () => {
+  expect(await isRedrawRequested(await createServicesWithFixtures())).toBe(true);
 });
 
 test('sends version 1 of a pending toggle', async () => {

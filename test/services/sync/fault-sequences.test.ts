@@ -64,3 +64,16 @@ test(
   },
   TIMEOUT_MS,
 );
+
+test("a toggle whose process is killed still reaches the other device's widget", async () => {
+  const { devices, runStep } = await createFaultSimulation('gsheets');
+  await runStep({ type: 'setNetwork', deviceIndex: 0, condition: 'killsAtNextResponse' });
+  await runStep({ type: 'toggle', deviceIndex: 0, task: 'Eggs' });
+
+  await runStep({ type: 'openApp', deviceIndex: 0 });
+  await runStep({ type: 'wakeUp', deviceIndex: 1 });
+
+  expect((await devices[1].loadScene()).nodes).toContainEqual(
+    expect.objectContaining({ accessibilityLabel: 'Untick Eggs' }),
+  );
+});
