@@ -144,7 +144,7 @@ function createTileLine(
 }
 
 export function drawGrid(baseContext: LayoutContext): LayoutOutput {
-  const lineCount = baseContext.result.slots.image ? 4.5 : 3;
+  const lineCount = baseContext.result.slots.image || hasLargeTiles(baseContext) ? 4.5 : 3;
   const context = limitFontSize(baseContext, {
     lineCount,
     emCount: 5,

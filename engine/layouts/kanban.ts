@@ -138,7 +138,7 @@ function drawCards(
 
 /** Lanes stand side by side. Where only one fits the width, they are stacked as a summary. */
 export function drawKanban(baseContext: LayoutContext): LayoutOutput {
-  const context = limitFontSize(baseContext, { lineCount: 3.6, emCount: MIN_LANE_WIDTH_EMS });
+  const context = limitFontSize(baseContext, { lineCount: 4.2, emCount: MIN_LANE_WIDTH_EMS });
   const { theme, frame, result } = context;
   // When the lane column is missing, every card is in one lane without a value.
   const groups = result.groups ?? [

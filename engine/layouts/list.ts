@@ -147,7 +147,7 @@ export function drawList(baseContext: LayoutContext): LayoutOutput {
   const { checkbox, image } = readRowCells(baseContext, baseContext.result.rows[0]);
   const leadingEms = (checkbox ? CHECKBOX_WIDTH_EMS : 0) + (image ? IMAGE_SIZE_EMS : 0);
   const context = limitFontSize(baseContext, {
-    lineCount: 2.3,
+    lineCount: 2.5,
     emCount: leadingEms + MIN_CONTENT_WIDTH_EMS,
     scale: isWide(baseContext.size) ? 1 : NARROW_FONT_SCALE,
   });

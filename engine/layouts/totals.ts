@@ -1,11 +1,11 @@
 import type { LayoutContext } from '@/engine/layouts/layout';
 import { compileFormats, formatRow } from '@/engine/pipeline/format-rules';
 import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
-import { sumNumbers } from '@/engine/scene/frames';
 import { replaceCell } from '@/engine/table/cell-values';
 
+/** One faulty row usually spoils a cell in each total, so the counts are not added up. */
 export function countSkippedCells({ totals }: PipelineResult): number {
-  return sumNumbers(Object.values(totals ?? {}).map((total) => total?.skippedCellCount ?? 0));
+  return Math.max(0, ...Object.values(totals ?? {}).map((total) => total?.skippedCellCount ?? 0));
 }
 
 /** Returns the colour of the first format rule on the slot's column that its total matches. */

@@ -1,0 +1,42 @@
+import {
+  formatCompactNumber,
+  formatNumber,
+  formatTotal,
+  PERCENT_FORMAT,
+} from '@/engine/scene/number-format';
+
+const EURO_FORMAT = { prefix: '€', suffix: '', decimalCount: 0, isPercent: false };
+const GERMAN_FORMAT = { prefix: '', suffix: ' €', decimalCount: 2, isPercent: false };
+
+test.each([
+  [1842, '€1,842', EURO_FORMAT, 'en-GB'],
+  [-12, '-€12', EURO_FORMAT, 'en-GB'],
+  [-0.2, '€0', EURO_FORMAT, 'en-GB'],
+  [1050.4, '1.050,40 €', GERMAN_FORMAT, 'de-DE'],
+  [0.25, '25%', PERCENT_FORMAT, 'en-GB'],
+  [10 / 3, '3.33', undefined, 'en-GB'],
+  [0.00042, '0.00042', undefined, 'en-GB'],
+  [0.1 + 0.2 - 0.3, '0', undefined, 'en-GB'],
+])('formats %d as %s', (value, expected, format, locale) => {
+  expect(formatNumber(value, format, locale)).toBe(expected);
+});
+
+test.each([
+  [950, '€950'],
+  [1842, '€1.8k'],
+  [-2_500_000, '-€2.5M'],
+])('formats %d compactly as %s', (value, expected) => {
+  expect(formatCompactNumber(value, EURO_FORMAT, 'en-GB')).toBe(expected);
+});
+
+test.each([
+  ['count', 3, '3'],
+  ['average', 2.5, '€2.50'],
+  ['sum', null, '–'],
+] as const)('formats the %s %s of a currency column as %s', (name, value, expected) => {
+  const column = { name: 'Cost', type: 'number', numberFormat: EURO_FORMAT } as const;
+
+  expect(
+    formatTotal(value, column, { function: name, dateBucket: null, invertSign: false }, 'en-GB'),
+  ).toBe(expected);
+});
