@@ -25,7 +25,7 @@ export function getMappedProfile(
   return mapping ? findColumn(profiles, mapping.column) : null;
 }
 
-function createSlotMapping(slot: Slot, profile: ColumnProfile, createId: CreateId): Mapping {
+export function createSlotMapping(slot: Slot, profile: ColumnProfile, createId: CreateId): Mapping {
   const render =
     slot.renderTypes.find((type) => type === profile.renderType) ?? slot.renderTypes[0];
   return { id: createId(), slot: slot.name, column: profile.name, render, speechLanguage: null };

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
+import { downsampleImage } from '@/services/device/downsample-image';
 import {
   deleteIfPresent,
   listFileNames,
@@ -38,33 +39,16 @@ async function writeOriginal(request: ImageRequest, destination: File): Promise<
   }
 }
 
-/** Writes a PNG, which keeps a logo's transparency, to the cache directory. */
-async function downsampleImage(original: File, maxPixelSize: number): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(original.uri);
-  const fullImage = await context.renderAsync();
-  const { width, height } = fullImage;
-  const scale = Math.min(1, maxPixelSize / Math.max(width, height));
-  const image = await context
-    .resize({
-      width: Math.max(1, Math.round(width * scale)),
-      height: Math.max(1, Math.round(height * scale)),
-    })
-    .renderAsync();
-  try {
-    return await image.saveAsync({ format: SaveFormat.PNG });
-  } finally {
-    // A decoded photo takes tens of megabytes, which garbage collection would free too late.
-    [context, fullImage, image].forEach((nativeObject) => nativeObject.release());
-  }
-}
-
 export function createImageCache(): ImageCache {
   const directory = openSharedDirectory('images');
   return {
     saveImage: (key, request) =>
       withTemporaryFile(async (original) => {
         await writeOriginal(request, original);
-        const { uri, width, height } = await downsampleImage(original, request.maxPixelSize);
+        // PNG keeps a logo's transparency.
+        const { uri, width, height } = await downsampleImage(original.uri, request.maxPixelSize, {
+          format: SaveFormat.PNG,
+        });
         await new File(uri).move(new File(directory, key), { overwrite: true });
         return { width, height };
       }),
