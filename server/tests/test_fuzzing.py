@@ -1,0 +1,49 @@
+"""Sends generated requests, valid and invalid, to every operation of the OpenAPI document."""
+
+from uuid import uuid4
+
+import hypothesis
+import pytest
+import schemathesis
+from schemathesis.checks import not_a_server_error
+
+from dev.databases import SERVER_DIRECTORY
+from dev.processes import ApiProcess
+
+schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+# test_limits.py covers the boundary values in a fraction of this phase's time.
+schema.config.phases.coverage.enabled = False
+
+
+@pytest.fixture(scope="module")
+def api_url(settings):
+    environment = {
+        "NOTION_CLIENT_ID": "client-id",
+        "NOTION_CLIENT_SECRET": "client-secret",
+        "NOTION_API_URL": settings.notion_api_url,
+    }
+    with ApiProcess(settings.database_url, environment=environment) as api:
+        yield api.url
+
+
+@schema.parametrize()
+@hypothesis.seed(1)
+@hypothesis.settings(
+    max_examples=15,
+    database=None,
+    deadline=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+def test_generated_request_causes_no_server_error(case, api_url, owner, project_path):
+    headers = {"Authorization": f"Bearer {owner.token}"}
+    # Generated ids and preconditions would stop each request at 404 or 428.
+    if case.operation.label == "PUT /projects/{id}":
+        case.headers.clear()
+        headers["If-None-Match"] = "*"
+        case.path_parameters["id"] = str(uuid4())
+    elif "id" in case.path_parameters:
+        case.path_parameters["id"] = project_path.removeprefix("/projects/")
+
+    case.call_and_validate(
+        base_url=api_url, headers=headers, checks=[not_a_server_error], allow_redirects=False
+    )
