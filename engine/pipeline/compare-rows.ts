@@ -1,5 +1,5 @@
 import type { SortRule } from '@/engine/configuration';
-import { getTimestamp, isChecked, startsWithDigit } from '@/engine/table/cell-values';
+import { getTimestamp, isChecked } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
 import { memoize } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
@@ -8,7 +8,9 @@ import type { CellValue, Column, ColumnType, Row, Table } from '@/engine/table/t
 export type RowComparator = (first: Row, second: Row) => number;
 type ValueComparator = (first: CellValue, second: CellValue) => number;
 
+// A timestamp with a numeric offset is longer than both.
 const WALL_CLOCK_LENGTH = '2027-01-09T08:30:00'.length;
+const UTC_TIMESTAMP_LENGTH = '2027-01-09T08:30:00.000Z'.length;
 const RANK_SAMPLE_SIZE = 31;
 
 const keepOrder: RowComparator = () => 0;
@@ -50,21 +52,15 @@ function createValueComparator(type: ColumnType, sign: number, locale: string): 
 
 /** Tests whether the dates are all local or all in UTC, in which case they order as strings. */
 function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
-  let hasLocalDate = false;
-  let hasUtcDate = false;
-  for (let index = 0; index < rows.length; index++) {
-    const value = rows[index].cells[columnName];
-    if (typeof value !== 'string') {
-      continue;
-    }
-    const isLocal = value.length <= WALL_CLOCK_LENGTH;
-    if (!startsWithDigit(value) || !(isLocal || value.endsWith('Z'))) {
-      return false;
-    }
-    hasLocalDate ||= isLocal;
-    hasUtcDate ||= !isLocal;
-  }
-  return !(hasLocalDate && hasUtcDate);
+  const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
+    rows.every((row) => {
+      const value = row.cells[columnName];
+      return typeof value !== 'string' || (value.length >= minLength && value.length <= maxLength);
+    });
+  return (
+    hasLengthsBetween(0, WALL_CLOCK_LENGTH) ||
+    hasLengthsBetween(WALL_CLOCK_LENGTH + 1, UTC_TIMESTAMP_LENGTH)
+  );
 }
 
 /** A collator call is slow, so a column of few distinct texts compares them by cached ranks. */

@@ -16,8 +16,6 @@ export type RowPredicate = (row: Row) => boolean;
 const RELATIVE_TOLERANCE = 4 * Number.EPSILON;
 /** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
 const MAX_ZONE_SHIFT_DAYS = 2;
-const MIN_DAY = '0000';
-const MAX_DAY = '9999-99';
 
 /** Returns a number cell's value, or the number that a text cell spells. */
 export function readNumber(value: CellValue, locale: string): number | null {
@@ -35,22 +33,30 @@ function parseNumberOperand(operand: string, locale: string): number | null {
 }
 
 function compileDayRange({ name, type }: Column, { start, end }: DayRange): RowPredicate {
+  const isInRange = (value: CellValue): boolean => {
+    const day = getCalendarDay(value);
+    return day !== null && (!start || day >= start) && (!end || day < end);
+  };
+  if (type !== 'date') {
+    return (row) => isInRange(row.cells[name]);
+  }
   // ISO strings compare in date order, so only the dates near a bound are parsed.
-  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : MIN_DAY;
-  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : MIN_DAY;
-  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : MAX_DAY;
-  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : MAX_DAY;
-  const isDateColumn = type === 'date';
+  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : '';
+  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : '';
+  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : '';
+  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : '';
   return (row) => {
     const value = row.cells[name];
-    if (typeof value !== 'string' || value >= outerEnd) {
+    if (typeof value !== 'string') {
       return false;
     }
-    if (isDateColumn && value >= innerStart && value < innerEnd) {
-      return true;
+    if (start && value < innerStart) {
+      return value >= outerStart && isInRange(value);
     }
-    const day = value >= outerStart ? getCalendarDay(value) : null;
-    return day !== null && day >= (start ?? MIN_DAY) && day < (end ?? MAX_DAY);
+    if (end && value >= innerEnd) {
+      return value < outerEnd && isInRange(value);
+    }
+    return true;
   };
 }
 
@@ -77,12 +83,16 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
   };
 }
 
-function compileContains(columnName: string, operand: string): RowPredicate {
+function compileContains({ name, type }: Column, operand: string): RowPredicate {
   const text = foldText(operand);
   // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
   const isCaseless = text === text.toUpperCase();
+  const isTextColumn = type === 'text';
   return (row) => {
-    const cellText = getDisplayText(row, columnName).normalize('NFKC');
+    const value = isTextColumn ? row.cells[name] : null;
+    const cellText = (typeof value === 'string' ? value : getDisplayText(row, name)).normalize(
+      'NFKC',
+    );
     return (isCaseless ? cellText : cellText.toLowerCase()).includes(text);
   };
 }
@@ -133,7 +143,7 @@ export function compileCondition(
       return (row) => !isEqual(row);
     }
     case 'contains':
-      return compileContains(columnName, operand);
+      return compileContains(column, operand);
     case 'gt':
     case 'lt':
       return compileComparison(column, rule.op, operand, locale);

@@ -4,9 +4,12 @@ import type { Group } from '@/engine/pipeline/group-rows';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { Row, Table } from '@/engine/table/table';
 
+/** Up to this multiple of the limit, sorting every row costs less than partitioning first. */
+const MAX_SURPLUS_FACTOR = 2;
+
 /**
- * Returns the first `limit` rows in stable order without sorting them all. A sorted sample gives a
- * cut-off row, and only the rows up to it are sorted. If they are too few, the rest follow likewise.
+ * Returns the first `limit` rows in stable order, by a partial quicksort. The pivot is the row of a
+ * sorted sample that should fall just after index `limit`.
  */
 export function selectFirstRows(
   rows: readonly Row[],
@@ -16,19 +19,19 @@ export function selectFirstRows(
   if (!compare || limit <= 0) {
     return rows.slice(0, Math.max(0, limit));
   }
-  if (rows.length < 2 * limit) {
+  if (rows.length <= limit * MAX_SURPLUS_FACTOR) {
     return rows.slice().sort(compare).slice(0, limit);
   }
   const sample = sampleEvenly(rows, Math.ceil(Math.sqrt(rows.length))).sort(compare);
-  const cutoff = sample[Math.ceil((sample.length * limit) / rows.length)];
-  const firstRows: Row[] = [];
-  const laterRows: Row[] = [];
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index];
-    (compare(row, cutoff) <= 0 ? firstRows : laterRows).push(row);
+  const pivotIndex = Math.ceil((sample.length * limit) / rows.length) + 1;
+  const pivot = sample[Math.min(pivotIndex, sample.length - 1)];
+  const candidates = rows.filter((row) => compare(row, pivot) <= 0);
+  const firstRows = candidates.sort(compare).slice(0, limit);
+  if (firstRows.length === limit) {
+    return firstRows;
   }
-  const nextRows = selectFirstRows(laterRows, compare, limit - firstRows.length);
-  return firstRows.sort(compare).slice(0, limit).concat(nextRows);
+  const laterRows = rows.filter((row) => compare(row, pivot) > 0);
+  return firstRows.concat(selectFirstRows(laterRows, compare, limit - firstRows.length));
 }
 
 /** Sorts stably and returns the first `limit` rows. A rule on a missing column is skipped. */

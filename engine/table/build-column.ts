@@ -28,8 +28,7 @@ export function buildColumn(
   // Airtable omits an unchecked checkbox from its record.
   const blankValue = definition.type === 'boolean' ? false : null;
   const { values, displayTexts } = buffer;
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
-    const row = rows[rowIndex];
+  rows.forEach((row, rowIndex) => {
     const value = values[rowIndex];
     const displayText = displayTexts[rowIndex];
     setOwnProperty(row.cells, name, value === undefined ? blankValue : value);
@@ -37,7 +36,7 @@ export function buildColumn(
       row.displayText ??= {};
       setOwnProperty(row.displayText, name, displayText);
     }
-  }
+  });
 
   return {
     name,

@@ -4,8 +4,6 @@ import type { CellValue, Row } from '@/engine/table/table';
 
 export const MAX_RATING = 5;
 
-const DIGIT_0_CODE = 0x30;
-const DIGIT_9_CODE = 0x39;
 const DAY_LENGTH = '2027-01-09'.length;
 const ISO_DATE =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8]|(29|3[01]))(?:T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)?)?$/;
@@ -91,12 +89,6 @@ export function getNumber(value: CellValue): number | null {
 export function getRating(value: CellValue): number | null {
   const number = getNumber(value);
   return number === null ? null : Math.min(MAX_RATING, Math.max(0, Math.round(number)));
-}
-
-/** In a date column, a string starts with a digit only if it is a valid ISO date. */
-export function startsWithDigit(text: string): boolean {
-  const code = text.charCodeAt(0);
-  return code >= DIGIT_0_CODE && code <= DIGIT_9_CODE;
 }
 
 /** Returns a date cell's day. Only a timestamp with an offset depends on the device's time zone. */

@@ -1,4 +1,4 @@
-import { formatCellValue, startsWithDigit } from '@/engine/table/cell-values';
+import { formatCellValue } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-readings';
@@ -65,12 +65,12 @@ export function parseColumnTexts(
   const distinctTexts = Array.from(new Set(texts));
   const { values, assumedReading } = parseTexts(distinctTexts, type, locale);
   const valuesByText = new Map(distinctTexts.map((text, index) => [text, values[index]]));
+  // Every string in a date column is a valid ISO date, so rules compare dates without parsing them.
+  const keepsOtherText = type !== 'date';
 
   buffer.textRowIndexes.forEach((rowIndex, index) => {
     const text = texts[index];
-    // Text such as 2027-02-30 becomes an error cell, so rules need not validate each date again.
-    const unparsedValue = type === 'date' && startsWithDigit(text) ? null : text;
-    const value = valuesByText.get(text) ?? unparsedValue;
+    const value = valuesByText.get(text) ?? (keepsOtherText ? text : null);
     buffer.values[rowIndex] = value;
     if (formatCellValue(value) !== text) {
       buffer.displayTexts[rowIndex] ??= text;
