@@ -1,6 +1,6 @@
 import type { CardArrangement, Layout, Mapping, View } from '@/engine/configuration';
 import { DEFAULT_CARD_ARRANGEMENT, getSlots, type Slot } from '@/engine/slots';
-import { findColumn } from '@/engine/table/columns';
+import { findColumn, isSameColumnName } from '@/engine/table/columns';
 import type { Table } from '@/engine/table/table';
 import { type ColumnProfile, getColumnProfiles } from '@/engine/views/column-profiles';
 import { type CreateId, fillSlots, hasNumberedSlots } from '@/engine/views/fill-slots';
@@ -54,6 +54,25 @@ function carryMappings(previous: View, next: View, profiles: readonly ColumnProf
   });
 }
 
+/** Lets a required slot take the column of a carried subtitle, as a board needs its Status. */
+function fillRequiredSlotsFirst(
+  view: View,
+  profiles: readonly ColumnProfile[],
+  createId: CreateId,
+): Mapping[] {
+  const subtitle = view.mappings.find((mapping) => mapping.slot === 'subtitle');
+  const otherMappings = view.mappings.filter((mapping) => mapping !== subtitle);
+  const { mappings } = fillSlots(
+    { ...view, mappings: otherMappings },
+    'required',
+    profiles,
+    createId,
+  );
+  const keepsSubtitle =
+    subtitle && !mappings.some(({ column }) => isSameColumnName(column, subtitle.column));
+  return keepsSubtitle ? [...mappings, subtitle] : mappings;
+}
+
 /** Switches a view's layout, keeping the mappings and rules that still apply and filling the rest. */
 export function changeLayout(
   view: View,
@@ -85,7 +104,12 @@ export function changeLayout(
     aggregation: keepsAggregation ? view.aggregation : null,
     style: adaptStyleToLayout(view.style, view.layout, layout),
   };
-  const mappings = carryMappings(view, next, profiles);
+  const carriedMappings = carryMappings(view, next, profiles);
+  const mappings = fillRequiredSlotsFirst(
+    { ...next, mappings: carriedMappings },
+    profiles,
+    createId,
+  );
   const filledView = fillSlots({ ...next, mappings }, 'all', profiles, createId);
   return completeLayoutSettings(filledView, table, profiles, createId);
 }

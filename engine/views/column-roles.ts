@@ -9,6 +9,7 @@ const ROLE_WORDS = {
   category: 'category|categories|type|group|tag|categoria|tipo|grupo|categorie|groupe|gruppo',
   amount:
     'amount|cost|price|total|spent|value|balance|saved|importe|monto|coste|precio|gasto|valor|montant|cout|prix|depense|valeur|importo|costo|prezzo|spesa|valore|totale',
+  unitPrice: 'price|precio|prix|prezzo',
   maximum:
     'max|maximum|goal|target|budget|limit|meta|objetivo|presupuesto|limite|objectif|obiettivo',
   rating: 'rating|stars|valoracion|estrellas|evaluation|etoiles|valutazione|stelle|voto',

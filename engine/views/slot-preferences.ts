@@ -27,9 +27,12 @@ const TITLE: readonly ProfilePredicate[] = [
   isText,
 ];
 const DATE = [requireRole('dueDate', isDate), isDate];
+const isMoney: ProfilePredicate = (profile) => profile.isMoney && !profile.hasRole('maximum');
 const QUANTITY: readonly ProfilePredicate[] = [
-  (profile) => profile.isMoney && !profile.hasRole('maximum'),
-  (profile) => profile.isQuantity && !profile.hasRole('maximum'),
+  (profile) => isMoney(profile) && !profile.hasRole('unitPrice'),
+  isMoney,
+  (profile) => profile.isQuantity && !profile.hasRole('maximum') && !profile.hasRole('rating'),
+  (profile) => profile.isQuantity && !profile.hasRole('rating'),
   isQuantity,
 ];
 const NAMED_CATEGORY = requireRole('category', isText);
@@ -39,7 +42,13 @@ const NAMED_STATUS = requireRole('status', isText);
 const PREFERENCES: Partial<Record<string, readonly ProfilePredicate[]>> = {
   title: TITLE,
   subtitle: [isFilledText],
-  value: [requireRole('dueDate', isDate), QUANTITY[0], isDate, isQuantity],
+  value: [
+    requireRole('dueDate', isDate),
+    isMoney,
+    (profile) => profile.renderType === 'rating',
+    isDate,
+    isQuantity,
+  ],
   checkbox: [requireRole('done', isCheckbox), isCheckbox],
   image: [(profile) => profile.type === 'image'],
   date: DATE,
@@ -59,7 +68,7 @@ const PREFERENCES: Partial<Record<string, readonly ProfilePredicate[]>> = {
   'qrCode.value': [
     (profile) => profile.isLink && profile.type !== 'image',
     requireRole('link', isFilledText),
-    ...TITLE,
+    (profile) => isFilledText(profile) && !profile.isCategory,
   ],
 };
 

@@ -78,7 +78,7 @@ function suggestSpendingChart(context: SuggestionContext): Suggestion {
   const { profiles } = context;
   const x = findColumnForSlot('chart', 'x', profiles);
   const hasCategory = x !== null && (x.isCategory || x.hasRole('category')) && !x.hasRole('status');
-  const hasMoney = profiles.some((profile) => profile.isMoney);
+  const hasMoney = profiles.some((profile) => profile.isMoney && !profile.hasRole('unitPrice'));
   if (!hasCategory || !hasMoney || findByRole(context, 'boolean', 'done')) {
     return null;
   }

@@ -78,6 +78,12 @@ test("keeps the user's title column", () => {
   expect(getMappedColumns(view).title).toBe('Note');
 });
 
+test("gives a board the Status column that was the List's subtitle", () => {
+  const view = switchLayout('kanban', { mappings: [createMapping('subtitle', 'Status')] });
+
+  expect(getMappedColumns(view).kanbanColumn).toBe('Status');
+});
+
 test('keeps filters and sorts', () => {
   const rules = { filters: [createFilter('Done', 'unchecked')], sorts: [createSort('Due')] };
 

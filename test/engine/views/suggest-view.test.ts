@@ -111,6 +111,12 @@ test.each([
   expect(suggestFor(cellsByColumn)).toMatchObject(expected);
 });
 
+test('sums the value of holdings, not their unit price', () => {
+  const view = suggestFor({ Type: ['Fund'], Price: [5], Value: [50] });
+
+  expect(getMappedColumns(view).y).toBe('Value');
+});
+
 test('renders a rating column as stars', () => {
   const { mappings } = suggestFor({ Title: ['Emma'], Rating: [4] });
 
