@@ -82,6 +82,8 @@ export interface PlatformServices {
   readonly clock: Clock;
   /** The device's BCP 47 tag. */
   readonly locale: string;
+  /** A smaller size for a spreadsheet's pages, in a process with little memory. */
+  readonly pageByteCount?: number;
 }
 
 export interface WidgetServices extends PlatformServices {

@@ -39,8 +39,12 @@ function readRow(
   readDate: DateReader,
 ): GridRow {
   const values = range.values[pageRowIndex];
+  const formulas = range.formulas[pageRowIndex];
+  const texts = range.text[pageRowIndex];
+  const valueTypes = range.valueTypes[pageRowIndex];
+  const numberFormats = range.numberFormat[pageRowIndex];
   return values.map((value, columnIndex): GridCell | null => {
-    const formula = range.formulas[pageRowIndex][columnIndex];
+    const formula = formulas[columnIndex];
     // Literal text such as `=1+1` is its own value.
     const isFormula = formula !== value && typeof formula === 'string' && formula.startsWith('=');
     const image = isFormula && readImageFormula(formula, sheetRowIndex, (index) => values[index]);
@@ -50,13 +54,12 @@ function readRow(
     if (value === '') {
       return isFormula ? { value: null, isFormula } : null;
     }
-    // Accounting formats pad the text with spaces.
-    const text = range.text[pageRowIndex][columnIndex].trim();
-    if (range.valueTypes[pageRowIndex][columnIndex] === 'Error') {
+    const text = texts[columnIndex];
+    if (valueTypes[columnIndex] === 'Error') {
       return { value: null, text, kind: 'error', isFormula };
     }
-    const numberFormat = range.numberFormat[pageRowIndex][columnIndex];
-    const isoDate = typeof value === 'number' ? readDate(value, numberFormat, text) : null;
+    const isoDate =
+      typeof value === 'number' ? readDate(value, numberFormats[columnIndex], text) : null;
     return isoDate === null
       ? { value, text, isFormula }
       : { value: isoDate, text, kind: 'date', isFormula };
@@ -88,7 +91,8 @@ export async function readExcelPages(
   // Pages start at column A, so that a cell's index in its row is its column in the sheet.
   const columnCount = bounds.columnIndex + bounds.columnCount;
   const endRowIndex = bounds.rowIndex + bounds.rowCount;
-  const pageRowCount = Math.ceil(PAGE_BYTE_COUNT / TYPICAL_CELL_BYTE_COUNT / columnCount);
+  const { pageByteCount = PAGE_BYTE_COUNT } = api.platform;
+  const pageRowCount = Math.ceil(pageByteCount / TYPICAL_CELL_BYTE_COUNT / columnCount);
   const readDate = createDateReader();
   if (bounds.rowIndex > 0) {
     onPage({ rows: Array.from({ length: bounds.rowIndex }, () => []), locale: null });

@@ -14,6 +14,7 @@ interface GraphError {
 }
 
 export interface GraphApi {
+  readonly platform: PlatformServices;
   readonly graphUrl: string;
   readonly client: SourceClient;
 }
@@ -48,7 +49,7 @@ function classifyFailure({ body }: { body: unknown }): Failure | null {
 
 export function createGraphApi(platform: PlatformServices): GraphApi {
   const client = createSourceClient(platform, { provider: 'excel', classifyFailure });
-  return { graphUrl: platform.endpoints.excel.graphUrl, client };
+  return { platform, graphUrl: platform.endpoints.excel.graphUrl, client };
 }
 
 /** `sourceRef` is `<driveId>/<itemId>`, so it names the same file for every collaborator. */

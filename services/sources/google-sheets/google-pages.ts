@@ -19,15 +19,31 @@ const CELL_FIELDS =
 const PAGE_FIELDS = `properties/locale,sheets(properties/gridProperties/rowCount,data/rowData/values(${CELL_FIELDS}))`;
 
 /**
- * No request reveals how wide a sheet is without reading it. So a sheet whose first page proved too
- * large is listed here, and the widget process then starts with a smaller one.
+ * No request reveals a sheet's size without reading it. So each read records it here, and the
+ * widget process starts a large sheet with a page that it has the memory for.
  */
-const PAGE_SIZES_FILE: StoredFile = { name: 'google-page-sizes.json', version: 1 };
+const SHEET_SIZES_FILE: StoredFile = { name: 'google-sheet-sizes.json', version: 1 };
 
-type PageSizes = Partial<Record<string, number>>;
+interface SheetSize {
+  rowCount: number;
+  byteCount: number;
+}
 
-async function readPageSizes(fileStorage: FileStorage): Promise<PageSizes> {
-  return (await readStoredFile<PageSizes>(fileStorage, PAGE_SIZES_FILE)) ?? {};
+type SheetSizes = Partial<Record<string, SheetSize>>;
+
+async function readSheetSizes(fileStorage: FileStorage): Promise<SheetSizes> {
+  return (await readStoredFile<SheetSizes>(fileStorage, SHEET_SIZES_FILE)) ?? {};
+}
+
+async function storeSheetSize(
+  fileStorage: FileStorage,
+  sheetKey: string,
+  size: SheetSize,
+): Promise<void> {
+  const sizes = await readSheetSizes(fileStorage);
+  if (sizes[sheetKey]?.byteCount !== size.byteCount) {
+    await writeStoredFile(fileStorage, SHEET_SIZES_FILE, { ...sizes, [sheetKey]: size });
+  }
 }
 
 function estimateByteCount(rows: readonly RowData[]): number {
@@ -40,10 +56,10 @@ function estimateByteCount(rows: readonly RowData[]): number {
   return byteCount;
 }
 
-/** Scales `pageRowCount` so that a page like `rows` would fill `PAGE_BYTE_COUNT`. */
-function fitPageRowCount(pageRowCount: number, rows: readonly RowData[]): number {
-  const scale = Math.min(MAX_PAGE_GROWTH, PAGE_BYTE_COUNT / estimateByteCount(rows));
-  return Math.ceil((scale < 1 ? rows.length : pageRowCount) * scale);
+/** Scales `pageRowCount` so that a page of rows like those of `sample` fills `pageByteCount`. */
+function fitPageRowCount(pageRowCount: number, sample: SheetSize, pageByteCount: number): number {
+  const scale = Math.min(MAX_PAGE_GROWTH, pageByteCount / sample.byteCount);
+  return Math.ceil((scale < 1 ? sample.rowCount : pageRowCount) * scale);
 }
 
 export async function readGooglePages(
@@ -52,20 +68,15 @@ export async function readGooglePages(
   limits: RequestLimits,
   onPage: (page: SheetPage) => void,
 ): Promise<void> {
-  const { fileStorage } = api.platform;
+  const { fileStorage, pageByteCount = PAGE_BYTE_COUNT } = api.platform;
   const sheetKey = `${location.sourceRef}/${location.sheetId}`;
-  const pageSizes = await readPageSizes(fileStorage);
+  const size: SheetSize = { rowCount: 0, byteCount: 0 };
+  const previousSize = (await readSheetSizes(fileStorage))[sheetKey] ?? size;
 
-  async function storeFirstPageSize(rowCount: number): Promise<void> {
-    const size = rowCount < DEFAULT_PAGE_ROW_COUNT ? rowCount : undefined;
-    if (size !== pageSizes[sheetKey]) {
-      const sizes = { ...pageSizes, [sheetKey]: size };
-      // The size is only a hint, so a full disk must not fail the read.
-      await writeStoredFile(fileStorage, PAGE_SIZES_FILE, sizes).catch(() => null);
-    }
-  }
-
-  let pageRowCount = pageSizes[sheetKey] ?? DEFAULT_PAGE_ROW_COUNT;
+  let pageRowCount = Math.min(
+    DEFAULT_PAGE_ROW_COUNT,
+    fitPageRowCount(DEFAULT_PAGE_ROW_COUNT, previousSize, pageByteCount),
+  );
   let gridRowCount = Infinity;
   let startRowIndex = 0;
   while (startRowIndex < gridRowCount) {
@@ -75,10 +86,10 @@ export async function readGooglePages(
     // The response omits the page's trailing empty rows.
     const rowData = sheets[0].data?.[0]?.rowData ?? [];
     gridRowCount = sheets[0].properties.gridProperties?.rowCount ?? 0;
-    pageRowCount = fitPageRowCount(pageRowCount, rowData);
-    if (startRowIndex === 0) {
-      await storeFirstPageSize(pageRowCount);
-    }
+    const pageSize = { rowCount: rowData.length, byteCount: estimateByteCount(rowData) };
+    pageRowCount = fitPageRowCount(pageRowCount, pageSize, pageByteCount);
+    size.rowCount += pageSize.rowCount;
+    size.byteCount += pageSize.byteCount;
     const length = Math.min(endRowIndex, gridRowCount) - startRowIndex;
     const rows = Array.from({ length }, (_, index) =>
       readGoogleRow(rowData[index] ?? {}, range.startRowIndex + index),
@@ -86,4 +97,6 @@ export async function readGooglePages(
     onPage({ rows, locale: properties.locale?.replace(/_/g, '-') ?? null });
     startRowIndex = endRowIndex;
   }
+  // The size is only a hint, so a full disk must not fail the read.
+  await storeSheetSize(fileStorage, sheetKey, size).catch(() => null);
 }

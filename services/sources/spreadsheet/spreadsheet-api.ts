@@ -2,7 +2,7 @@ import type { GridRow } from '@/engine/table/grid';
 import type { CellValue } from '@/engine/table/table';
 import type { RequestLimits, SourceLocation } from '@/services/sources/source-provider';
 
-/** Keeps a parsed page well within the iOS extension's memory. */
+/** The default of `PlatformServices.pageByteCount`. */
 export const PAGE_BYTE_COUNT = 1_000_000;
 
 export interface SheetPage {

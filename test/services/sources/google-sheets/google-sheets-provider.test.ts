@@ -36,6 +36,19 @@ test('reads a wide sheet in pages of about 1 MB once its width is known', async 
   expect(Math.max(...byteCounts)).toBeLessThan(1_100_000);
 });
 
+test('starts with the page that a stored sheet size of version 1 allows', async () => {
+  const { location, platform } = await openSheet('gsheets', createRows(200, 2));
+  const sheetKey = `${location.sourceRef}/${location.sheetId}`;
+  const content = `{"version":1,"data":{"${sheetKey}":{"rowCount":200,"byteCount":400000}}}`;
+  await platform.fileStorage.writeFile('google-sheet-sizes.json', content);
+  const source = createGoogleSheetsProvider({ ...platform, pageByteCount: 200_000 });
+  const onProgress = jest.fn();
+
+  await source.fetchRows(location, { onProgress });
+
+  expect(onProgress).toHaveBeenNthCalledWith(1, 99);
+});
+
 test("parses text with the spreadsheet's locale", async () => {
   const { fetchCells } = await openSheet(
     'gsheets',
