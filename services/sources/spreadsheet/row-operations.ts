@@ -4,7 +4,7 @@ import type { CheckboxVocabulary } from '@/engine/table/checkbox-vocabulary';
 import { findColumn } from '@/engine/table/columns';
 import type { Grid, GridOptions } from '@/engine/table/grid';
 import { normalizeGrid } from '@/engine/table/normalize-grid';
-import { createSheetLayoutReader } from '@/engine/table/sheet-layout';
+import { createSheetLayoutReader, type SheetLayout } from '@/engine/table/sheet-layout';
 import type { CellValue, Table } from '@/engine/table/table';
 import { createTableBuilder, type TableBuilder } from '@/engine/table/table-builder';
 import { TableTooLargeError } from '@/engine/table/table-limits';
@@ -36,6 +36,17 @@ function applyVocabulary(value: CellValue, { checked, unchecked }: CheckboxVocab
   return value ? checked : unchecked;
 }
 
+/** A Total row's `SUM(B2:B9)` grows only when a row is inserted inside that range. */
+function getInsertionIndex({
+  headerRowIndex,
+  nextRowIndex,
+  hasTotalRowsBelow,
+}: SheetLayout): number {
+  const lastDataRowIndex = nextRowIndex - 1;
+  const hasSeveralDataRows = lastDataRowIndex > headerRowIndex + 1;
+  return hasTotalRowsBelow && hasSeveralDataRows ? lastDataRowIndex : nextRowIndex;
+}
+
 function planInsertion(
   grid: Grid,
   options: GridOptions,
@@ -43,10 +54,12 @@ function planInsertion(
 ): RowInsertion {
   const layoutReader = createSheetLayoutReader(options);
   layoutReader.appendRows(grid);
-  const { columns, headerRowIndex, nextRowIndex } = layoutReader.getResult();
+  const layout = layoutReader.getResult();
+  const { columns, headerRowIndex } = layout;
+  const rowIndex = getInsertionIndex(layout);
   const tableColumns = normalizeGrid(grid, options).columns;
-  const followsDataRow = nextRowIndex > headerRowIndex + 1;
-  const rowAbove = followsDataRow ? grid[nextRowIndex - 1] : [];
+  const followsDataRow = rowIndex > headerRowIndex + 1;
+  const rowAbove = followsDataRow ? grid[rowIndex - 1] : [];
 
   const cells = newCells
     .filter(({ value }) => value !== null && value !== '')
@@ -67,7 +80,7 @@ function planInsertion(
     .filter(
       (index) => rowAbove[index]?.isFormula && !cells.some((cell) => cell.columnIndex === index),
     );
-  return { rowIndex: nextRowIndex, cells, followsDataRow, formulaColumnIndexes };
+  return { rowIndex, cells, followsDataRow, formulaColumnIndexes };
 }
 
 /** The reads and writes that work alike on Google Sheets and Excel. */

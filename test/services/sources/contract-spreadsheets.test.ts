@@ -142,6 +142,15 @@ describe.each(['gsheets', 'excel'] as const)('%s', (provider) => {
     expect((await readRows()).map(([item]) => item)).toEqual(['Lamp', 'Rug', lastRow[0]]);
   });
 
+  test('inserts inside the range that a Total row sums', async () => {
+    const rows = [...ITEMS, ['Desk', 80], ['Total', { value: 100, formula: '=SUM(B2:B3)' }]];
+    const { location, readRows, source } = await openSheet(provider, rows);
+
+    await source.appendRow(location, NEW_ITEM);
+
+    expect((await readRows()).map(([item]) => item)).toEqual(['Lamp', 'Rug', 'Desk', 'Total']);
+  });
+
   test('appends a date to a sheet that has only its header', async () => {
     const { fetchCells, location, source } = await openSheet(provider, [['Item', 'Due']]);
 
