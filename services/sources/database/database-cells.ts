@@ -18,6 +18,10 @@ function formatPlainNumber(value: number): string {
   );
 }
 
+function countDecimals(value: number): number {
+  return formatPlainNumber(value).split('.')[1]?.length ?? 0;
+}
+
 export function createTextCell(text: string | null | undefined): GridCell | null {
   return text ? { value: text } : null;
 }
@@ -36,8 +40,7 @@ export function createNumberCell(
     return { value, text: formatPlainNumber(value) };
   }
   const { symbol = '', isPercent = false } = style;
-  const [, decimals = ''] = formatPlainNumber(isPercent ? value * 100 : value).split('.');
-  const decimalCount = style.decimalCount ?? decimals.length;
+  const decimalCount = style.decimalCount ?? countDecimals(isPercent ? value * 100 : value);
   const format = { prefix: symbol, suffix: isPercent ? '%' : '', decimalCount, isPercent };
   return { value, text: formatNumber(value, format, locale) };
 }

@@ -5,7 +5,7 @@ import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/tabl
 import { buildTable, selectFields } from '@/services/sources/database/database-field';
 import type { NotionApi } from '@/services/sources/notion/notion-api';
 import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
-import type { NotionPage } from '@/services/sources/notion/notion-types';
+import type { NotionPage, PropertyValue } from '@/services/sources/notion/notion-types';
 import { type ReadContext, readFile, readProperty } from '@/services/sources/notion/read-property';
 import { createRelatedTitleLoader } from '@/services/sources/notion/related-titles';
 import { assertWithinLimits } from '@/services/sources/source-limits';
@@ -33,15 +33,24 @@ function getPageFields(
 }
 
 /** Matches by id, so that a rename between two requests loses no cell. */
+function findValue(
+  { properties }: NotionPage,
+  { name, schema }: NotionProperty,
+): PropertyValue | undefined {
+  const namedValue = properties[name];
+  return namedValue?.id === schema.id
+    ? namedValue
+    : Object.values(properties).find(({ id }) => id === schema.id);
+}
+
 export function readPageCells(
   page: NotionPage,
   properties: readonly NotionProperty[],
-  context: Omit<ReadContext, 'property'>,
+  { relatedTitles, locale }: Omit<ReadContext, 'property'>,
 ): GridRow {
-  const valuesById = new Map(Object.values(page.properties).map((value) => [value.id, value]));
   return properties.map((property) => {
-    const value = valuesById.get(property.schema.id);
-    return value ? readProperty(value, { ...context, property }) : null;
+    const value = findValue(page, property);
+    return value ? readProperty(value, { relatedTitles, locale, property }) : null;
   });
 }
 
@@ -75,7 +84,7 @@ export async function fetchNotionRows(
     for (const page of result.items) {
       const propertyCells = readPageCells(page, properties, { relatedTitles, locale });
       const pageCells = pageFields.map(({ key }) => readFile(page[key]));
-      records.push({ id: page.id, cells: [...propertyCells, ...pageCells] });
+      records.push({ id: page.id, cells: propertyCells.concat(pageCells) });
     }
     options.onProgress?.(records.length);
     cursor = result.nextCursor;
