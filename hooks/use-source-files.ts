@@ -31,6 +31,12 @@ async function findFiles(
   return source.listFiles({ query, cursor });
 }
 
+/** A Notion database with several data sources can appear on two pages. */
+function mergePages({ pages }: { pages: FilePage[] }): SourceFile[] {
+  const files = pages.flatMap((page) => page.files);
+  return [...new Map(files.map((file) => [file.sourceRef, file])).values()];
+}
+
 /**
  * Searches the account's files by name; the caller debounces `searchText`. For a spreadsheet
  * provider, a pasted link gives that one file.
@@ -46,7 +52,7 @@ export function useSourceFiles(
     queryFn: ({ pageParam }) => findFiles(source, query, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.files),
+    select: mergePages,
     // The default would stay pending offline, where the user expects a message.
     networkMode: 'always',
   });
