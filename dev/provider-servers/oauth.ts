@@ -129,7 +129,7 @@ function renderConsentPage(provider: Provider, scope = ''): Html {
         <button name="decision" value="cancel" formnovalidate>Cancel</button>
       </form>
       <ul>
-        ${scopes.map((name) => html`<li>${name}</li>`)}
+        ${scopes.map((name) => html`<li>${name.split('/').pop()}</li>`)}
       </ul>
     </section>`,
   );

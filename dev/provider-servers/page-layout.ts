@@ -4,7 +4,7 @@ export type Html = ReturnType<typeof html>;
 
 const STYLES = `
   :root { color-scheme: light dark; --line: #8884; font: 15px/1.5 system-ui, sans-serif; }
-  body { margin: 0 auto; max-width: 64rem; padding: 1.5rem; }
+  body { margin: 0 auto; max-width: 76rem; padding: 1.5rem; }
   h1 { font-size: 1.5rem; line-height: 1.25; }
   h2 { font-size: 1.05rem; margin: 0 0 0.5rem; }
   section { border: 1px solid var(--line); border-radius: 0.75rem; margin: 1rem 0; overflow-x: auto; padding: 1rem; }
@@ -16,7 +16,7 @@ const STYLES = `
   th { font-weight: normal; opacity: 0.7; padding: 0 0.5rem; }
   td { border: 1px solid var(--line); padding: 0; }
   td form { margin: 0; }
-  td input { border: 0; border-radius: 0; min-height: 0; width: 11rem; }
+  td input { background: none; border: 0; border-radius: 0; min-height: 0; width: 11rem; }
   .consent { margin: 2rem auto; max-width: 24rem; overflow-wrap: anywhere; }
   .consent label, .consent input { width: 100%; }
   .consent button { flex: 1; }
