@@ -107,13 +107,14 @@ function createSavingsSample(t: TFunction): Sample {
 }
 
 function createFlashCardSample(t: TFunction): Sample {
+  const wordColumn = t('samples.flashCard.wordColumn');
   return {
     widget: createWidget(t('samples.flashCard.title'), 'small', {
       layout: 'flipCard',
-      mappings: [createMapping('front', 'title'), createMapping('back', 'title')],
+      mappings: [createMapping('front', wordColumn), createMapping('back', wordColumn)],
       style: { ...createStyle('yellow'), fontFamily: 'lora', align: 'center' },
     }),
-    table: createTable([TITLE_COLUMN], [[t('samples.flashCard.word')]]),
+    table: createTable([{ name: wordColumn, type: 'text' }], [[t('samples.flashCard.word')]]),
   };
 }
 

@@ -5,9 +5,18 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
@@ -20,6 +29,10 @@ export interface SheetProps {
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
   readonly onClose: () => void;
   readonly title: string;
+  /** Leaves the screen undimmed, for a sheet whose effect shows there. */
+  readonly hasClearBackdrop?: boolean;
+  /** Only the handle then drags the sheet. */
+  readonly hasDraggableContent?: boolean;
   readonly children: ReactNode;
 }
 
@@ -32,26 +45,38 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
   return isOpen ? <PresentedSheet {...props} /> : null;
 }
 
-function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+function PresentedSheet({
+  onClose,
+  title,
+  hasClearBackdrop,
+  hasDraggableContent,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  // Unlike `modalRef`, this keeps its value after an unmount.
+  const presentedModalRef = useRef<BottomSheetModal>(null);
+  const closeSheet = useEffectEvent(() => onClose());
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    presentedModalRef.current = modalRef.current;
   }, []);
+
+  // A sheet lies above every screen, so it would cover the one that a link or a paywall opens.
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
   // Subscribing once keeps the listeners in stacking order, so Back closes the top sheet.
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
 
@@ -62,15 +87,25 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>
     }
   }
 
+  function handleChange(snapIndex: number): void {
+    // BottomSheetModal still opens when it was unmounted before its first layout.
+    if (snapIndex >= 0 && !modalRef.current) {
+      presentedModalRef.current?.dismiss();
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + TOP_MARGIN}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={SheetBackdrop}
+      containerComponent={SheetContainer}
+      enableContentPanningGesture={!hasDraggableContent}
+      backdropComponent={hasClearBackdrop ? ClearBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // By default the sheet is one accessibility element, which hides its controls on iOS.
@@ -81,7 +116,6 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-4 px-5"
@@ -97,7 +131,18 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+/** VoiceOver ignores the siblings of a modal view, which here are the screens and other sheets. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
+function SheetBackdrop(
+  props: BottomSheetBackdropProps & { readonly opacity?: number },
+): ReactElement {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -108,6 +153,11 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityHint=""
     />
   );
+}
+
+// iOS sends no touches to a view whose opacity is below 0.01.
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <SheetBackdrop {...props} opacity={0.02} />;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -121,3 +171,7 @@ function SheetHandle(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

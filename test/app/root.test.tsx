@@ -104,3 +104,12 @@ describe('when a screen throws', () => {
     expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
   });
 });
+
+test('an open sheet closes when a link opens another screen', async () => {
+  await renderApp(await createSignedInServices(), { name: 'Tabs', params: { screen: 'Settings' } });
+  await pressButton('Delete account');
+
+  openLink(INVITE_LINK);
+
+  expect(screen.queryByText('Delete your account?', { includeHiddenElements: true })).toBeNull();
+});
