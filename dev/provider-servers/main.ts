@@ -9,11 +9,9 @@ import { createStore } from '@/dev/provider-servers/store';
 const DEFAULT_PORT = 8090;
 const SAVE_INTERVAL_MS = 2000;
 
-const {
-  HOST: hostname = '127.0.0.1',
-  PORT: port = DEFAULT_PORT,
-  STATE_PATH: statePath,
-} = process.env;
+const hostname = process.env.HOST ?? '127.0.0.1';
+const port = Number(process.env.PORT ?? DEFAULT_PORT);
+const statePath = process.env.STATE_PATH;
 const hasSavedState = statePath !== undefined && existsSync(statePath);
 const store = createStore(hasSavedState ? JSON.parse(readFileSync(statePath, 'utf8')) : undefined);
 let hasUnsavedChanges = false;
@@ -33,7 +31,7 @@ const app = createProviderServer(store);
 serve(
   {
     hostname,
-    port: Number(port),
+    port,
     fetch: async (request, bindings) => {
       const response = await app.fetch(request, bindings);
       hasUnsavedChanges ||= request.method !== 'GET' && request.method !== 'OPTIONS';
