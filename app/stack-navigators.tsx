@@ -34,7 +34,12 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="WidgetDetail" component={WidgetDetailScreen} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
-        <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
+        <Stack.Screen
+          name="WidgetEditor"
+          component={WidgetEditorScreen}
+          // A link to another widget opens a second editor, and so keeps this one's draft.
+          getId={({ params }) => params.widgetId}
+        />
         <Stack.Screen name="AddRow" component={AddRowScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

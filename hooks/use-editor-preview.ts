@@ -22,7 +22,7 @@ interface PreviewToggle {
   readonly value: CellValue;
 }
 
-interface EditorPreview {
+export interface PreviewData {
   readonly result: PipelineResult;
   /** Changes the preview only. Nothing is written to the source. */
   readonly toggleCell: (action: ToggleAction) => void;
@@ -41,7 +41,7 @@ function applyToggle(table: Table, { originalRow, columnName, value }: PreviewTo
 }
 
 /** Runs the pipeline for the edited view. The rules exclude the style, so a style edit reuses it. */
-export function useEditorPreview(): EditorPreview {
+export function useEditorPreview(): PreviewData {
   const { locale } = useLocale();
   const table = useEditorTable();
   const rules = useEditor(useShallow(selectViewRules));

@@ -62,3 +62,8 @@ export function useEditorSource(project: EditorProject): EditorSource {
     cancel: projectRefresh.cancel,
   };
 }
+
+/** Tests whether the latest read failed or found no columns. */
+export function hasSourceFailed({ isLoading, error, snapshot }: EditorSource): boolean {
+  return !isLoading && (error !== null || snapshot?.table.columns.length === 0);
+}

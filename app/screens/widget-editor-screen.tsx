@@ -1,12 +1,38 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PreviewSkeleton } from '@/components/editor/source-states';
+import { UnavailableState } from '@/components/editor/unavailable-state';
+import { WidgetEditor } from '@/components/editor/widget-editor';
+import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { useEditorTarget } from '@/hooks/use-editor-target';
+import type { RootStackParamList } from '@/types/navigation';
 
-export function WidgetEditorScreen(): ReactElement {
+type WidgetEditorScreenProps = NativeStackScreenProps<RootStackParamList, 'WidgetEditor'>;
+
+export function WidgetEditorScreen({ route: { params } }: WidgetEditorScreenProps): ReactElement {
   return (
     <Screen>
-      <Header />
+      <ScreenBody key={`${params.projectId}/${params.widgetId}`} {...params} />
     </Screen>
+  );
+}
+
+function ScreenBody(params: RootStackParamList['WidgetEditor']): ReactElement {
+  const { t } = useTranslation('editor');
+  const result = useEditorTarget(params);
+  if (result.status === 'ready') {
+    return <WidgetEditor target={result.target} />;
+  }
+  return (
+    <>
+      <Header title={t('title')} leading="close" />
+      {result.status === 'pending' && <PreviewSkeleton />}
+      {result.status === 'error' && <ErrorState error={result.error} onRetry={result.retry} />}
+      {result.status === 'unavailable' && <UnavailableState reason={result.reason} />}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { minutesInMonth } from 'date-fns/constants';
+import { minutesInDay, minutesInMonth } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,10 +24,10 @@ interface ReloadIntervalSheetProps {
   readonly onSelect: (reloadMinutes: ReloadMinutes) => void;
 }
 
-/** A reload makes one call for the schema and one for each page of records. */
+/** A reload makes one call for each page of records. The schema takes one more each day. */
 function countMonthlyAirtableCalls(reloadMinutes: number, rowCount: number): number {
   const pageCount = Math.max(1, Math.ceil(rowCount / AIRTABLE_PAGE_SIZE));
-  return (minutesInMonth / reloadMinutes) * (1 + pageCount);
+  return (minutesInMonth / reloadMinutes) * pageCount + minutesInMonth / minutesInDay;
 }
 
 export function ReloadIntervalSheet({

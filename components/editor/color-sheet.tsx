@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+
+import { Button } from '@/components/ui/button';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+
+const HEX_PATTERN = /^#?([\da-f]{6})$/i;
+const THUMB_SIZE = 30;
+
+interface ColorFormProps {
+  readonly color: string;
+  readonly onChange: (color: string) => void;
+  /** Adds an "Automatic" button. */
+  readonly onReset?: () => void;
+  readonly onClose: () => void;
+}
+
+function parseHexColor(text: string): string | null {
+  const digits = HEX_PATTERN.exec(text.trim())?.[1];
+  return digits ? `#${digits.toUpperCase()}` : null;
+}
+
+/** Applies each change at once, and leaves the preview behind it undimmed. */
+export function ColorSheet({
+  isOpen,
+  title,
+  ...formProps
+}: ColorFormProps & Pick<SheetProps, 'isOpen' | 'title'>): ReactElement {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      title={title}
+      hasClearBackdrop
+      hasDraggableContent
+    >
+      <ColorForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const [hexText, setHexText] = useState(color);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isValid = parseHexColor(hexText) !== null;
+
+  function changeHexText(text: string): void {
+    setHexText(text);
+    const parsedColor = parseHexColor(text);
+    if (parsedColor !== null) {
+      onChange(parsedColor);
+    }
+  }
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (isValid) {
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <ColorPicker
+        value={color}
+        onCompleteJS={({ hex }) => changeHexText(hex.toUpperCase())}
+        thumbSize={THUMB_SIZE}
+        sliderThickness={THUMB_SIZE}
+        boundedThumb
+        style={styles.picker}
+      >
+        <Panel1 accessibilityLabel={t('style.shade')} style={styles.panel} />
+        <HueSlider accessibilityLabel={t('style.hue')} style={styles.slider} />
+      </ColorPicker>
+      <TextField
+        label={t('style.hex')}
+        value={hexText}
+        onChangeText={changeHexText}
+        error={isSubmitted && !isValid ? t('style.hexInvalid') : undefined}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <View className="flex-row gap-3">
+        {onReset && (
+          <Button
+            label={t('automatic')}
+            variant="tonal"
+            className="flex-1"
+            onPress={() => {
+              onClose();
+              onReset();
+            }}
+          />
+        )}
+        <Button label={t('common:done')} className="flex-1" onPress={submitForm} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 14 },
+  panel: { height: 140, borderRadius: 14 },
+  slider: { borderRadius: THUMB_SIZE / 2 },
+});

@@ -1,0 +1,133 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type KeyboardTypeOptions, Platform, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_TEXT_LENGTH } from '@/engine/configuration-limits';
+import { formatCalendarDay } from '@/engine/scene/date-format';
+import { getLocalDay, getLocalMidnight } from '@/engine/table/calendar-days';
+import { getCalendarDay } from '@/engine/table/cell-values';
+import { foldAccents } from '@/engine/table/fold-text';
+import { type Column, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
+import { type DistinctValue, getDistinctValues } from '@/engine/views/column-values';
+import { formatNumberInput, type OperandKind } from '@/engine/views/operands';
+import { useLocale } from '@/hooks/use-locale';
+import { useTheme } from '@/hooks/use-theme';
+
+const MAX_SUGGESTION_COUNT = 6;
+// The number pads of iOS have no minus sign.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const KEYBOARD_TYPES: Record<OperandKind, KeyboardTypeOptions> = {
+  text: 'default',
+  number: SIGNED_KEYBOARD,
+  date: SIGNED_KEYBOARD,
+  dayCount: 'number-pad',
+};
+
+interface OperandFieldProps {
+  readonly table: Table;
+  readonly column: Column;
+  readonly kind: OperandKind;
+  readonly now: Date;
+  readonly text: string;
+  /** `text` as a rule stores it; null while it is invalid. */
+  readonly operand: string | null;
+  readonly showsError: boolean;
+  readonly onChangeText: (text: string) => void;
+}
+
+/** A condition's value, with the column's own values as suggestions and a calendar for a date. */
+export function OperandField({
+  table,
+  column,
+  kind,
+  now,
+  text,
+  operand,
+  showsError,
+  onChangeText,
+}: OperandFieldProps): ReactElement {
+  const { t } = useTranslation('editor', { keyPrefix: 'rules' });
+  const { locale } = useLocale();
+  const { colors, colorScheme } = useTheme();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const today = getLocalDay(now);
+  const day = kind === 'date' ? operand : null;
+
+  const candidates = useMemo(() => {
+    const values = kind === 'dayCount' ? [] : getDistinctValues(table, column.name, MAX_ROW_COUNT);
+    return values
+      .filter(({ label }) => label.length <= MAX_TEXT_LENGTH)
+      .map((value) => ({ ...value, searchKey: foldAccents(value.label) }));
+  }, [column.name, kind, table]);
+  const searchText = foldAccents(text);
+  const suggestions = candidates
+    .filter(({ searchKey }) => searchKey.includes(searchText))
+    .slice(0, MAX_SUGGESTION_COUNT);
+
+  // The label is in the source's locale, which the field may read differently.
+  function getInputText({ value, label }: DistinctValue): string {
+    if (kind === 'number' && typeof value === 'number') {
+      return formatNumberInput(value, column, locale);
+    }
+    return kind === 'date' ? (getCalendarDay(value) ?? label) : label;
+  }
+
+  function toggleCalendar(): void {
+    Keyboard.dismiss();
+    setIsCalendarOpen(!isCalendarOpen);
+    // The inline calendar reports nothing for a tap on the day that it opens with.
+    onChangeText(day ?? today);
+  }
+
+  return (
+    <View className="gap-1">
+      <TextField
+        label={t(`operands.${kind}`)}
+        value={text}
+        onChangeText={onChangeText}
+        placeholder={kind === 'date' ? today : undefined}
+        hint={day ? formatCalendarDay(day, 'dayMonthYear', locale) : undefined}
+        error={
+          showsError ? t(`invalidOperands.${kind}`, { today, length: MAX_TEXT_LENGTH }) : undefined
+        }
+        keyboardType={KEYBOARD_TYPES[kind]}
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {kind === 'date' && (
+          <Chip
+            icon="event"
+            label={t('calendar')}
+            isSelected={isCalendarOpen}
+            onPress={toggleCalendar}
+          />
+        )}
+        {suggestions.map((suggestion, index) => (
+          <Chip
+            key={index}
+            label={suggestion.label}
+            onPress={() => onChangeText(getInputText(suggestion))}
+          />
+        ))}
+      </View>
+      {kind === 'date' && isCalendarOpen && (
+        <DateTimePicker
+          value={getLocalMidnight(day ?? today)}
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          accentColor={colors.primary}
+          themeVariant={colorScheme}
+          onDismiss={() => setIsCalendarOpen(false)}
+          onValueChange={(_event, date) => {
+            // Android's picker is a dialog, which would open again on the next render.
+            setIsCalendarOpen(Platform.OS === 'ios');
+            onChangeText(getLocalDay(date));
+          }}
+        />
+      )}
+    </View>
+  );
+}

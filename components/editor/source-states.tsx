@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  hasSheets,
+  type SourceProps,
+  SourceSheetPicker,
+} from '@/components/editor/source-sheet-picker';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSourceRecovery } from '@/hooks/use-editor-recovery';
+import { useErrorMessage } from '@/hooks/use-error-message';
+
+export function FetchProgress({ rowCount }: { readonly rowCount: number }): ReactElement {
+  const { t } = useTranslation('editor');
+  return (
+    <View className="flex-row items-center justify-center gap-2.5">
+      <Spinner />
+      {rowCount > 0 && (
+        <Text aria-live="polite" color="textMuted">
+          {t('source.progress', { count: rowCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function PreviewSkeleton(): ReactElement {
+  return (
+    <PreviewBackdrop className="items-center gap-2 px-4 pb-2.5 pt-3.5">
+      <Skeleton className="h-[158px] w-full max-w-[338px]" />
+      <Skeleton className="h-9 w-[228px]" />
+    </PreviewBackdrop>
+  );
+}
+
+export function SourceLoadingState({ source }: Pick<SourceProps, 'source'>): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useAppNavigation();
+
+  function cancelLoading(): void {
+    source.cancel();
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <PreviewSkeleton />
+      <ScreenScrollView>
+        <EmptyState title={t('source.loading')}>
+          <FetchProgress rowCount={source.fetchedRowCount} />
+          <Button label={t('common:cancel')} variant="text" onPress={cancelLoading} />
+        </EmptyState>
+      </ScreenScrollView>
+    </>
+  );
+}
+
+/** The source could not be read, or has no columns. */
+export function SourceFailureState({ project, source }: SourceProps): ReactElement {
+  const { t } = useTranslation('editor', { keyPrefix: 'source' });
+  const getErrorMessage = useErrorMessage();
+  const recovery = useSourceRecovery(project.provider, source);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { error } = source;
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon={error ? 'error-outline' : 'grid-off'}
+        title={t(error ? 'failedTitle' : 'emptyTitle')}
+        message={error ? getErrorMessage(error) : t('emptyMessage')}
+      >
+        <Button {...recovery} />
+        {hasSheets(project) && project.role === 'owner' && (
+          <Button label={t('chooseSheet')} variant="tonal" onPress={() => setIsPickerOpen(true)} />
+        )}
+      </EmptyState>
+      <SourceSheetPicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        project={project}
+        source={source}
+      />
+    </ScreenScrollView>
+  );
+}
