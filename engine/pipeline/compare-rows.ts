@@ -50,12 +50,14 @@ function createValueComparator(type: ColumnType, sign: number, locale: string): 
   };
 }
 
-/** Tests whether the dates are all local or all in UTC, in which case they order as strings. */
+/** Tests whether the filled cells are all local dates or all UTC dates, which order as strings. */
 function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
   const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
     rows.every((row) => {
       const value = row.cells[columnName];
-      return typeof value !== 'string' || (value.length >= minLength && value.length <= maxLength);
+      return typeof value === 'string'
+        ? value.length >= minLength && value.length <= maxLength
+        : value === null;
     });
   return (
     hasLengthsBetween(0, WALL_CLOCK_LENGTH) ||
@@ -96,28 +98,45 @@ function createRuleComparator(
   compareTies: RowComparator,
 ): RowComparator {
   const compareValues = createValueComparator(type, sign, locale);
-  const compareText = type === 'text' ? createTextComparator(rows, name, locale) : null;
-  const isNumberColumn = type === 'number';
-  const isIsoColumn = type === 'date' && hasOneTimeZone(rows, name);
-  return (firstRow, secondRow) => {
-    const first = firstRow.cells[name];
-    const second = secondRow.cells[name];
-    if (first === second) {
-      return compareTies(firstRow, secondRow);
-    }
-    // Two cells of the column's own type skip the general comparison.
-    if (typeof first === 'string' && typeof second === 'string') {
-      if (isIsoColumn) {
-        return first < second ? -sign : sign;
+  const compareAnyRows: RowComparator = (firstRow, secondRow) =>
+    compareValues(firstRow.cells[name], secondRow.cells[name]) || compareTies(firstRow, secondRow);
+
+  // Each comparator below handles two cells of its own type without the general comparison.
+  if (type === 'number') {
+    return (firstRow, secondRow) => {
+      const first = firstRow.cells[name];
+      const second = secondRow.cells[name];
+      return typeof first === 'number' && typeof second === 'number'
+        ? sign * (first - second) || compareTies(firstRow, secondRow)
+        : compareAnyRows(firstRow, secondRow);
+    };
+  }
+  if (type === 'text') {
+    const compareText = createTextComparator(rows, name, locale);
+    return (firstRow, secondRow) => {
+      const first = firstRow.cells[name];
+      const second = secondRow.cells[name];
+      if (first === second) {
+        return compareTies(firstRow, secondRow);
       }
-      if (compareText) {
-        return sign * compareText(first, second) || compareTies(firstRow, secondRow);
+      return typeof first === 'string' && typeof second === 'string'
+        ? sign * compareText(first, second) || compareTies(firstRow, secondRow)
+        : compareAnyRows(firstRow, secondRow);
+    };
+  }
+  if (type === 'date' && hasOneTimeZone(rows, name)) {
+    // '~' follows every ISO string and '' precedes it, so an empty cell is last either way.
+    const emptyKey = sign > 0 ? '~' : '';
+    return (firstRow, secondRow) => {
+      const first = firstRow.cells[name] ?? emptyKey;
+      const second = secondRow.cells[name] ?? emptyKey;
+      if (first < second) {
+        return -sign;
       }
-    } else if (isNumberColumn && typeof first === 'number' && typeof second === 'number') {
-      return first < second ? -sign : sign;
-    }
-    return compareValues(first, second) || compareTies(firstRow, secondRow);
-  };
+      return first === second ? compareTies(firstRow, secondRow) : sign;
+    };
+  }
+  return compareAnyRows;
 }
 
 /** Returns a comparator for the rows of `table`, or null when no rule names one of its columns. */

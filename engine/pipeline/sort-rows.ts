@@ -5,7 +5,7 @@ import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { Row, Table } from '@/engine/table/table';
 
 /** Up to this multiple of the limit, sorting every row costs less than partitioning first. */
-const MAX_SURPLUS_FACTOR = 2;
+const MAX_SURPLUS_FACTOR = 1.5;
 
 /**
  * Returns the first `limit` rows in stable order, by a partial quicksort. The pivot is the row of a
@@ -26,7 +26,11 @@ export function selectFirstRows(
   const pivotIndex = Math.ceil((sample.length * limit) / rows.length) + 1;
   const pivot = sample[Math.min(pivotIndex, sample.length - 1)];
   const candidates = rows.filter((row) => compare(row, pivot) <= 0);
-  const firstRows = candidates.sort(compare).slice(0, limit);
+  // Ties with the pivot can keep every row, in which case partitioning again would not end.
+  const firstRows =
+    candidates.length < rows.length
+      ? selectFirstRows(candidates, compare, limit)
+      : candidates.sort(compare).slice(0, limit);
   if (firstRows.length === limit) {
     return firstRows;
   }

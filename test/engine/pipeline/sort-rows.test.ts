@@ -19,6 +19,8 @@ test.each<[CellInput[], 'asc' | 'desc', CellInput[]]>([
   [['Item 10', 'item 2', 'Éclair'], 'asc', ['Éclair', 'item 2', 'Item 10']],
   [[null, 'a', 'b'], 'desc', ['b', 'a', null]],
   [['soon', '1 Feb 2027', '9 Jan 2027'], 'desc', ['2027-02-01', '2027-01-09', null]],
+  [['2027-02-01', 7, '2027-01-09'], 'asc', ['2027-01-09', '2027-02-01', 7]],
+  [[null, '2027-01-09'], 'asc', ['2027-01-09', null]],
   [[true, false], 'asc', [false, true]],
   [['x', null], 'asc', [null, true]],
 ])('sorts %j %s as %j', (cells, dir, expected) => {
