@@ -4,6 +4,14 @@ import { build } from 'esbuild';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 
+/** esbuild leaves regular expressions unescaped, and one such character doubles the source's memory. */
+function escapeNonAscii(source: string): string {
+  return source.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Bundles `widgets/ios` into the one script that the extension evaluates in JavaScriptCore. */
 export async function bundleWidgetScript(): Promise<string> {
   const { outputFiles } = await build({
@@ -17,5 +25,5 @@ export async function bundleWidgetScript(): Promise<string> {
     platform: 'browser',
     target: 'ios17',
   });
-  return outputFiles[0].text;
+  return escapeNonAscii(outputFiles[0].text);
 }

@@ -3,7 +3,7 @@ import type { WidgetAction } from '@/engine/scene/scene';
 import { writeRedrawRequest } from '@/services/storage/extension-files';
 import { handleWidgetAction } from '@/services/sync/handle-widget-action';
 import type { WidgetServices } from '@/services/widget-services';
-import { EXTENSION_REFRESH_OPTIONS, refreshMutex } from '@/widgets/ios/refresh-limits';
+import { loadRefreshOptions, refreshMutex } from '@/widgets/ios/refresh-limits';
 
 export interface ActionRequest {
   readonly widget: WidgetReference;
@@ -26,7 +26,7 @@ async function runAction(
 ): Promise<boolean> {
   let redrawCount = 0;
   await handleWidgetAction(services, widget, action, {
-    ...EXTENSION_REFRESH_OPTIONS,
+    ...(await loadRefreshOptions(services, widget.projectId)),
     redraw: async () => {
       redrawCount += 1;
       await writeRedrawRequest(services);

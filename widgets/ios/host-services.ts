@@ -11,6 +11,7 @@ import type {
 } from '@/services/widget-services';
 import { callHost } from '@/widgets/ios/call-host';
 import { encodeIllegalCharacters, sendThroughHost } from '@/widgets/ios/host-adapter';
+import { EXTENSION_LIMITS } from '@/widgets/ios/refresh-limits';
 
 export interface ExtensionServices extends WidgetServices {
   readonly fontScale: number;
@@ -55,6 +56,15 @@ export async function loadExtensionServices(): Promise<ExtensionServices> {
   }
   const { endpoints, fontScale } = settings;
   const { result: locale } = await callHost('getLocale', {});
-  const platform = { http, endpoints, secureStorage, fileStorage, imageCache, clock, locale };
+  const platform = {
+    http,
+    endpoints,
+    secureStorage,
+    fileStorage,
+    imageCache,
+    clock,
+    locale,
+    pageByteCount: EXTENSION_LIMITS.pageByteCount,
+  };
   return { ...createWidgetServices(platform), fontScale };
 }

@@ -6,7 +6,7 @@ import { loadSceneBuilder } from '@/services/sync/load-widget-scene';
 import { refreshProjectIfDue } from '@/services/sync/refresh-project';
 import { getNextRefreshTime } from '@/services/sync/refresh-schedule';
 import type { ExtensionServices } from '@/widgets/ios/host-services';
-import { EXTENSION_REFRESH_OPTIONS, refreshMutex } from '@/widgets/ios/refresh-limits';
+import { loadRefreshOptions, refreshMutex } from '@/widgets/ios/refresh-limits';
 
 export interface TimelineRequest {
   /** Absent until the user chooses a widget. */
@@ -29,9 +29,8 @@ async function refreshUnlessRedrawing(
   projectId: string,
 ): Promise<void> {
   if (!(await isRedrawRequested(services))) {
-    await refreshMutex.runExclusive(() =>
-      refreshProjectIfDue(services, projectId, EXTENSION_REFRESH_OPTIONS),
-    );
+    const options = await loadRefreshOptions(services, projectId);
+    await refreshMutex.runExclusive(() => refreshProjectIfDue(services, projectId, options));
   }
 }
 

@@ -1,12 +1,16 @@
+import { LAYOUT_SAMPLES } from '@/dev/gallery/layout-samples';
 import { WIDGET_SIZES } from '@/engine/scene/scene';
 import { bundleWidgetScript } from '@/plugins/bundle-widget-script';
 import { writeRedrawRequest } from '@/services/storage/extension-files';
+import { loadWidgetScene } from '@/services/sync/load-widget-scene';
+import { loadRefreshStatus } from '@/services/sync/refresh-status';
 import { createFilter, createView } from '@/test/factories/configuration';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
 import { shareSettings, startExtensionProcess } from '@/test/support/extension-process';
 import { createWidgetFixture, type WidgetFixture } from '@/test/support/widget-fixture';
 import { testHomeScreenBehaviour } from '@/test/widgets/home-screen-behaviour';
 import type { ActionOutcome } from '@/widgets/ios/actions';
+import { EXTENSION_LIMITS } from '@/widgets/ios/refresh-limits';
 import type { SceneTimeline } from '@/widgets/ios/timeline';
 
 let script: string;
@@ -131,6 +135,31 @@ test('draws the cache without a request after the system killed a refresh', asyn
 
   expect(driver.getText()).toContain('Buy milk');
   expect(fixture.network.requestUrls).toEqual([]);
+});
+
+test('leaves a source past its row limit to the app, and still draws it', async () => {
+  const length = EXTENSION_LIMITS.maxRowCount + 1;
+  const rows = [['Task'], ...Array.from({ length }, (_, index) => [`Chore ${index}`])];
+  const fixture = await createWidgetFixture({ rows, views: [createView()] });
+  fixture.advanceMinutes(30);
+
+  const driver = await placeWidget(fixture);
+
+  const status = await loadRefreshStatus(fixture.services, fixture.widget.projectId);
+  expect(status.reloadsOnlyInApp).toBe(true);
+  expect(driver.getText()).toContain('Chore 0');
+});
+
+test.each(LAYOUT_SAMPLES)('builds the same scene as the app for $name', async ({ table, view }) => {
+  const names = table?.columns.map(({ name }) => name) ?? [];
+  const dataRows = table?.rows.map(({ cells }) => names.map((name) => cells[name])) ?? [];
+  const fixture = await createWidgetFixture({ rows: [names, ...dataRows], views: [view] });
+  const options = { size: WIDGET_SIZES.medium, colorScheme: 'light' } as const;
+  const expectedScene = await loadWidgetScene(fixture.services, fixture.widget, options);
+
+  const driver = await placeWidget(fixture);
+
+  expect(JSON.stringify(driver.getScene())).toBe(JSON.stringify(expectedScene));
 });
 
 test('does not wait for the network when the app asked for the redraw', async () => {
