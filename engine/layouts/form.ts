@@ -41,6 +41,7 @@ const MAX_ROOMY_FIELD_COUNT = 5;
 const ROOMY_FONT_SCALE = 1.25;
 const COLUMN_GAP_EMS = 0.7;
 const MAX_LABEL_SHARE = 0.36;
+const MIN_INLINE_WIDTH_EMS = 14;
 const MIN_STACKED_WIDTH_EMS = 6.5;
 const IMAGE_SIZE_EMS = 5;
 const IMAGE_INSET_SHARE = 0.1;
@@ -161,7 +162,8 @@ function drawStackedFields(
 export function drawForm(baseContext: LayoutContext): LayoutOutput {
   const isRoomy =
     isTall(baseContext.size) &&
-    isWide(baseContext.size) &&
+    baseContext.frame.width >=
+      MIN_INLINE_WIDTH_EMS * ROOMY_FONT_SCALE * baseContext.theme.fontSize &&
     Object.keys(baseContext.result.slots).length <= MAX_ROOMY_FIELD_COUNT;
   const context = limitFontSize(baseContext, {
     lineCount: 2,
@@ -173,7 +175,8 @@ export function drawForm(baseContext: LayoutContext): LayoutOutput {
   const paging = getPaging(result);
 
   const inlineHeight = getLineHeight(theme) + ROW_PADDING_EMS * theme.fontSize;
-  if (isWide(size) && countFittingItems(frame.height, inlineHeight) >= cells.length) {
+  const hasRoomInline = isWide(size) && frame.width >= MIN_INLINE_WIDTH_EMS * theme.fontSize;
+  if (hasRoomInline && countFittingItems(frame.height, inlineHeight) >= cells.length) {
     return { nodes: drawInlineFields(context, cells, inlineHeight), paging };
   }
 

@@ -2,7 +2,7 @@ import type { LayoutContext } from '@/engine/layouts/layout';
 import { alignFrame, isTall } from '@/engine/scene/frames';
 import type { GaugeTexts } from '@/engine/scene/gauge-reading';
 import { fillLabel } from '@/engine/scene/labels';
-import { parsePath } from '@/engine/scene/paths';
+import { parsePath, PATH_MARGIN } from '@/engine/scene/paths';
 import type { Frame, PathNode, SceneNode } from '@/engine/scene/scene';
 import { drawFittedText, getHeadlineStyle, getSecondaryStyle } from '@/engine/scene/text';
 
@@ -31,7 +31,7 @@ const TALL_TARGET_SCALE = 1.4;
 function drawArc(frame: Frame, fraction: number, color: string, opacity: number): PathNode {
   const strokeWidth = frame.width * STROKE_SHARE;
   const center = frame.width / 2;
-  const radius = center - strokeWidth / 2;
+  const radius = center - strokeWidth / 2 - PATH_MARGIN;
   const formatPoint = (angle: number): string =>
     `${center + radius * Math.sin(angle)} ${center - radius * Math.cos(angle)}`;
   const startAngle = -SWEEP_ANGLE / 2;

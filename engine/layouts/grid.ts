@@ -39,10 +39,12 @@ const MAX_STRETCH_EMS = 3.5;
 /** A large widget shows up to this many tiles in two columns, which fills it better than three. */
 const MAX_LARGE_TILE_COUNT = 8;
 const MAX_LARGE_IMAGE_TILE_COUNT = 4;
+const MAX_LARGE_TILE_FONT_SIZE = 20;
 
-function hasLargeTiles({ size, result }: LayoutContext): boolean {
+function hasLargeTiles({ size, result, view, fontScale = 1 }: LayoutContext): boolean {
+  const hasRoom = isTall(size) && view.style.fontSize * fontScale <= MAX_LARGE_TILE_FONT_SIZE;
   const maxTileCount = result.slots.image ? MAX_LARGE_IMAGE_TILE_COUNT : MAX_LARGE_TILE_COUNT;
-  return isTall(size) && !result.groups && result.filteredRowCount <= maxTileCount;
+  return hasRoom && !result.groups && result.filteredRowCount <= maxTileCount;
 }
 
 function getFontScale(context: LayoutContext): number {

@@ -27,11 +27,11 @@ const MAX_PLACEHOLDER_TITLE_SHARE = 0.5;
 
 // A scene has no gradients, so each fade is a stack of faint rectangles of growing height.
 const FADE_STEP_COUNT = 28;
-const FADE_STEP_OPACITY = 0.03;
+const FADE_STEP_OPACITY = 0.027;
 /** A fade is at full strength this far inside the text. */
-const FADE_INSET = 20;
-const MAX_FADE_LENGTH = 96;
-const MAX_FADE_SHARE = 0.38;
+const FADE_INSET = 32;
+const MAX_FADE_LENGTH = 120;
+const MAX_FADE_SHARE = 0.6;
 
 /** Returns the current row's image, when it has been downloaded. */
 export function findPhoto(
@@ -60,7 +60,7 @@ export function drawPhotoBackdrop(
     Array.from({ length: FADE_STEP_COUNT }, (_, index) => {
       const [stepFrame] = split(frame, height + getFadeOffset(index, frame.height));
       return drawScrim(stepFrame, theme.colors.background, FADE_STEP_OPACITY);
-    });
+    }).filter((step) => step.frame.height > 0);
   const topHeight = Math.max(0, ...topNodes.map((node) => node.frame.y + node.frame.height / 2));
   const bottomHeight = Math.max(0, ...bottomNodes.map((node) => frame.height - node.frame.y));
   return [

@@ -16,7 +16,7 @@ import {
   splitBottom,
   splitGrid,
 } from '@/engine/scene/frames';
-import { parsePath } from '@/engine/scene/paths';
+import { parsePath, PATH_MARGIN } from '@/engine/scene/paths';
 import type { Frame, PathNode, SceneNode } from '@/engine/scene/scene';
 import { drawSurface } from '@/engine/scene/shapes';
 import {
@@ -58,7 +58,7 @@ function drawRing(
     const pathData = createArc({
       ...sector,
       innerRadius,
-      outerRadius: radius,
+      outerRadius: radius - PATH_MARGIN,
       padAngle: SLICE_GAP / radius,
     });
     const paint = getSlicePaint(context, index);

@@ -13,7 +13,7 @@ import {
 } from '@/engine/scene/footer';
 import { insetFrame, isTall } from '@/engine/scene/frames';
 import { drawHeader } from '@/engine/scene/header';
-import { type Scene, type SceneNode, WIDGET_SIZES } from '@/engine/scene/scene';
+import { type Scene, WIDGET_SIZES } from '@/engine/scene/scene';
 import type { SceneInput } from '@/engine/scene/scene-input';
 import { drawScrim } from '@/engine/scene/shapes';
 import { sanitizeText } from '@/engine/scene/text';

@@ -1,7 +1,9 @@
 import type { View, Widget } from '@/engine/configuration';
 import {
   alignFrame,
+  clampNumber,
   insetFrame,
+  isCompact,
   isTall,
   isWide,
   shrinkLengths,
@@ -40,13 +42,11 @@ const HEADER_GAP = 4;
 const TITLE_GAP = 8;
 const MIN_TITLE_SHARE = 0.36;
 const MIN_TITLE_SCALE = 0.85;
-/** A lower widget has no room for the title and the tabs on separate lines. */
-const MIN_TWO_LINE_WIDGET_HEIGHT = 140;
 
 const INLINE_TAB_HEIGHT_EMS = 1.65;
 const STACKED_TAB_HEIGHT_EMS = 1.45;
 const TAB_PADDING_EMS = 0.62;
-const MIN_TAB_PADDING_EMS = 0.25;
+const MIN_TAB_PADDING_EMS = 0.35;
 const MIN_INITIAL_TAB_WIDTH_EMS = 1.3;
 const MAX_INITIAL_TAB_WIDTH_EMS = 2.6;
 const MIN_TRUNCATED_TAB_WIDTH_EMS = 3.6;
@@ -139,19 +139,29 @@ export function drawHeader(context: HeaderContext, frame: Frame): Header {
     frame.width - Math.min(titleWidth, frame.width * MIN_TITLE_SHARE) - TITLE_GAP;
   const tabsWidth = sumNumbers(measureTabs(context, TAB_PADDING_EMS));
   const hasRoomForBoth = titleWidth + TITLE_GAP + tabsWidth <= frame.width;
-  if (hasRoomForBoth || (isWide(size) && !isTall(size))) {
+  const tightTabsWidth = sumNumbers(measureTabs(context, MIN_TAB_PADDING_EMS));
+  const hasRoomForNames = tightTabsWidth <= maxTabsWidth;
+  const prefersOneLine = isWide(size) && (isCompact(size) || (hasRoomForNames && !isTall(size)));
+  if (hasRoomForBoth || prefersOneLine) {
+    // Tabs give up their padding before the title is truncated.
+    const inlineTabsWidth = clampNumber(
+      frame.width - titleWidth - TITLE_GAP,
+      tightTabsWidth,
+      tabsWidth,
+    );
     const lineHeight = INLINE_TAB_HEIGHT_EMS * theme.fontSize;
     const [lineFrame, remainingFrame] = splitTop(frame, lineHeight, HEADER_GAP);
     const [tabsFrame, titleFrame] = splitRight(
       lineFrame,
-      Math.min(tabsWidth, maxTabsWidth),
+      Math.min(inlineTabsWidth, maxTabsWidth),
       TITLE_GAP,
     );
     const titleNodes = drawTitle({ ...context, theme: { ...theme, align: 'left' } }, titleFrame);
     return { nodes: [...titleNodes, ...drawTabs(context, tabsFrame, 'right')], remainingFrame };
   }
 
-  const hasTitle = size.height >= MIN_TWO_LINE_WIDGET_HEIGHT;
+  // A compact widget has no room for the title and the tabs on separate lines.
+  const hasTitle = isTall(size) || !isCompact(size);
   const [titleFrame, lowerFrame] = splitTop(frame, titleHeight, HEADER_GAP);
   const tabHeight =
     (isTall(size) ? INLINE_TAB_HEIGHT_EMS : STACKED_TAB_HEIGHT_EMS) * theme.fontSize;

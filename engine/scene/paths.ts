@@ -2,6 +2,9 @@ import svgpath from 'svgpath';
 
 import type { PathCommand } from '@/engine/scene/scene';
 
+/** Keeps a curve off its frame's edge, which renderers snap to whole pixels and clip at. */
+export const PATH_MARGIN = 0.75;
+
 /** Converts SVG path data without quadratic curves to the four commands that renderers know. */
 export function parsePath(
   pathData: string,

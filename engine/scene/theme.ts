@@ -28,6 +28,7 @@ export const SURFACE_OPACITY = 0.07;
 /** The background colour covers a background image at this opacity. */
 export const SCRIM_OPACITY = 0.58;
 
+const MID_GREY = '#808080';
 const COMPACT_FONT_SCALE = 0.88;
 const SECONDARY_OPACITIES = [0.72, 0.86];
 
@@ -75,5 +76,10 @@ export function createImageTheme(style: Style, environment: SceneEnvironment): T
     text: ensureContrast(text, backdrop),
     accent: ensureContrast(style.accentColor ?? text, backdrop),
   };
-  return assembleTheme(style, environment, colors, backdrop);
+  // Against the worst case every rule colour would turn white, so those assume a mid-grey image.
+  const typicalBackdrop = blendColors(background, MID_GREY, SCRIM_OPACITY);
+  return {
+    ...assembleTheme(style, environment, colors, backdrop),
+    getReadableColor: memoize((color: string) => ensureContrast(color, typicalBackdrop)),
+  };
 }

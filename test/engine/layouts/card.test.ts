@@ -71,3 +71,13 @@ test('lists the distinct values of a text column beside totals', () => {
 
   expect(getBodyTexts(scene)).toEqual(['SHOP', 'Deli, Mart']);
 });
+
+test('counts a row that spoils two totals once', () => {
+  const scene = createScene({
+    ...TOTAL_OPTIONS,
+    cells: { Gain: [5, ERROR_CELL], Value: [50, ERROR_CELL] },
+    slots: { cell1: 'Gain', cell2: 'Value' },
+  });
+
+  expect(getTexts(scene)).toContain('1 not counted');
+});

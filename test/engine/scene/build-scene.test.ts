@@ -1,7 +1,7 @@
 import { getContrast } from '@/engine/scene/colors';
 import { buildMessageScene } from '@/engine/scene/message-scene';
 import { WIDGET_SIZES } from '@/engine/scene/scene';
-import { createFilter } from '@/test/factories/configuration';
+import { createFilter, createFormat } from '@/test/factories/configuration';
 import {
   createScene,
   findAction,
@@ -148,6 +148,18 @@ describe('background image', () => {
     const scene = createScene({ style: { bgImageUri: IMAGE_URL, fontColor } });
 
     expect(scene.nodes[0]).toMatchObject({ type: 'rect', color, frame: scene.size });
+  });
+
+  test("keeps a rule's colour distinct from the other text", () => {
+    const scene = createScene({
+      cells: { Task: ['Mop', 'Dust'] },
+      style: { bgImageUri: IMAGE_URL },
+      rules: { formats: [createFormat('Task', 'eq', 'Mop', '#C2342A')] },
+    });
+
+    expect(
+      getContrast(getTextNode(scene, 'Mop').color, getTextNode(scene, 'Dust').color),
+    ).toBeGreaterThan(2);
   });
 
   test('leaves the plain background until it is downloaded', () => {
