@@ -31,6 +31,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   useBottomSheetInternal: () => null,
 }));
 
+// On Android the real picker requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
