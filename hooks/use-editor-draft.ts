@@ -55,5 +55,11 @@ export function useEditorDraft(
     }
   }, [store, viewId]);
 
+  useEffect(() => {
+    if (widget !== null) {
+      store?.getState().actions.rebaseWidget(widget);
+    }
+  }, [store, widget]);
+
   return store;
 }

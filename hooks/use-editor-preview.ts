@@ -10,7 +10,6 @@ import { findColumn } from '@/engine/table/columns';
 import type { CellValue, Row, Table } from '@/engine/table/table';
 import { getToggleColumn } from '@/engine/views/used-columns';
 import { useEditor, useEditorTable } from '@/hooks/use-editor';
-import { useLocale } from '@/hooks/use-locale';
 import { type EditorState, selectActiveView } from '@/stores/editor-store';
 
 type ToggleAction = Extract<WidgetAction, { type: 'toggleCell' }>;
@@ -41,8 +40,7 @@ function applyToggle(table: Table, { originalRow, columnName, value }: PreviewTo
 }
 
 /** Runs the pipeline for the edited view. The rules exclude the style, so a style edit reuses it. */
-export function useEditorPreview(): PreviewData {
-  const { locale } = useLocale();
+export function useEditorPreview(locale: string): PreviewData {
   const table = useEditorTable();
   const rules = useEditor(useShallow(selectViewRules));
   const viewId = useEditor((state) => selectActiveView(state).id);

@@ -8,6 +8,7 @@ import {
   reduceWidgetState,
   type WidgetState,
 } from '@/engine/scene/widget-state';
+import { changeLayout, type LayoutChoice } from '@/engine/views/change-layout';
 import { adaptViewToTable } from '@/engine/views/change-sheet';
 import type { CreateId } from '@/engine/views/fill-slots';
 import type { ProjectSettings } from '@/services/projects/project-operations';
@@ -42,6 +43,8 @@ export interface EditorActions {
   readonly updateView: (changes: Partial<View>) => void;
   readonly updateAllViews: (update: (view: View) => View) => void;
   readonly updateStyle: (changes: Partial<Style>) => void;
+  /** Consecutive choices all start from the same view, so trying layouts loses no mapping. */
+  readonly selectLayout: (choice: LayoutChoice) => void;
   readonly selectView: (viewId: string) => void;
   /** Appends and selects a copy of the active view. */
   readonly addView: (name: string) => void;
@@ -50,6 +53,8 @@ export interface EditorActions {
   readonly setReloadMinutes: (reloadMinutes: ReloadMinutes) => void;
   /** A snapshot of another sheet or header row also fits every view to its columns. */
   readonly applySnapshot: (snapshot: Snapshot, sheet: SheetSettings | null) => void;
+  /** Takes a newer saved version while the draft has no edits, which avoids a needless conflict. */
+  readonly rebaseWidget: (savedWidget: Widget) => void;
   readonly applyPreviewAction: (action: WidgetAction) => void;
 }
 
@@ -68,6 +73,7 @@ export function moveItem<Item>(items: readonly Item[], item: Item, offset: numbe
 function createActions({ getState, setState }: EditorStore, createId: CreateId): EditorActions {
   const getViews = (): View[] => getState().widget.views;
   const getView = (): View => selectActiveView(getState());
+  const viewsBeforeLayoutChange = new WeakMap<View, View>();
 
   const actions: EditorActions = {
     updateWidget: (changes) => setState({ widget: { ...getState().widget, ...changes } }),
@@ -75,6 +81,12 @@ function createActions({ getState, setState }: EditorStore, createId: CreateId):
     updateView: (changes) =>
       actions.updateAllViews((view) => (view === getView() ? { ...view, ...changes } : view)),
     updateStyle: (changes) => actions.updateView({ style: { ...getView().style, ...changes } }),
+    selectLayout: (choice) => {
+      const originalView = viewsBeforeLayoutChange.get(getView()) ?? getView();
+      const changedView = changeLayout(originalView, choice, getState().snapshot.table, createId);
+      viewsBeforeLayoutChange.set(changedView, originalView);
+      actions.updateAllViews((view) => (view === getView() ? changedView : view));
+    },
     selectView: (viewId) => actions.applyPreviewAction({ type: 'selectView', viewId }),
     addView: (name) => {
       const view = { ...getView(), id: createId(), name };
@@ -100,6 +112,11 @@ function createActions({ getState, setState }: EditorStore, createId: CreateId):
         actions.updateAllViews((view) => adaptViewToTable(view, snapshot.table, createId));
       }
       setState({ snapshot, sheet });
+    },
+    rebaseWidget: (widget) => {
+      if (getState().widget === getState().baseWidget) {
+        setState({ widget, baseWidget: widget, initialWidget: widget });
+      }
     },
     applyPreviewAction: (action) =>
       setState({ previewState: reduceWidgetState(getState().previewState, action) }),

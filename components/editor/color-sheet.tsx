@@ -6,6 +6,7 @@ import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { Button } from '@/components/ui/button';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useIsKeyboardOpen } from '@/hooks/use-is-keyboard-open';
 
 const HEX_PATTERN = /^#?([\da-f]{6})$/i;
 const THUMB_SIZE = 30;
@@ -44,6 +45,7 @@ export function ColorSheet({
 
 function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [hexText, setHexText] = useState(color);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isValid = parseHexColor(hexText) !== null;
@@ -65,17 +67,20 @@ function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): React
 
   return (
     <>
-      <ColorPicker
-        value={color}
-        onCompleteJS={({ hex }) => changeHexText(hex.toUpperCase())}
-        thumbSize={THUMB_SIZE}
-        sliderThickness={THUMB_SIZE}
-        boundedThumb
-        style={styles.picker}
-      >
-        <Panel1 accessibilityLabel={t('style.shade')} style={styles.panel} />
-        <HueSlider accessibilityLabel={t('style.hue')} style={styles.slider} />
-      </ColorPicker>
+      {/* On a small phone the picker would push the field behind the keyboard. */}
+      {!isKeyboardOpen && (
+        <ColorPicker
+          value={color}
+          onCompleteJS={({ hex }) => changeHexText(hex.toUpperCase())}
+          thumbSize={THUMB_SIZE}
+          sliderThickness={THUMB_SIZE}
+          boundedThumb
+          style={styles.picker}
+        >
+          <Panel1 accessibilityLabel={t('style.shade')} style={styles.panel} />
+          <HueSlider accessibilityLabel={t('style.hue')} style={styles.slider} />
+        </ColorPicker>
+      )}
       <TextField
         label={t('style.hex')}
         value={hexText}

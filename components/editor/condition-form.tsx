@@ -13,6 +13,7 @@ import type { FilterRule } from '@/engine/configuration';
 import { formatOperand, getOperandKind, parseOperand } from '@/engine/views/operands';
 import { getOperators } from '@/engine/views/operators';
 import { type RowSelection, useRowCountText } from '@/hooks/use-editor-row-count';
+import { useIsKeyboardOpen } from '@/hooks/use-is-keyboard-open';
 import { useLocale } from '@/hooks/use-locale';
 
 export interface ConditionFormProps<Rule> {
@@ -32,6 +33,8 @@ export function ConditionForm({
 }: ConditionFormProps<FilterRule>): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const { locale } = useLocale();
+  // Above a small phone's keyboard there is room only for the operator, the field and suggestions.
+  const isCompact = useIsKeyboardOpen();
   const { table, now } = selection;
   const [columnName, setColumnName] = useState(rule.column);
   const column = useMemo(() => getRuleColumn(table, columnName), [columnName, table]);
@@ -49,7 +52,7 @@ export function ConditionForm({
     filters: isValid ? [...otherFilters, editedRule] : otherFilters,
   });
   // The column's type can have changed at the source since the rule was made.
-  const operators = new Set([...getOperators(column.type), op]);
+  const operators = new Set(isCompact ? [op] : [...getOperators(column.type), op]);
 
   function selectColumn(name: string): void {
     const nextOperators = getOperators(getRuleColumn(table, name).type);
@@ -66,7 +69,7 @@ export function ConditionForm({
 
   return (
     <>
-      <Card>
+      <Card className={isCompact ? 'hidden' : undefined}>
         <ColumnRow
           title={t('columns.label')}
           table={table}

@@ -16,6 +16,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useEditorPreview } from '@/hooks/use-editor-preview';
 import { useEditorSave, useHasUnsavedEdits } from '@/hooks/use-editor-save';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useLocale } from '@/hooks/use-locale';
 import { showToast } from '@/stores/toast-store';
 
 const TABS = [
@@ -30,7 +31,8 @@ export function EditorWorkspace({ project, source }: SourceProps): ReactElement 
   const { t } = useTranslation(['editor', 'common']);
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const preview = useEditorPreview();
+  const { locale } = useLocale();
+  const preview = useEditorPreview(locale);
   const save = useEditorSave(project);
   const { discardSheet, allowNavigation } = useDiscardGuard(useHasUnsavedEdits(project));
   const [tab, setTab] = useState<TabName>('layout');

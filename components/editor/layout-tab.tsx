@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,14 +16,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { CardArrangement, ChartType, Layout } from '@/engine/configuration';
 import { MAX_NAME_LENGTH } from '@/engine/configuration-limits';
 import { CARD_GRIDS, DEFAULT_CARD_ARRANGEMENT, DEFAULT_CHART_TYPE } from '@/engine/slots';
-import { changeLayout, type LayoutChoice } from '@/engine/views/change-layout';
-import {
-  type EditorProject,
-  useEditor,
-  useEditorActions,
-  useEditorTable,
-  useEditorView,
-} from '@/hooks/use-editor';
+import { type EditorProject, useEditor, useEditorActions, useEditorView } from '@/hooks/use-editor';
 
 const LAYOUT_ICONS: readonly (readonly [Layout, IconName])[] = [
   ['grid', 'grid-view'],
@@ -70,11 +62,8 @@ function ArrangementDiagram({ arrangement, isSelected }: ArrangementDiagramProps
 function LayoutSection(): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'layout' });
   const view = useEditorView();
-  const table = useEditorTable();
-  const { updateView } = useEditorActions();
+  const { updateView, selectLayout } = useEditorActions();
   const arrangement = view.cardArrangement ?? DEFAULT_CARD_ARRANGEMENT;
-  const selectLayout = (choice: LayoutChoice): void =>
-    updateView(changeLayout(view, choice, table, randomUUID));
 
   return (
     <>
@@ -90,7 +79,7 @@ function LayoutSection(): ReactElement {
           ),
         }))}
         value={view.layout}
-        onChange={(layout) => selectLayout({ layout })}
+        onChange={(layout) => selectLayout({ layout, cardArrangement: view.cardArrangement })}
       />
       {view.layout === 'card' && (
         <>

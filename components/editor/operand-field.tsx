@@ -17,6 +17,13 @@ import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 
 const MAX_SUGGESTION_COUNT = 6;
+/** Typing searches every text value. Numbers and dates cost a formatter call each. */
+const CANDIDATE_COUNTS: Record<OperandKind, number> = {
+  text: MAX_ROW_COUNT,
+  number: 50,
+  date: 50,
+  dayCount: 0,
+};
 // The number pads of iOS have no minus sign.
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const KEYBOARD_TYPES: Record<OperandKind, KeyboardTypeOptions> = {
@@ -38,6 +45,29 @@ interface OperandFieldProps {
   readonly onChangeText: (text: string) => void;
 }
 
+interface Suggestion {
+  readonly label: string;
+  /** What a tap enters in the field. */
+  readonly text: string;
+  readonly searchKey: string;
+}
+
+/** The source's text for a number or date follows its own locale, which may differ from `locale`. */
+function createSuggestion(
+  { value, label }: DistinctValue,
+  kind: OperandKind,
+  column: Column,
+  locale: string,
+): Suggestion {
+  const day = kind === 'date' ? getCalendarDay(value) : null;
+  if (day !== null) {
+    return { label: formatCalendarDay(day, 'dayMonthYear', locale), text: day, searchKey: day };
+  }
+  const isNumber = kind === 'number' && typeof value === 'number';
+  const text = isNumber ? formatNumberInput(value, column, locale) : label;
+  return { label, text, searchKey: foldAccents(text) };
+}
+
 /** A condition's value, with the column's own values as suggestions and a calendar for a date. */
 export function OperandField({
   table,
@@ -57,23 +87,14 @@ export function OperandField({
   const day = kind === 'date' ? operand : null;
 
   const candidates = useMemo(() => {
-    const values = kind === 'dayCount' ? [] : getDistinctValues(table, column.name, MAX_ROW_COUNT);
-    return values
+    return getDistinctValues(table, column.name, CANDIDATE_COUNTS[kind])
       .filter(({ label }) => label.length <= MAX_TEXT_LENGTH)
-      .map((value) => ({ ...value, searchKey: foldAccents(value.label) }));
-  }, [column.name, kind, table]);
+      .map((value) => createSuggestion(value, kind, column, locale));
+  }, [column, kind, locale, table]);
   const searchText = foldAccents(text);
   const suggestions = candidates
     .filter(({ searchKey }) => searchKey.includes(searchText))
     .slice(0, MAX_SUGGESTION_COUNT);
-
-  // The label is in the source's locale, which the field may read differently.
-  function getInputText({ value, label }: DistinctValue): string {
-    if (kind === 'number' && typeof value === 'number') {
-      return formatNumberInput(value, column, locale);
-    }
-    return kind === 'date' ? (getCalendarDay(value) ?? label) : label;
-  }
 
   function toggleCalendar(): void {
     Keyboard.dismiss();
@@ -110,7 +131,7 @@ export function OperandField({
           <Chip
             key={index}
             label={suggestion.label}
-            onPress={() => onChangeText(getInputText(suggestion))}
+            onPress={() => onChangeText(suggestion.text)}
           />
         ))}
       </View>

@@ -139,7 +139,7 @@ export function StyleTab({ project }: { readonly project: EditorProject }): Reac
   }
 
   return (
-    <View className="flex-1">
+    <>
       <ScreenScrollView ref={scrollViewRef}>
         {sections.map(({ value, label }) => (
           <View
@@ -153,6 +153,6 @@ export function StyleTab({ project }: { readonly project: EditorProject }): Reac
         <View className="pb-[72px]">{hasSeveralViews && <ApplyToAllButton />}</View>
       </ScreenScrollView>
       <QuickMenu items={sections} onSelect={scrollToSection} />
-    </View>
+    </>
   );
 }

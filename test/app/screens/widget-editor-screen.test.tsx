@@ -1,0 +1,215 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import type { Widget } from '@/engine/configuration';
+import { deleteProject } from '@/services/api/projects';
+import { getConfiguration } from '@/services/projects/project-operations';
+import { readQueuedSaves } from '@/services/projects/save-queue';
+import { readFullSnapshot } from '@/services/storage/snapshots';
+import { refreshProject } from '@/services/sync/refresh-project';
+import { usePaywallStore } from '@/stores/paywall-store';
+import { createProject, createWidget } from '@/test/factories/configuration';
+import { pressButton } from '@/test/support/interactions';
+import { createSignedInServices, renderApp } from '@/test/support/render-app';
+import {
+  arrangeProject,
+  openEditor,
+  pressControl,
+  queryPreviewText,
+  renderEditor,
+  saveDraft,
+} from '@/test/support/render-editor';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  usePaywallStore.setState({ pendingAction: null });
+});
+
+async function openNewProject(widgets: Widget[]) {
+  const services = await createSignedInServices();
+  const project = createProject({ widgets });
+  const params = { projectId: project.id, newProject: getConfiguration(project) };
+  await renderApp(services, { name: 'WidgetEditor', params });
+  await screen.findByTestId('editor-preview');
+  return services;
+}
+
+describe('saving', () => {
+  test('queues the changed setting, then the widget with its base version', async () => {
+    const { services, project } = await openEditor('Data');
+    const [baseWidget] = project.widgets;
+    await pressControl('radio', 'Large');
+    await pressButton(/^Reload interval/);
+    await pressControl('radio', 'Daily');
+    act(() => onlineManager.setOnline(false));
+
+    const { project: savedProject } = await saveDraft(services);
+
+    const saves = await readQueuedSaves(services, savedProject.ownerId);
+    expect(saves.map(({ operation }) => operation)).toEqual([
+      { type: 'updateSettings', settings: { reloadMinutes: 1440 } },
+      { type: 'saveWidget', widget: { ...baseWidget, size: 'large' }, baseWidget },
+    ]);
+  });
+
+  test('creates a new project with the suggested widget', async () => {
+    const services = await openNewProject([]);
+
+    const { view } = await saveDraft(services);
+
+    expect(view.mappings.map(({ column }) => column)).toEqual(['Task', 'Done', 'Due']);
+  });
+
+  test("stores a new project's table without reading the source again", async () => {
+    const services = await openNewProject([]);
+    services.source.failWith('timeout');
+
+    const { project } = await saveDraft(services);
+
+    expect((await readFullSnapshot(services, project))?.table.rows).toHaveLength(3);
+  });
+
+  test("edits a template's first widget and keeps the others", async () => {
+    const widgets = [createWidget(), createWidget({ name: 'Second' })];
+    const services = await openNewProject(widgets);
+    await pressControl('radio', 'Small');
+
+    const { project } = await saveDraft(services);
+
+    expect(project.widgets).toEqual([{ ...widgets[0], size: 'small' }, widgets[1]]);
+  });
+
+  test('keeps the draft open when the device cannot store it', async () => {
+    const { services } = await openEditor('Layout');
+    await pressControl('radio', 'Large');
+    jest.spyOn(services.fileStorage, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Couldn't save to this phone/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Large' })).toBeChecked();
+  });
+
+  test('asks before unsaved edits are dropped', async () => {
+    await openEditor('Layout');
+    await pressControl('radio', 'Table');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('closes without a question when nothing was edited', async () => {
+    await openEditor('Layout');
+
+    await pressButton('Close');
+
+    expect(screen.queryByTestId('editor-preview')).not.toBeOnTheScreen();
+  });
+});
+
+describe('loading', () => {
+  test('works from the cached snapshot while the source is unreachable', async () => {
+    const fixture = await arrangeProject();
+    await refreshProject(fixture.services, fixture.project.id, { mode: 'app' });
+    fixture.services.source.failWith('timeout');
+
+    await renderEditor(fixture);
+
+    await screen.findByTestId('editor-preview');
+    expect(queryPreviewText('Pay rent')).toBeOnTheScreen();
+  });
+
+  test('shows the progress of a slow read, and aborts it on Cancel', async () => {
+    const services = await createSignedInServices();
+    const fetchRows = jest
+      .spyOn(services.source, 'fetchRows')
+      .mockReturnValue(new Promise(() => undefined));
+    const project = createProject({ widgets: [] });
+    const params = { projectId: project.id, newProject: getConfiguration(project) };
+    await renderApp(services, { name: 'WidgetEditor', params });
+    const [, options] = fetchRows.mock.calls[0];
+    act(() => options?.onProgress?.(1200));
+    await screen.findByText('1,200 rows so far');
+
+    await pressButton('Cancel');
+
+    expect(options?.signal?.aborted).toBe(true);
+  });
+
+  test('offers a sign-in when the provider refuses the credentials', async () => {
+    const fixture = await arrangeProject();
+    fixture.services.source.failWith(401);
+
+    await renderEditor(fixture);
+
+    expect(await screen.findByRole('button', { name: 'Sign in to source' })).toBeOnTheScreen();
+  });
+
+  test('opens after a retry once an empty sheet has been filled', async () => {
+    const fixture = await arrangeProject();
+    const { source } = fixture.services;
+    const filledTable = source.getTable();
+    source.setTable({ columns: [], rows: [] });
+    await refreshProject(fixture.services, fixture.project.id, { mode: 'app' });
+    await renderEditor(fixture);
+    await screen.findByText('This sheet is empty');
+    source.setTable(filledTable);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('editor-preview')).toBeOnTheScreen();
+  });
+
+  test('says that the project was removed', async () => {
+    const fixture = await arrangeProject();
+    await deleteProject(fixture.services, fixture.project.id);
+
+    await renderEditor(fixture);
+
+    expect(await screen.findByText('Project removed')).toBeOnTheScreen();
+  });
+});
+
+describe('roles and plans', () => {
+  test('tells a viewer that the project is read-only', async () => {
+    await renderEditor(await arrangeProject({ role: 'viewer' }));
+
+    expect(await screen.findByText('View only')).toBeOnTheScreen();
+  });
+
+  test('does not let an editor change the sheet', async () => {
+    await openEditor('Data', { role: 'editor' });
+
+    expect(screen.getByText('Only the owner can change it')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Sheet/ })).not.toBeOnTheScreen();
+  });
+
+  test('tells an editor that the owner needs Premium', async () => {
+    await openEditor('Layout', { role: 'editor' });
+
+    await pressButton('Add view');
+
+    expect(screen.getByText(/Ask the project's owner to upgrade/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Layout', /^Add view/],
+    ['Style', /^Choose a photo/],
+  ] as const)('holds the %s action %s for the paywall on the free plan', async (tab, name) => {
+    await openEditor(tab);
+
+    await pressButton(name);
+
+    expect(usePaywallStore.getState().pendingAction).not.toBeNull();
+  });
+
+  test('holds the 15-minute interval for the paywall on the free plan', async () => {
+    await openEditor('Data');
+    await pressButton(/^Reload interval/);
+
+    await pressControl('radio', /^Every 15 minutes/);
+
+    expect(usePaywallStore.getState().pendingAction).not.toBeNull();
+  });
+});
