@@ -5,14 +5,15 @@ from uuid import uuid4
 import hypothesis
 import pytest
 import schemathesis
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 
 from dev.databases import SERVER_DIRECTORY
 from dev.processes import ApiProcess
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
-# test_limits.py covers the boundary values in a fraction of this phase's time.
-schema.config.phases.coverage.enabled = False
+
+OPERATIONS = [schema[path][method] for path in schema for method in schema[path]]
 
 
 @pytest.fixture(scope="module")
@@ -26,24 +27,35 @@ def api_url(settings):
         yield api.url
 
 
-@schema.parametrize()
-@hypothesis.seed(1)
-@hypothesis.settings(
-    max_examples=15,
-    database=None,
-    deadline=None,
-    suppress_health_check=list(hypothesis.HealthCheck),
-)
-def test_generated_request_causes_no_server_error(case, api_url, owner, project_path):
-    headers = {"Authorization": f"Bearer {owner.token}"}
-    # Generated ids and preconditions would stop each request at 404 or 428.
-    if case.operation.label == "PUT /projects/{id}":
-        case.headers.clear()
-        headers["If-None-Match"] = "*"
-        case.path_parameters["id"] = str(uuid4())
-    elif "id" in case.path_parameters:
-        case.path_parameters["id"] = project_path.removeprefix("/projects/")
+def build_case_strategy(operation):
+    valid_cases = operation.as_strategy(generation_mode=GenerationMode.POSITIVE)
+    if not operation.body and not operation.query:
+        return valid_cases
+    return valid_cases | operation.as_strategy(generation_mode=GenerationMode.NEGATIVE)
 
-    case.call_and_validate(
-        base_url=api_url, headers=headers, checks=[not_a_server_error], allow_redirects=False
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+def test_generated_requests_cause_no_server_error(operation, api_url, owner, project_path):
+    @hypothesis.seed(1)
+    @hypothesis.settings(
+        max_examples=15,
+        database=None,
+        deadline=None,
+        suppress_health_check=list(hypothesis.HealthCheck),
     )
+    @hypothesis.given(build_case_strategy(operation))
+    def check_case(case):
+        headers = {"Authorization": f"Bearer {owner.token}"}
+        # Generated ids and preconditions would stop each request at 404 or 428.
+        if operation.label == "PUT /projects/{id}":
+            case.headers.clear()
+            headers["If-None-Match"] = "*"
+            case.path_parameters["id"] = str(uuid4())
+        elif "id" in case.path_parameters:
+            case.path_parameters["id"] = project_path.removeprefix("/projects/")
+
+        case.call_and_validate(
+            base_url=api_url, headers=headers, checks=[not_a_server_error], allow_redirects=False
+        )
+
+    check_case()

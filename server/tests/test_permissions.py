@@ -82,9 +82,8 @@ def test_every_route_has_expected_statuses():
 
 
 @pytest.mark.parametrize("route", EXPECTED_STATUSES)
-def test_route_status_by_role(
-    route, path_parameters, project_path, client, user, viewer, editor, owner
-):
+def test_route_status_by_role(request, route, project_path, client, user, viewer, editor, owner):
+    path_parameters = request.getfixturevalue("path_parameters") if "{" in route else {}
     method, path = route.format(**path_parameters).split()
     body = BODY_BY_ROUTE.get(route)
 
