@@ -16,3 +16,7 @@ export const PROVIDER_COLORS: Record<Provider, string> = {
   notion: '#393E42',
   airtable: '#D9822B',
 };
+
+export function isSpreadsheetProvider(provider: Provider): boolean {
+  return provider === 'gsheets' || provider === 'excel';
+}

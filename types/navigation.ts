@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ProjectConfiguration } from '@/engine/configuration';
+import type { ProjectConfiguration, Provider } from '@/engine/configuration';
+import type { TemplateKey } from '@/engine/templates/build-template';
+import type { SourceFile } from '@/services/sources/source-provider';
 import type { components } from '@/types/api';
 
 export type TabParamList = {
@@ -35,3 +38,19 @@ export type RootStackParamList = {
   Join: { code?: string } | undefined;
   Paywall: { feature?: components['schemas']['PremiumFeature'] } | undefined;
 };
+
+/** The stack inside the NewProject screen. Each step's params are the choices made before it. */
+export type NewProjectParamList = {
+  StartStep: undefined;
+  ProviderStep: { templateKey: TemplateKey } | undefined;
+  FileStep: { provider: Provider };
+  SheetStep: { provider: Provider; file: SourceFile };
+  BaseStep: { templateKey: TemplateKey };
+  TemplateStep: { templateKey: TemplateKey; provider: Provider; base?: SourceFile };
+  FetchStep: { newProject: ProjectConfiguration };
+};
+
+export type NewProjectStepProps<Name extends keyof NewProjectParamList> = NativeStackScreenProps<
+  NewProjectParamList,
+  Name
+>;

@@ -4,14 +4,9 @@ import { type LayoutChangeEvent, View } from 'react-native';
 
 import { SAMPLE_FACTORIES, type SampleName } from '@/components/illustrations/sample-widgets';
 import { SceneView } from '@/components/widget/scene-view';
-import { runPipeline } from '@/engine/pipeline/run-pipeline';
-import { buildScene } from '@/engine/scene/build-scene';
-import { type Scene, type Size, WIDGET_SIZES } from '@/engine/scene/scene';
-import { INITIAL_WIDGET_STATE } from '@/engine/scene/widget-state';
-import { useLocale } from '@/hooks/use-locale';
+import type { Size } from '@/engine/scene/scene';
+import { useSampleScene } from '@/hooks/use-sample-scene';
 import { useServices } from '@/hooks/use-services';
-import { useTheme } from '@/hooks/use-theme';
-import { getWidgetLabels } from '@/locales/widget-labels';
 
 export interface Placement {
   readonly sample: SampleName;
@@ -69,37 +64,17 @@ function PlacedSample({
   rotationDegrees,
   canvasScale,
 }: Placement & { readonly canvasScale: number }): ReactElement {
-  const scene = useSampleScene(sample);
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { widget, table } = useMemo(
+    () => SAMPLE_FACTORIES[sample](t, clock.getNow()),
+    [clock, sample, t],
+  );
+  const scene = useSampleScene(widget, table);
   const transform = [{ rotate: `${rotationDegrees}deg` }];
   return (
     <View style={{ position: 'absolute', left: x * canvasScale, top: y * canvasScale, transform }}>
       <SceneView scene={scene} scale={scale * canvasScale} />
     </View>
   );
-}
-
-function useSampleScene(sample: SampleName): Scene {
-  const { t } = useTranslation();
-  const { clock } = useServices();
-  const { language, locale } = useLocale();
-  const { colorScheme } = useTheme();
-
-  return useMemo(() => {
-    const now = clock.getNow();
-    const { widget, table } = SAMPLE_FACTORIES[sample](t, now);
-    return buildScene({
-      projectId: sample,
-      widget,
-      state: INITIAL_WIDGET_STATE,
-      result: runPipeline(table, widget.views[0], { now, locale }),
-      fetchedAt: now.toISOString(),
-      warning: null,
-      images: new Map(),
-      size: WIDGET_SIZES[widget.size],
-      labels: getWidgetLabels(language),
-      colorScheme,
-      locale,
-      now,
-    });
-  }, [clock, colorScheme, language, locale, sample, t]);
 }

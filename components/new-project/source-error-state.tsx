@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RetryButton, type RetryButtonProps } from '@/components/new-project/retry-button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { PROVIDER_NAMES } from '@/constants/providers';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
+import { hasSourceErrorCode } from '@/services/sources/source-error';
+
+const READ_ERRORS = [
+  { code: 'signInNeeded', icon: 'lock-clock' },
+  { code: 'noAccess', icon: 'lock-outline' },
+  { code: 'notFound', icon: 'search-off' },
+  { code: 'rateLimited', icon: 'hourglass-empty' },
+  { code: 'tooLarge', icon: 'table-rows' },
+  { code: 'unavailable', icon: 'cloud-off' },
+  { code: 'unsupportedFile', icon: 'description' },
+] as const;
+
+interface SourceErrorStateProps extends Omit<RetryButtonProps, 'onSignedIn'> {
+  /** Further buttons. */
+  readonly children?: ReactNode;
+}
+
+/** Explains why a provider's files, sheets or rows could not be read, and what to do next. */
+export function SourceErrorState({
+  provider,
+  error,
+  onRetry,
+  children,
+}: SourceErrorStateProps): ReactElement {
+  const { t } = useTranslation('new-project', { keyPrefix: 'errors' });
+  const readError = READ_ERRORS.find(({ code }) => hasSourceErrorCode(error, code));
+  if (!readError) {
+    return (
+      <ErrorState error={error} onRetry={onRetry}>
+        {children}
+      </ErrorState>
+    );
+  }
+
+  const { code, icon } = readError;
+  const values = {
+    provider: PROVIDER_NAMES[provider],
+    maxRowCount: MAX_ROW_COUNT,
+    maxColumnCount: MAX_COLUMN_COUNT,
+  };
+  const message =
+    code === 'unsupportedFile' ? t(`${code}.${provider}`) : t(`${code}.message`, values);
+  return (
+    <EmptyState icon={icon} title={t(`${code}.title`, values)} message={message}>
+      <RetryButton provider={provider} error={error} onRetry={onRetry} />
+      {children}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RetryButton } from '@/components/new-project/retry-button';
+import { StepHeading, StepLayout } from '@/components/new-project/step-layout';
+import { TemplatePreview } from '@/components/new-project/template-preview';
+import { TemplateSummary } from '@/components/new-project/template-summary';
+import { useContentWidth } from '@/components/new-project/use-content-width';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { ScreenScrollView } from '@/components/ui/screen';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { PROVIDER_NAMES } from '@/constants/providers';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useCreateTemplateTable, useTemplate } from '@/hooks/use-template';
+import { buildNewProject } from '@/services/projects/new-project';
+import { hasSourceErrorCode } from '@/services/sources/source-error';
+import type { CreatedTable } from '@/services/sources/source-provider';
+import type { NewProjectStepProps } from '@/types/navigation';
+
+const PREVIEW_HEIGHT = 190;
+const PREVIEW_PADDING = 16;
+
+export function TemplateStep({
+  navigation,
+  route,
+}: NewProjectStepProps<'TemplateStep'>): ReactElement {
+  const { t } = useTranslation(['new-project', 'templates', 'common']);
+  const { templateKey, provider, base } = route.params;
+  const getErrorMessage = useErrorMessage();
+  const previewSize = { width: useContentWidth(), height: PREVIEW_HEIGHT };
+  const template = useTemplate(templateKey);
+  const {
+    mutate,
+    data: createdTable,
+    error,
+    isPending,
+  } = useCreateTemplateTable(provider, templateKey);
+  const { name, table, widgets } = template;
+
+  function openFetchStep({ file, sheet }: CreatedTable): void {
+    const newProject = buildNewProject({ name, provider, file, sheet, templateKey, widgets });
+    // Navigating would close a screen that a link has opened in the meantime.
+    if (navigation.isFocused()) {
+      navigation.navigate('FetchStep', { newProject });
+    }
+  }
+
+  function createTable(): void {
+    mutate({ table, parentRef: base?.sourceRef ?? null }, { onSuccess: openFetchStep });
+  }
+
+  function renderAction(): ReactElement {
+    if (createdTable) {
+      return <Button label={t('common:continue')} onPress={() => openFetchStep(createdTable)} />;
+    }
+    if (error === null) {
+      const label = isPending
+        ? t('template.creating')
+        : t('template.create', { provider: PROVIDER_NAMES[provider] });
+      return <Button label={label} isLoading={isPending} onPress={createTable} />;
+    }
+    // The general message for `unconfirmed` discourages a retry, which is idempotent here.
+    const message = hasSourceErrorCode(error, 'unconfirmed')
+      ? t('template.unconfirmed')
+      : getErrorMessage(error);
+    return (
+      <>
+        <Notice tone="danger" title={t('template.failed')} message={message} />
+        <RetryButton
+          provider={provider}
+          error={error}
+          onRetry={createTable}
+          onSignedIn={createTable}
+        />
+      </>
+    );
+  }
+
+  return (
+    <StepLayout remainingStepCount={0}>
+      <ScreenScrollView>
+        <StepHeading title={name} subtitle={t(`templates:${templateKey}.description`)} />
+        <Card>
+          <TemplatePreview template={template} size={previewSize} padding={PREVIEW_PADDING} />
+        </Card>
+        <SectionLabel>{t('template.summary')}</SectionLabel>
+        <TemplateSummary template={template} provider={provider} baseName={base?.name} />
+        <Text variant="caption" color="textMuted" className="px-1 pt-3">
+          {t('template.note')}
+        </Text>
+      </ScreenScrollView>
+      <View className="gap-3 border-t border-border px-4 py-3">{renderAction()}</View>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Provider } from '@/engine/configuration';
+import { buildTemplate, type Template, type TemplateKey } from '@/engine/templates/build-template';
+import type { TemplateTable } from '@/engine/templates/template-table';
+import { useLocale } from '@/hooks/use-locale';
+import { useServices } from '@/hooks/use-services';
+import { useAccount } from '@/hooks/use-session';
+import type { CreatedTable, TemplateTableRequest } from '@/services/sources/source-provider';
+import { acquireIdempotencyKey } from '@/stores/new-project-store';
+
+// A locale without a region has no currency.
+const DEFAULT_CURRENCY = { code: 'EUR', symbol: '€' };
+const SIGNED_OUT_LIMITS = { maxWidgetCount: 1, maxViewCount: 1 };
+
+function getDeviceCurrency(): TemplateTable['currency'] {
+  const [{ currencyCode: code, currencySymbol: symbol }] = getLocales();
+  return code ? { code, symbol: symbol ?? code } : DEFAULT_CURRENCY;
+}
+
+/** Builds a template in the user's language and currency, within their plan's limits. */
+export function useTemplate(templateKey: TemplateKey): Template {
+  const { i18n } = useTranslation();
+  const { language } = useLocale();
+  const { clock } = useServices();
+  const { maxWidgetCount, maxViewCount } = useAccount()?.user.limits ?? SIGNED_OUT_LIMITS;
+  return useMemo(
+    () =>
+      buildTemplate(templateKey, {
+        labels: i18n.getResourceBundle(language, 'templates'),
+        now: clock.getNow(),
+        currency: getDeviceCurrency(),
+        limits: { maxWidgetCount, maxViewCount },
+        createId: randomUUID,
+      }),
+    [clock, i18n, language, maxViewCount, maxWidgetCount, templateKey],
+  );
+}
+
+/** A retry completes the table of the failed attempt. */
+export function useCreateTemplateTable(
+  provider: Provider,
+  templateKey: TemplateKey,
+): UseMutationResult<CreatedTable, Error, Omit<TemplateTableRequest, 'idempotencyKey'>> {
+  const source = useServices().sources[provider];
+  return useMutation({
+    mutationFn: (request) => {
+      const idempotencyKey = acquireIdempotencyKey({ provider, templateKey });
+      return source.createTemplateTable({ ...request, idempotencyKey });
+    },
+    // An attempt continues after its screen closes, and a concurrent one would not find its table.
+    scope: { id: `create-template-table/${provider}` },
+  });
+}
