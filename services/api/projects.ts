@@ -61,11 +61,3 @@ export async function updateProject(
 export async function deleteProject(services: PlatformServices, projectId: string): Promise<void> {
   await requestApi(services, { method: 'DELETE', url: `/projects/${projectId}` });
 }
-
-export async function deleteMember(
-  services: PlatformServices,
-  projectId: string,
-  userId: string,
-): Promise<void> {
-  await requestApi(services, { method: 'DELETE', url: `/projects/${projectId}/members/${userId}` });
-}

@@ -2,7 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import type { Project, ProjectConfiguration } from '@/engine/configuration';
 import { ApiError, hasErrorCode, hasStatus } from '@/services/api/api-error';
-import { createProject, deleteMember, deleteProject, updateProject } from '@/services/api/projects';
+import { deleteMember } from '@/services/api/members';
+import { createProject, deleteProject, updateProject } from '@/services/api/projects';
 import { writeCachedProject } from '@/services/projects/project-cache';
 import {
   applyEdit,
