@@ -46,12 +46,18 @@ export function useQueuedSaves(): readonly QueuedSave[] {
   return saves ?? [];
 }
 
-function useQueueChange(): (projectId: string) => Promise<void> {
+/** Returns a function that replays the queue now, blocked saves included. */
+export function useRetrySaves(): () => void {
   const queryClient = useQueryClient();
+  return () => void queryClient.invalidateQueries({ queryKey: REPLAY_KEY });
+}
+
+function useQueueChange(): (projectId: string) => Promise<void> {
+  const retrySaves = useRetrySaves();
   const publishProjectChanges = usePublishProjectChanges();
   return async (projectId) => {
     await publishProjectChanges([projectId]);
-    void queryClient.invalidateQueries({ queryKey: REPLAY_KEY });
+    retrySaves();
   };
 }
 

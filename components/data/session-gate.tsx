@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEntitlementSync } from '@/hooks/use-billing';
 import { useMe } from '@/hooks/use-me';
 import { useSaveReplay } from '@/hooks/use-project-saves';
 import { useProjectsPull } from '@/hooks/use-projects';
@@ -11,6 +12,7 @@ import { showToast } from '@/stores/toast-store';
 function SessionSync({ userId }: { readonly userId: string }): null {
   const { t } = useTranslation('errors');
   useMe();
+  useEntitlementSync();
   useProjectsPull();
   useSaveReplay(userId, (reason) => showToast(t(`saveDiscarded.${reason}`), 'error'));
   useRefreshOnForeground();

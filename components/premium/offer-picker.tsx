@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/components/ui/haptics';
+import { Text } from '@/components/ui/text';
+import type { Offer } from '@/services/app-services';
+
+interface OfferPickerProps {
+  readonly offers: readonly Offer[];
+  readonly selectedOffer: Offer;
+  readonly onSelect: (offerId: string) => void;
+}
+
+export function OfferPicker({ offers, selectedOffer, onSelect }: OfferPickerProps): ReactElement {
+  const { t } = useTranslation('premium');
+
+  function selectOffer(offerId: string): void {
+    playSelectionHaptic();
+    onSelect(offerId);
+  }
+
+  return (
+    <View className="gap-2">
+      {/* The cards wrap, so a long price or large text is never truncated. */}
+      <View role="radiogroup" aria-label={t('offers')} className="flex-row flex-wrap gap-2">
+        {offers.map(({ id, period, price }) => {
+          const isSelected = id === selectedOffer.id;
+          return (
+            <Pressable
+              key={id}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => selectOffer(id)}
+              className={clsx(
+                'min-w-[30%] grow items-center rounded-card border-2 px-1 py-2.5 active:opacity-70',
+                isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface',
+              )}
+            >
+              <Text variant="caption" color="textMuted">
+                {t(`periods.${period}`)}
+              </Text>
+              <Text variant="title">{price}</Text>
+            </Pressable>
+          );
+        })}
+      </View>
+      <Text variant="caption" color="textMuted" className="text-center">
+        {t(`terms.${selectedOffer.period}`, { price: selectedOffer.price })}
+      </Text>
+    </View>
+  );
+}
