@@ -12,6 +12,7 @@ interface SearchFieldProps {
   readonly label: string;
   readonly value: string;
   readonly onChangeText: (text: string) => void;
+  readonly onFocus?: () => void;
   readonly className?: string;
 }
 
@@ -19,6 +20,7 @@ export function SearchField({
   label,
   value,
   onChangeText,
+  onFocus,
   className,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

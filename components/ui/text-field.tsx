@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ export interface TextFieldProps extends TextInputProps {
   readonly error?: string;
   /** Masks the text and adds a button that reveals it. */
   readonly isPassword?: boolean;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
 }
 
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -22,6 +24,8 @@ export function TextField({
   hint,
   error,
   isPassword = false,
+  leading,
+  trailing,
   className,
   onFocus,
   onBlur,
@@ -43,6 +47,7 @@ export function TextField({
           error ? 'border-danger' : validBorderClass,
         )}
       >
+        {leading}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -58,6 +63,7 @@ export function TextField({
           {...(isPassword && PASSWORD_PROPS)}
           {...inputProps}
         />
+        {trailing}
         {isPassword && (
           <IconButton
             icon={isRevealed ? 'visibility-off' : 'visibility'}

@@ -30,7 +30,10 @@ export async function createBrowserStorage(page: Page): Promise<PlatformServices
     ...services,
     secureStorage: {
       ...services.secureStorage,
-      setItem: (key, value) => putItem(page, 'secrets', key, value),
+      setItem: async (key, value) => {
+        await services.secureStorage.setItem(key, value);
+        await putItem(page, 'secrets', key, value);
+      },
     },
     fileStorage: {
       ...services.fileStorage,

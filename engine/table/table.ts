@@ -46,3 +46,11 @@ export interface Table {
   /** The zero-based sheet row that holds the headers. Spreadsheets only. */
   headerRowIndex?: number;
 }
+
+/** A cell of a row to append. */
+export interface NewCell {
+  readonly column: string;
+  /** A string is written as literal text unless `isDate` is set. */
+  readonly value: CellValue;
+  readonly isDate?: boolean;
+}

@@ -25,6 +25,8 @@ const ROLE_WORDS = {
   link: 'url|link|website|qr|code|enlace|codigo|lien|site|sito|codice',
   front: 'front|question|word|term|anverso|pregunta|palabra|recto|mot|fronte|domanda|parola',
   back: 'back|answer|meaning|translation|definition|reverso|respuesta|significado|traduccion|verso|reponse|traduction|retro|risposta|significato|traduzione',
+  phone: 'phone|mobile|tel|telephone|telefono|movil|portable|cellulare',
+  email: 'e ?mail|correo|courriel',
   identifier:
     'id|ref|sku|isbn|year|zip|postcode|phone|mobile|tel|ano|telefono|annee|telephone|anno',
 } as const;

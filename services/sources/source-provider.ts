@@ -1,6 +1,8 @@
 import type { ProjectConfiguration } from '@/engine/configuration';
-import type { CellValue, Table } from '@/engine/table/table';
+import type { NewCell, Table } from '@/engine/table/table';
 import type { TemplateTable } from '@/engine/templates/template-table';
+
+export type { NewCell };
 
 /** A spreadsheet, a Notion database or an Airtable base. */
 export interface SourceFile {
@@ -47,13 +49,6 @@ export interface CellUpdate {
   readonly column: string;
   /** A checkbox state, an ISO date, or null to clear the cell. */
   readonly value: boolean | string | null;
-}
-
-export interface NewCell {
-  readonly column: string;
-  /** A string is written as literal text unless `isDate` is set. */
-  readonly value: CellValue;
-  readonly isDate?: boolean;
 }
 
 export interface TemplateTableRequest {

@@ -1,0 +1,35 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { getLocalDay, getLocalMidnight } from '@/engine/table/calendar-days';
+import { useTheme } from '@/hooks/use-theme';
+
+interface DayPickerProps {
+  readonly day: string;
+  readonly onChange: (day: string) => void;
+  /** Must unmount the picker. */
+  readonly onClose: () => void;
+}
+
+/** The platform's calendar: inline on iOS, a dialog on Android. */
+export function DayPicker({ day, onChange, onClose }: DayPickerProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  return (
+    <DateTimePicker
+      testID="day-picker"
+      value={getLocalMidnight(day)}
+      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      accentColor={colors.primary}
+      themeVariant={colorScheme}
+      onDismiss={onClose}
+      onValueChange={(_event, date) => {
+        // The dialog would open again on the next render.
+        if (Platform.OS === 'android') {
+          onClose();
+        }
+        onChange(getLocalDay(date));
+      }}
+    />
+  );
+}

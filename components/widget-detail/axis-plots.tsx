@@ -1,0 +1,204 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, type TextStyle, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  BarChart,
+  type BarChartPropsType,
+  LineChart,
+  type LineChartPropsType,
+} from 'react-native-gifted-charts';
+
+import { Text } from '@/components/ui/text';
+import { type PlotProps, UNSELECTED_OPACITY } from '@/components/widget-detail/plot-props';
+import { FONT_NAMES } from '@/constants/fonts';
+import type { ThemeColors } from '@/constants/theme';
+import { blendColors, ensureContrast } from '@/engine/scene/colors';
+import { clampNumber } from '@/engine/scene/frames';
+import { formatTick, getValueAxis, type ValueAxis } from '@/engine/scene/value-axis';
+import type { NumberFormat } from '@/engine/table/table';
+import { useTheme } from '@/hooks/use-theme';
+
+const PLOT_HEIGHT = 190;
+/** The space that the library leaves above the top rule. */
+const PLOT_MARGIN = 10;
+const Y_LABEL_WIDTH = 52;
+const MIN_BAR_STEP = 48;
+const MAX_BAR_WIDTH = 56;
+const BAR_WIDTH_SHARE = 0.72;
+const BAR_RADIUS = 6;
+const LINE_INSET = 8;
+const MARKER_SIZE = 14;
+/** A horizontal drag of this length reads the line. A vertical one scrolls the list. */
+const DRAG_THRESHOLD = 6;
+
+interface AxisPlotProps extends PlotProps {
+  readonly numberFormat: NumberFormat | undefined;
+}
+
+/** The plots pass values in ticks, because the library's own scaling rounds small numbers. */
+function getAxisProps(
+  axis: ValueAxis,
+  originTick: number,
+  { width, numberFormat, locale }: AxisPlotProps,
+  colors: ThemeColors,
+): BarChartPropsType & LineChartPropsType {
+  const { minTick, maxTick } = axis;
+  const labelStyle: TextStyle = {
+    color: colors.textMuted,
+    fontSize: 11,
+    fontFamily: FONT_NAMES.inter.medium,
+  };
+  return {
+    width: width - Y_LABEL_WIDTH,
+    stepValue: 1,
+    stepHeight: PLOT_HEIGHT / (maxTick - minTick),
+    maxValue: maxTick - originTick,
+    noOfSections: maxTick - originTick,
+    formatYLabel: (tick) => formatTick(Number(tick) + originTick, axis, numberFormat, locale),
+    yAxisLabelWidth: Y_LABEL_WIDTH,
+    yAxisTextStyle: labelStyle,
+    yAxisThickness: 0,
+    xAxisLabelTextStyle: labelStyle,
+    xAxisColor: colors.border,
+    rulesColor: colors.border,
+    rulesType: 'solid',
+    endSpacing: 0,
+  };
+}
+
+/** Bars keep a touchable width, and scroll when they do not fit. */
+export function BarPlot(props: AxisPlotProps): ReactElement {
+  const { points, selectedIndex, onSelect, width } = props;
+  const { colors } = useTheme();
+  const valueAxis = getValueAxis([0, ...points.map(({ value }) => value)]);
+  // The library needs a section above the zero line.
+  const axis = { ...valueAxis, maxTick: Math.max(1, valueAxis.maxTick) };
+  const fittingStep = (width - Y_LABEL_WIDTH) / points.length;
+  const barStep = Math.max(MIN_BAR_STEP, fittingStep);
+  const barWidth = Math.min(MAX_BAR_WIDTH, barStep * BAR_WIDTH_SHARE);
+  const bars = points.map(({ label, value, textColor }, index) => {
+    const color = textColor === null ? colors.primary : ensureContrast(textColor, colors.surface);
+    return {
+      label,
+      value: value / axis.step,
+      frontColor:
+        (selectedIndex ?? index) === index
+          ? color
+          : blendColors(color, colors.surface, UNSELECTED_OPACITY),
+      onPress: () => onSelect(index === selectedIndex ? null : index),
+    };
+  });
+
+  return (
+    <View aria-hidden testID="chart-plot" className="overflow-hidden">
+      <BarChart
+        {...getAxisProps(axis, 0, props, colors)}
+        data={bars}
+        barWidth={barWidth}
+        spacing={barStep - barWidth}
+        initialSpacing={(barStep - barWidth) / 2}
+        barBorderTopLeftRadius={BAR_RADIUS}
+        barBorderTopRightRadius={BAR_RADIUS}
+        mostNegativeValue={axis.minTick}
+        noOfSectionsBelowXAxis={Math.abs(axis.minTick)}
+        xAxisLabelsAtBottom={axis.minTick < 0}
+        disableScroll={barStep === fittingStep}
+        scrollToEnd={barStep > fittingStep && points[0].day !== null}
+        scrollAnimation={false}
+      />
+    </View>
+  );
+}
+
+/** Fits every point. A tap or a horizontal drag selects the nearest one. */
+export function LinePlot(props: AxisPlotProps): ReactElement {
+  const { points, selectedIndex, onSelect, width } = props;
+  const { colors } = useTheme();
+  const axis = getValueAxis(points.map(({ value }) => value));
+  const { step, minTick, maxTick } = axis;
+  const data = useMemo(
+    () => points.map(({ value }) => ({ value: value / step - minTick })),
+    [minTick, points, step],
+  );
+  const lastIndex = points.length - 1;
+  const startX = Y_LABEL_WIDTH + LINE_INSET;
+  const spacing = (width - startX - LINE_INSET) / Math.max(1, lastIndex);
+  const markerIndex = selectedIndex ?? lastIndex;
+  const markerHeight = (PLOT_HEIGHT * data[markerIndex].value) / (maxTick - minTick);
+  const labelIndexes = Array.from(new Set([0, lastIndex]));
+
+  function selectNearestPoint({ x }: { readonly x: number }): void {
+    onSelect(clampNumber(Math.round((x - startX) / spacing), 0, lastIndex));
+  }
+
+  // The library's own pointer claims every touch, which would stop the list from scrolling.
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .runOnJS(true)
+      .onUpdate(selectNearestPoint),
+    Gesture.Tap().runOnJS(true).onEnd(selectNearestPoint),
+  );
+
+  return (
+    <View aria-hidden>
+      <GestureDetector gesture={gesture}>
+        <View testID="chart-plot" collapsable={false} style={styles.linePlot}>
+          <LineChart
+            {...getAxisProps(axis, minTick, props, colors)}
+            data={data}
+            spacing={spacing}
+            initialSpacing={LINE_INSET}
+            color={colors.primary}
+            thickness={2.5}
+            areaChart
+            startFillColor={colors.primary}
+            endFillColor={colors.primary}
+            startOpacity={0.28}
+            endOpacity={0.02}
+            hideDataPoints
+            disableScroll
+          />
+          <View
+            className="absolute items-center"
+            style={{
+              left: startX + markerIndex * spacing - MARKER_SIZE / 2,
+              top: PLOT_MARGIN + PLOT_HEIGHT - markerHeight - MARKER_SIZE / 2,
+              height: markerHeight + MARKER_SIZE / 2,
+            }}
+          >
+            <View
+              className="rounded-full border-2 border-surface bg-primary"
+              style={styles.marker}
+            />
+            <View className="w-px flex-1 bg-primary" />
+          </View>
+        </View>
+      </GestureDetector>
+      <View className="flex-row justify-between gap-4" style={styles.lineLabels}>
+        {labelIndexes.map((index) => (
+          <Text
+            key={index}
+            variant="small"
+            weight="medium"
+            color="textMuted"
+            numberOfLines={1}
+            className="shrink"
+          >
+            {points[index].label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  linePlot: {
+    height: PLOT_HEIGHT + 2 * PLOT_MARGIN,
+    overflow: 'hidden',
+    pointerEvents: 'box-only',
+  },
+  lineLabels: { marginLeft: Y_LABEL_WIDTH },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE },
+});

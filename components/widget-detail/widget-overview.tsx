@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Tabs } from '@/components/ui/tabs';
+import { SceneView } from '@/components/widget/scene-view';
+import { ChartCard } from '@/components/widget-detail/chart-card';
+import { FlipCard } from '@/components/widget-detail/flip-card';
+import { GaugeCard } from '@/components/widget-detail/gauge-card';
+import { getViewLink } from '@/engine/links';
+import { WIDGET_SIZES, type WidgetAction } from '@/engine/scene/scene';
+import { useTheme } from '@/hooks/use-theme';
+import type { ViewRows } from '@/hooks/use-view-rows';
+import type { AppWidgetData } from '@/hooks/use-widget-data';
+import { useSceneFromData } from '@/hooks/use-widget-scene';
+
+const SCREEN_MARGIN = 16;
+
+interface WidgetOverviewProps {
+  readonly data: AppWidgetData;
+  readonly rows: ViewRows | null;
+  /** Replaces the taps that would open the app, which is already open. */
+  readonly onShowRows: () => void;
+}
+
+/** The live widget, its view tabs, and the full-size form of a chart, flip card or gauge. */
+export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps): ReactElement {
+  const { projectId, widget, view, result, state, onAction } = data;
+  const { colorScheme } = useTheme();
+  const scene = useSceneFromData(data, colorScheme);
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const size = WIDGET_SIZES[widget.size];
+  const scale = Math.min(1, contentWidth / size.width);
+
+  function handleAction(action: WidgetAction): void {
+    const appLinks = [scene?.link, getViewLink({ projectId, widgetId: widget.id }, view.id)];
+    if (action.type === 'openLink' && appLinks.includes(action.url)) {
+      onShowRows();
+    } else {
+      onAction(action);
+    }
+  }
+
+  return (
+    <>
+      <PreviewBackdrop className="items-center py-4">
+        <View style={{ width: size.width * scale, height: size.height * scale }}>
+          {scene ? (
+            <SceneView scene={scene} scale={scale} onAction={handleAction} />
+          ) : (
+            <Skeleton className="flex-1" />
+          )}
+        </View>
+      </PreviewBackdrop>
+      {widget.views.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow pt-2"
+        >
+          <View className="grow">
+            <Tabs
+              options={widget.views.map(({ id, name }) => ({ value: id, label: name }))}
+              value={view.id}
+              onChange={(viewId) => onAction({ type: 'selectView', viewId })}
+            />
+          </View>
+        </ScrollView>
+      )}
+      {rows && result && (
+        <View key={view.id} className="px-4">
+          {view.layout === 'chart' && (
+            <ChartCard rows={rows} result={result} width={contentWidth} />
+          )}
+          {view.layout === 'gauge' && <GaugeCard rows={rows} result={result} onAction={onAction} />}
+          {view.layout === 'flipCard' && result.rows.length > 0 && (
+            <FlipCard rows={rows} result={result} isFlipped={state.isFlipped} onAction={onAction} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
