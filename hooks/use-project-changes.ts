@@ -1,7 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { DEVICE_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
+import { usePublishFileChange } from '@/hooks/use-snapshot';
 import { applyProjectChange, syncProjectChange } from '@/services/sync/apply-project-change';
 
 /**
@@ -10,18 +9,14 @@ import { applyProjectChange, syncProjectChange } from '@/services/sync/apply-pro
  */
 export function usePublishProjectChanges(): (projectIds: readonly string[]) => Promise<void> {
   const services = useServices();
-  const queryClient = useQueryClient();
-
-  async function showChanges(): Promise<void> {
-    await queryClient.invalidateQueries({ queryKey: DEVICE_KEY });
-    await services.homeScreen.redrawWidgets();
-  }
+  const publishFileChange = usePublishFileChange();
 
   async function syncChanges(projectIds: readonly string[]): Promise<void> {
     for (const projectId of projectIds) {
       await syncProjectChange(services, projectId);
+      // On a new device, each project's widgets appear without waiting for the other sources.
+      await publishFileChange(DEVICE_KEY);
     }
-    await showChanges();
   }
 
   return async (projectIds) => {
@@ -33,7 +28,7 @@ export function usePublishProjectChanges(): (projectIds: readonly string[]) => P
     for (const projectId of projectIds) {
       await applyProjectChange(services, projectId).catch(reportError);
     }
-    await showChanges().catch(reportError);
+    await publishFileChange(DEVICE_KEY);
     syncChanges(projectIds).catch(reportError);
   };
 }

@@ -1,12 +1,34 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { MissingProjectState } from '@/components/project-detail/missing-project-state';
+import { ProjectContent } from '@/components/project-detail/project-content';
+import { ProjectMenu } from '@/components/project-detail/project-menu';
+import { ShareButton } from '@/components/sharing/share-button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { useProject } from '@/hooks/use-projects';
+import type { RootStackParamList } from '@/types/navigation';
 
-export function ProjectDetailScreen(): ReactElement {
+export function ProjectDetailScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'ProjectDetail'>): ReactElement {
+  const { projectId } = route.params;
+  const query = useProject(projectId);
+  const project = query.data;
   return (
-    <Screen>
-      <Header />
+    <Screen key={projectId}>
+      <Header
+        trailing={
+          project && (
+            <>
+              <ShareButton project={project} />
+              <ProjectMenu project={project} />
+            </>
+          )
+        }
+      />
+      {project ? <ProjectContent project={project} /> : <MissingProjectState query={query} />}
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ const CARD_CLASSES = 'overflow-hidden rounded-card border border-border bg-surfa
 interface CardProps extends ViewProps {
   /** Makes the whole card one button. */
   readonly onPress?: () => void;
+  /** Requires `onPress`. */
+  readonly onLongPress?: () => void;
 }
 
 export function Card({ onPress, className, ...props }: CardProps): ReactElement {
