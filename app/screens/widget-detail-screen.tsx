@@ -1,9 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { UnavailableState } from '@/components/editor/unavailable-state';
+import { MissingProjectState } from '@/components/project-detail/missing-project-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { ProjectFallback } from '@/components/widget-detail/project-fallback';
 import { WidgetDetail } from '@/components/widget-detail/widget-detail';
 import { useProject } from '@/hooks/use-projects';
 import type { RootStackParamList } from '@/types/navigation';
@@ -11,7 +12,8 @@ import type { RootStackParamList } from '@/types/navigation';
 type WidgetDetailScreenProps = NativeStackScreenProps<RootStackParamList, 'WidgetDetail'>;
 
 export function WidgetDetailScreen({ route: { params } }: WidgetDetailScreenProps): ReactElement {
-  const { data: project } = useProject(params.projectId);
+  const projectQuery = useProject(params.projectId);
+  const project = projectQuery.data;
   const widget = project?.widgets.find(({ id }) => id === params.widgetId);
   return (
     <Screen>
@@ -20,7 +22,11 @@ export function WidgetDetailScreen({ route: { params } }: WidgetDetailScreenProp
       ) : (
         <>
           <Header />
-          <ProjectFallback projectId={params.projectId} />
+          {project ? (
+            <UnavailableState reason="widgetRemoved" />
+          ) : (
+            <MissingProjectState query={projectQuery} />
+          )}
         </>
       )}
     </Screen>

@@ -1,5 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  type TextStyle,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   BarChart,
@@ -7,12 +13,14 @@ import {
   LineChart,
   type LineChartPropsType,
 } from 'react-native-gifted-charts';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
-import { type PlotProps, UNSELECTED_OPACITY } from '@/components/widget-detail/plot-props';
+import { dimUnselected, type PlotProps } from '@/components/widget-detail/plot-props';
 import { FONT_NAMES } from '@/constants/fonts';
 import type { ThemeColors } from '@/constants/theme';
-import { blendColors, ensureContrast } from '@/engine/scene/colors';
+import { ensureContrast } from '@/engine/scene/colors';
+import { type DateStyle, formatCalendarDay } from '@/engine/scene/date-format';
 import { clampNumber } from '@/engine/scene/frames';
 import { formatTick, getValueAxis, type ValueAxis } from '@/engine/scene/value-axis';
 import type { NumberFormat } from '@/engine/table/table';
@@ -22,17 +30,21 @@ const PLOT_HEIGHT = 190;
 /** The space that the library leaves above the top rule. */
 const PLOT_MARGIN = 10;
 const Y_LABEL_WIDTH = 52;
-const MIN_BAR_STEP = 48;
-const MAX_BAR_WIDTH = 56;
-const BAR_WIDTH_SHARE = 0.72;
+const MIN_BAR_STEP = 44;
+const MAX_BAR_STEP = 136;
+const BAR_GAP = 8;
+/** WCAG level AA for graphics. */
+const MIN_BAR_CONTRAST = 3;
 const BAR_RADIUS = 6;
 const LINE_INSET = 8;
 const MARKER_SIZE = 14;
 /** A horizontal drag of this length reads the line. A vertical one scrolls the list. */
-const DRAG_THRESHOLD = 6;
+const DRAG_THRESHOLD = 10;
 
 interface AxisPlotProps extends PlotProps {
   readonly numberFormat: NumberFormat | undefined;
+  /** For the labels below bars. */
+  readonly dateStyle: DateStyle;
 }
 
 /** The plots pass values in ticks, because the library's own scaling rounds small numbers. */
@@ -45,7 +57,7 @@ function getAxisProps(
   const { minTick, maxTick } = axis;
   const labelStyle: TextStyle = {
     color: colors.textMuted,
-    fontSize: 11,
+    fontSize: 10,
     fontFamily: FONT_NAMES.inter.medium,
   };
   return {
@@ -58,7 +70,7 @@ function getAxisProps(
     yAxisLabelWidth: Y_LABEL_WIDTH,
     yAxisTextStyle: labelStyle,
     yAxisThickness: 0,
-    xAxisLabelTextStyle: labelStyle,
+    xAxisLabelTextStyle: { ...labelStyle, paddingHorizontal: BAR_GAP / 2 },
     xAxisColor: colors.border,
     rulesColor: colors.border,
     rulesType: 'solid',
@@ -68,45 +80,57 @@ function getAxisProps(
 
 /** Bars keep a touchable width, and scroll when they do not fit. */
 export function BarPlot(props: AxisPlotProps): ReactElement {
-  const { points, selectedIndex, onSelect, width } = props;
+  const { points, selectedIndex, onSelect, width, locale, dateStyle } = props;
   const { colors } = useTheme();
+  const scrollOffset = useSharedValue(0);
   const valueAxis = getValueAxis([0, ...points.map(({ value }) => value)]);
   // The library needs a section above the zero line.
   const axis = { ...valueAxis, maxTick: Math.max(1, valueAxis.maxTick) };
   const fittingStep = (width - Y_LABEL_WIDTH) / points.length;
-  const barStep = Math.max(MIN_BAR_STEP, fittingStep);
-  const barWidth = Math.min(MAX_BAR_WIDTH, barStep * BAR_WIDTH_SHARE);
-  const bars = points.map(({ label, value, textColor }, index) => {
-    const color = textColor === null ? colors.primary : ensureContrast(textColor, colors.surface);
+  const barStep = clampNumber(fittingStep, MIN_BAR_STEP, MAX_BAR_STEP);
+  const isScrollable = barStep > fittingStep;
+  const bars = points.map(({ label, day, value, textColor }, index) => {
+    const color = ensureContrast(textColor ?? colors.primary, colors.surface, MIN_BAR_CONTRAST);
     return {
-      label,
+      label: day === null ? label : formatCalendarDay(day, dateStyle, locale),
       value: value / axis.step,
-      frontColor:
-        (selectedIndex ?? index) === index
-          ? color
-          : blendColors(color, colors.surface, UNSELECTED_OPACITY),
-      onPress: () => onSelect(index === selectedIndex ? null : index),
+      frontColor: dimUnselected(color, colors.surface, index, selectedIndex),
     };
   });
 
+  // A short bar is too small a target, so a tap anywhere in its column selects it.
+  const gesture = Gesture.Tap()
+    .maxDistance(DRAG_THRESHOLD)
+    .runOnJS(true)
+    .onStart(({ x }) => {
+      const index = Math.floor((x - Y_LABEL_WIDTH + scrollOffset.get()) / barStep);
+      onSelect(index === selectedIndex ? null : clampNumber(index, 0, points.length - 1));
+    });
+
   return (
-    <View aria-hidden testID="chart-plot" className="overflow-hidden">
-      <BarChart
-        {...getAxisProps(axis, 0, props, colors)}
-        data={bars}
-        barWidth={barWidth}
-        spacing={barStep - barWidth}
-        initialSpacing={(barStep - barWidth) / 2}
-        barBorderTopLeftRadius={BAR_RADIUS}
-        barBorderTopRightRadius={BAR_RADIUS}
-        mostNegativeValue={axis.minTick}
-        noOfSectionsBelowXAxis={Math.abs(axis.minTick)}
-        xAxisLabelsAtBottom={axis.minTick < 0}
-        disableScroll={barStep === fittingStep}
-        scrollToEnd={barStep > fittingStep && points[0].day !== null}
-        scrollAnimation={false}
-      />
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View aria-hidden testID="chart-plot" collapsable={false} className="overflow-hidden">
+        <BarChart
+          {...getAxisProps(axis, 0, props, colors)}
+          data={bars}
+          barWidth={barStep - BAR_GAP}
+          spacing={BAR_GAP}
+          initialSpacing={0}
+          disablePress
+          barBorderTopLeftRadius={BAR_RADIUS}
+          barBorderTopRightRadius={BAR_RADIUS}
+          mostNegativeValue={axis.minTick}
+          noOfSectionsBelowXAxis={Math.abs(axis.minTick)}
+          xAxisLabelsAtBottom={axis.minTick < 0}
+          disableScroll={!isScrollable}
+          scrollToEnd={isScrollable && points[0].day !== null}
+          scrollAnimation={false}
+          onScroll={({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+            scrollOffset.set(nativeEvent.contentOffset.x)
+          }
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -135,9 +159,10 @@ export function LinePlot(props: AxisPlotProps): ReactElement {
   const gesture = Gesture.Race(
     Gesture.Pan()
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .runOnJS(true)
       .onUpdate(selectNearestPoint),
-    Gesture.Tap().runOnJS(true).onEnd(selectNearestPoint),
+    Gesture.Tap().maxDistance(DRAG_THRESHOLD).runOnJS(true).onStart(selectNearestPoint),
   );
 
   return (

@@ -107,7 +107,11 @@ export function ChartCard({
         <PiePlot {...plotProps} isDoughnut={chartType === 'doughnut'} formatValue={formatValue} />
       ) : (
         <>
-          <AxisPlot {...plotProps} numberFormat={getTotalFormat(valueColumn, aggregation)} />
+          <AxisPlot
+            {...plotProps}
+            dateStyle={aggregation?.dateBucket === 'month' ? 'month' : 'dayMonth'}
+            numberFormat={getTotalFormat(valueColumn, aggregation)}
+          />
           <View className="flex-row items-center justify-center gap-2">
             <View className="h-2.5 w-2.5 rounded-full bg-primary" />
             <Text variant="caption" color="textMuted" className="shrink">

@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/ui/text';
-import { type PlotProps, UNSELECTED_OPACITY } from '@/components/widget-detail/plot-props';
+import { dimUnselected, type PlotProps } from '@/components/widget-detail/plot-props';
 import { getSeriesColor } from '@/engine/scene/chart-slices';
-import { blendColors, ensureContrast } from '@/engine/scene/colors';
+import { ensureContrast } from '@/engine/scene/colors';
 import { sumNumbers } from '@/engine/scene/frames';
 import { formatNumber, PERCENT_FORMAT } from '@/engine/scene/number-format';
 import { useTheme } from '@/hooks/use-theme';
@@ -60,10 +60,7 @@ export function PiePlot({
               .map(({ value, color, onPress }, index) => ({
                 value,
                 onPress,
-                color:
-                  (selectedIndex ?? index) === index
-                    ? color
-                    : blendColors(color, colors.surface, UNSELECTED_OPACITY),
+                color: dimUnselected(color, colors.surface, index, selectedIndex),
               }))
               .filter(({ value }) => value > 0)}
             radius={radius}

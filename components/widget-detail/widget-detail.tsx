@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 
@@ -44,7 +44,7 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   // Null while the user is not searching.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const query = useDeferredValue(searchText?.trim() ?? '');
+  const query = searchText?.trim() ?? '';
   const items = useMemo(
     () =>
       rows

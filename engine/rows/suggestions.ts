@@ -28,6 +28,10 @@ export function createSuggester(
     }
     return candidates
       .filter(({ searchKey }) => searchKey.includes(query))
+      .sort(
+        (first, second) =>
+          Number(second.searchKey.startsWith(query)) - Number(first.searchKey.startsWith(query)),
+      )
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(({ label }) => label);
   };
