@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Provider } from '@/engine/configuration';
-import { useConnectSource } from '@/hooks/use-connections';
 import type { EditorSource } from '@/hooks/use-editor-source';
+import { useSourceSignIn } from '@/hooks/use-source-sign-in';
 import { hasSourceErrorCode } from '@/services/sources/source-error';
-import { showToast } from '@/stores/toast-store';
 
 interface RecoveryButton {
   readonly label: string;
@@ -15,21 +14,15 @@ interface RecoveryButton {
 /** Returns the button for a failed read: a sign-in when the provider asks for one, else a retry. */
 export function useSourceRecovery(provider: Provider, source: EditorSource): RecoveryButton {
   const { t } = useTranslation(['editor', 'common']);
-  const connection = useConnectSource();
+  const { signIn, pendingProvider } = useSourceSignIn();
 
-  function signIn(): void {
-    connection.mutate(provider, {
-      onSettled: (result) => {
-        if (result?.status === 'connected') {
-          source.reload();
-        } else if (result?.status !== 'cancelled') {
-          showToast(t('source.signInFailed'), 'error');
-        }
-      },
-    });
+  async function signInAndReload(): Promise<void> {
+    if (await signIn(provider)) {
+      source.reload();
+    }
   }
 
   return hasSourceErrorCode(source.error, 'signInNeeded')
-    ? { label: t('source.signIn'), isLoading: connection.isPending, onPress: signIn }
+    ? { label: t('source.signIn'), isLoading: pendingProvider !== null, onPress: signInAndReload }
     : { label: t('common:retry'), isLoading: source.isLoading, onPress: source.reload };
 }

@@ -1,20 +1,19 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type KeyboardTypeOptions, Platform, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { DayPicker } from '@/components/ui/day-picker';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_TEXT_LENGTH } from '@/engine/configuration-limits';
 import { formatCalendarDay } from '@/engine/scene/date-format';
-import { getLocalDay, getLocalMidnight } from '@/engine/table/calendar-days';
+import { getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { foldAccents } from '@/engine/table/fold-text';
 import { type Column, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
 import { type DistinctValue, getDistinctValues } from '@/engine/views/column-values';
 import { formatNumberInput, type OperandKind } from '@/engine/views/operands';
 import { useLocale } from '@/hooks/use-locale';
-import { useTheme } from '@/hooks/use-theme';
 
 const MAX_SUGGESTION_COUNT = 6;
 /** Typing searches every text value. Numbers and dates cost a formatter call each. */
@@ -81,7 +80,6 @@ export function OperandField({
 }: OperandFieldProps): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'rules' });
   const { locale } = useLocale();
-  const { colors, colorScheme } = useTheme();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const today = getLocalDay(now);
   const day = kind === 'date' ? operand : null;
@@ -136,17 +134,10 @@ export function OperandField({
         ))}
       </View>
       {kind === 'date' && isCalendarOpen && (
-        <DateTimePicker
-          value={getLocalMidnight(day ?? today)}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          accentColor={colors.primary}
-          themeVariant={colorScheme}
-          onDismiss={() => setIsCalendarOpen(false)}
-          onValueChange={(_event, date) => {
-            // Android's picker is a dialog, which would open again on the next render.
-            setIsCalendarOpen(Platform.OS === 'ios');
-            onChangeText(getLocalDay(date));
-          }}
+        <DayPicker
+          day={day ?? today}
+          onChange={onChangeText}
+          onClose={() => setIsCalendarOpen(false)}
         />
       )}
     </View>

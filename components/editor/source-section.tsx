@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { InputSheet } from '@/components/editor/input-sheet';
 import { ReloadIntervalSheet } from '@/components/editor/reload-interval-sheet';
-import {
-  hasSheets,
-  type SourceProps,
-  SourceSheetPicker,
-} from '@/components/editor/source-sheet-picker';
+import { type SourceProps, SourceSheetPicker } from '@/components/editor/source-sheet-picker';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Spinner } from '@/components/ui/spinner';
+import { isSpreadsheetProvider } from '@/constants/providers';
 import { MAX_ROW_COUNT } from '@/engine/table/table';
 import { useEditor, useEditorActions, useEditorTable } from '@/hooks/use-editor';
 import { useSourceRecovery } from '@/hooks/use-editor-recovery';
@@ -56,7 +53,7 @@ export function SourceSection({ project, source }: SourceProps): ReactElement {
         />
       )}
       <ListGroup>
-        {hasSheets(project) && (
+        {isSpreadsheetProvider(project.provider) && (
           <ListRow
             title={t('source.sheet')}
             subtitle={isOwner ? undefined : t('source.ownerOnly')}
@@ -64,7 +61,7 @@ export function SourceSection({ project, source }: SourceProps): ReactElement {
             onPress={isOwner ? () => setOpenSheet('sheet') : undefined}
           />
         )}
-        {hasSheets(project) && (
+        {isSpreadsheetProvider(project.provider) && (
           <ListRow
             title={t('source.headerRow')}
             value={t(isAutomatic ? 'source.headerRowAutomatic' : 'source.headerRowValue', {

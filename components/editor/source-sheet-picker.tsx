@@ -23,10 +23,6 @@ interface SheetListProps extends SourceProps {
   readonly onClose: () => void;
 }
 
-export function hasSheets({ provider }: EditorProject): boolean {
-  return provider === 'gsheets' || provider === 'excel';
-}
-
 export function SourceSheetPicker({
   isOpen,
   ...listProps

@@ -2,11 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  hasSheets,
-  type SourceProps,
-  SourceSheetPicker,
-} from '@/components/editor/source-sheet-picker';
+import { type SourceProps, SourceSheetPicker } from '@/components/editor/source-sheet-picker';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
@@ -14,6 +10,7 @@ import { ScreenScrollView } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { isSpreadsheetProvider } from '@/constants/providers';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSourceRecovery } from '@/hooks/use-editor-recovery';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -78,7 +75,7 @@ export function SourceFailureState({ project, source }: SourceProps): ReactEleme
         message={error ? getErrorMessage(error) : t('emptyMessage')}
       >
         <Button {...recovery} />
-        {hasSheets(project) && project.role === 'owner' && (
+        {isSpreadsheetProvider(project.provider) && project.role === 'owner' && (
           <Button label={t('chooseSheet')} variant="tonal" onPress={() => setIsPickerOpen(true)} />
         )}
       </EmptyState>
