@@ -84,7 +84,7 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
 }
 
 function compileContains({ name, type }: Column, operand: string): RowPredicate {
-  const text = foldText(operand);
+  const text = operand.normalize('NFKC').trim().toLowerCase();
   // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
   const isCaseless = text === text.toUpperCase();
   const isTextColumn = type === 'text';

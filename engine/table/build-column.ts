@@ -4,6 +4,7 @@ import { inferColumnType } from '@/engine/table/infer-column-type';
 import { inferNumberFormat } from '@/engine/table/number-format';
 import { parseColumnTexts } from '@/engine/table/parse-column';
 import type { Column, ColumnType, Row } from '@/engine/table/table';
+import { findColumnUnit } from '@/engine/table/units';
 
 export interface ColumnDefinition {
   readonly name: string;
@@ -21,8 +22,9 @@ export function buildColumn(
   locale: string,
 ): Column {
   const { name, isComputed, options } = definition;
-  const type = definition.type ?? inferColumnType(buffer);
-  const assumedReading = parseColumnTexts(buffer, type, locale);
+  const unit = definition.type ? null : findColumnUnit(buffer);
+  const type = definition.type ?? (unit ? 'number' : inferColumnType(buffer));
+  const assumedReading = parseColumnTexts(buffer, { type, unit }, locale);
   const numberFormat = type === 'number' ? inferNumberFormat(buffer) : null;
 
   // Airtable omits an unchecked checkbox from its record.

@@ -1,5 +1,12 @@
 import type { GridRow } from '@/engine/table/grid';
-import { getGridCellType, hasContent, isFilledCell } from '@/engine/table/grid-cells';
+import {
+  getContentCells,
+  getGridCellText,
+  getGridCellType,
+  hasContent,
+  isFilledCell,
+} from '@/engine/table/grid-cells';
+import { isUnitLabel } from '@/engine/table/units';
 
 export interface IndexedRow {
   /** Zero-based, in the sheet. */
@@ -85,6 +92,15 @@ export function detectHeaderRowIndex(sample: readonly IndexedRow[]): number {
     }
   }
   return sample[0]?.rowIndex ?? 0;
+}
+
+/** Tests whether the first of `rows`, which follow the header, holds only the columns' units. */
+export function startsWithUnitsRow([firstRow, ...rowsBelow]: readonly IndexedRow[]): boolean {
+  return (
+    rowsBelow.length > 0 &&
+    getContentCells(firstRow.cells).every((cell) => isUnitLabel(getGridCellText(cell))) &&
+    hasTypedColumn(firstRow, rowsBelow)
+  );
 }
 
 /** Returns a test for a copy of the header row, as pasting one export below another leaves. */

@@ -1,8 +1,9 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const SPACES = /[\s\u200b]+/g;
 
-/** Returns a comparison key that ignores letter case, surrounding spaces and Unicode form. */
+/** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
 export function foldText(text: string): string {
-  return text.normalize('NFKC').trim().toLowerCase();
+  return text.normalize('NFKC').replace(SPACES, ' ').trim().toLowerCase();
 }
 
 /** Like `foldText`, and also ignores accents. For matching against built-in word lists. */

@@ -3,6 +3,8 @@ import type { GridCell, GridRow } from '@/engine/table/grid';
 import type { ColumnType } from '@/engine/table/table';
 import { getTextType } from '@/engine/table/text-types';
 
+const DASHES = /^[\s–—-]+$/;
+
 /** A cell of spaces, or a formula with an empty result, is not filled. An error cell is. */
 export function isFilledCell(cell: GridCell | null | undefined): boolean {
   if (!cell) {
@@ -19,6 +21,11 @@ export function hasContent(cell: GridCell | null | undefined): cell is GridCell 
 
 export function isBlankRow(row: GridRow): boolean {
   return !row.some(hasContent);
+}
+
+/** Returns the cells with content, apart from dashes that stand for a blank. */
+export function getContentCells(row: GridRow): GridCell[] {
+  return row.filter(hasContent).filter((cell) => !DASHES.test(String(cell.value)));
 }
 
 export function getGridCellText(cell: GridCell | null | undefined): string {

@@ -10,16 +10,18 @@ const PROBE_SIZE = 13;
 const TYPE_PRECEDENCE: readonly ColumnType[] = ['number', 'date', 'image', 'text', 'boolean'];
 const PLACEHOLDER =
   /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
+/** `4.1.27` is a date among dates, and a version number otherwise. */
+const DATE_OR_VERSION = /^(?:\d\.\d\d?|\d\d\.\d)\.\d\d$/;
 const LEADING_ZERO_CODE = /^0\d+$/;
 const DIGITS = /^\d+$/;
 
-/** Returns each text's type, or null for a placeholder such as `n/a`. */
+/** Returns each text's type, or null for one that suggests none, such as `n/a`. */
 function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (ColumnType | null)[] {
   const texts = rowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
   // One postcode with a leading zero shows that the other digit strings are codes too.
   const hasCodes = texts.some((text) => LEADING_ZERO_CODE.test(text));
   const classifyText = memoize((text: string) => {
-    if (PLACEHOLDER.test(text)) {
+    if (PLACEHOLDER.test(text) || DATE_OR_VERSION.test(text)) {
       return null;
     }
     return hasCodes && DIGITS.test(text) ? 'text' : getTextType(text);

@@ -5,6 +5,7 @@ import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-reading
 import { parseDateWithOrder } from '@/engine/table/parse-date';
 import { parseNumberWithReading } from '@/engine/table/parse-number';
 import type { AssumedReading, CellValue, ColumnType } from '@/engine/table/table';
+import { splitQuantity } from '@/engine/table/units';
 
 interface ParsedTexts {
   /** In the order of the texts; null where a text has no value of the column's type. */
@@ -49,13 +50,18 @@ function parseTexts(texts: readonly string[], type: ColumnType, locale: string):
   return { values: texts.map(parseCheckboxText) };
 }
 
+function removeUnit(text: string, unit: string): string {
+  const quantity = splitQuantity(text);
+  return quantity.unit === unit ? quantity.amount : text;
+}
+
 /**
  * Replaces the texts in `buffer` that spell a value of `type`, keeping each as display text.
  * Returns the reading in use when the texts themselves did not decide it.
  */
 export function parseColumnTexts(
   buffer: ColumnBuffer,
-  type: ColumnType,
+  { type, unit }: { readonly type: ColumnType; readonly unit: string | null },
   locale: string,
 ): AssumedReading | undefined {
   if (type === 'text' || type === 'image' || buffer.textRowIndexes.length === 0) {
@@ -63,7 +69,8 @@ export function parseColumnTexts(
   }
   const texts = buffer.textRowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
   const distinctTexts = Array.from(new Set(texts));
-  const { values, assumedReading } = parseTexts(distinctTexts, type, locale);
+  const unitlessTexts = unit ? distinctTexts.map((text) => removeUnit(text, unit)) : distinctTexts;
+  const { values, assumedReading } = parseTexts(unitlessTexts, type, locale);
   const valuesByText = new Map(distinctTexts.map((text, index) => [text, values[index]]));
   // Every string in a date column is a valid ISO date, so rules compare dates without parsing them.
   const keepsOtherText = type !== 'date';

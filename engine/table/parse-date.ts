@@ -11,7 +11,6 @@ const CENTURY_PIVOT = 50;
 
 const YEAR_FIRST_DATE = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[.日]?$/;
 const YEAR_LAST_DATE = /^(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)$/;
-const VERSION_NUMBER = /^(?:\d\.\d\d?|\d\d\.\d)\.\d\d$/;
 const LEADING_WORD = /^([a-z]+)[.,]* /;
 const TOKENS = /\d+|[a-z]+|[^ ,./'°-]/g;
 const TIME_SUFFIX =
@@ -32,7 +31,7 @@ function parseNumericDay(text: string, order: DateOrder): string | null {
     return createDay(yearFirst[1], Number(yearFirst[2]), yearFirst[3]);
   }
   const yearLast = YEAR_LAST_DATE.exec(text);
-  if (!yearLast || VERSION_NUMBER.test(text)) {
+  if (!yearLast) {
     return null;
   }
   const [, first, , second, year] = yearLast;

@@ -1,7 +1,8 @@
 import { type DecimalReading, getDecimalReadings } from '@/engine/table/locale-readings';
 
 const MAX_TEXT_LENGTH = 40;
-const CURRENCY = [
+/** The source of a regular expression. */
+export const CURRENCY = [
   '[A-Z]{0,2}\\$(?: ?(?:US|CA))?',
   '[€£¥₹₩₽₺₪฿₫₴₦₱円元원]',
   'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|NZD|INR|MXN|BRL|ARS|COP|CLP|SEK|NOK|DKK|PLN|CZK|HUF|ZAR|SGD|HKD',

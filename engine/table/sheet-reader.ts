@@ -5,6 +5,7 @@ import {
   detectHeaderRowIndex,
   HEADER_SAMPLE_ROW_COUNT,
   type IndexedRow,
+  startsWithUnitsRow,
 } from '@/engine/table/detect-header';
 import type { Grid, GridOptions, GridRow } from '@/engine/table/grid';
 import { isBlankRow, isFilledCell } from '@/engine/table/grid-cells';
@@ -48,7 +49,8 @@ function splitSample(
   const columns = getHeaderNames(headerRow).flatMap((name, columnIndex) =>
     name === '' ? [] : createColumn(name, columnIndex, options),
   );
-  const dataRows = sample.filter((row) => row.rowIndex > headerRowIndex);
+  const rowsBelow = sample.filter((row) => row.rowIndex > headerRowIndex);
+  const dataRows = startsWithUnitsRow(rowsBelow) ? rowsBelow.slice(1) : rowsBelow;
   return { headerRowIndex, headerRow, columns, dataRows };
 }
 

@@ -1,10 +1,11 @@
 import { buildColumn } from '@/engine/table/build-column';
 import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
 import type { Grid, GridOptions } from '@/engine/table/grid';
+import { getContentCells, hasContent } from '@/engine/table/grid-cells';
 import { hashRow, suffixRepeatedIds } from '@/engine/table/row-ids';
 import { createSheetReader } from '@/engine/table/sheet-reader';
 import type { Row, Table } from '@/engine/table/table';
-import { isTotalRow } from '@/engine/table/total-rows';
+import { isTotalRow, isUnlabelledFormulaRow } from '@/engine/table/total-rows';
 
 export interface TableBuilder {
   /** Pages arrive in order, blank rows included. Throws `TableTooLargeError` past a limit. */
@@ -22,11 +23,21 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
   const rows: Row[] = [];
   /** By sheet column index. */
   const buffers: (ColumnBuffer | undefined)[] = [];
+  /** The column at which the latest data row starts. */
+  let labelColumnIndex: number | null = null;
 
   const reader = createSheetReader(options, (gridRow, _, columns) => {
+    const isUnlabelled =
+      labelColumnIndex !== null && isUnlabelledFormulaRow(gridRow, labelColumnIndex);
+    // A formula that is filled down over unused rows gives 0 or an error there.
+    if (isUnlabelled && getContentCells(gridRow).every((cell) => !cell.value)) {
+      return;
+    }
     const row: Row = { id: hashRow(gridRow, columns), cells: {} };
-    if (isTotalRow(gridRow)) {
+    if (isUnlabelled || isTotalRow(gridRow)) {
       row.isTotal = true;
+    } else {
+      labelColumnIndex = gridRow.findIndex(hasContent);
     }
     for (let index = 0; index < columns.length; index++) {
       const { columnIndex, isKept } = columns[index];

@@ -85,3 +85,9 @@ describe('Kanban', () => {
     ]);
   });
 });
+
+test('ignores repeated and invisible spaces', () => {
+  const table = createTable({ Category: ['Eating out', 'Eating  out', 'Eating out\u200b'] });
+
+  expect(runView(table, { group: { column: 'Category' } }).groups).toHaveLength(1);
+});

@@ -46,6 +46,8 @@ test.each([
   ['mixed letter case', retypeColumn('Category', (text, index) => (index === 2 ? 'food' : text))],
   ['a Total row and a footnote', [...CLEAN_SHEET, ['', 'Total', '1408.75'], [], ['* estimated']]],
   ['a repeated header', [HEADER, ...ROWS.slice(0, 2), HEADER, ...ROWS.slice(2)]],
+  ['a row of units', [HEADER, ['dd/mm/yyyy', '-', '(EUR)', 'yes/no'], ...ROWS]],
+  ['a unit in each cell', retypeColumn('Amount', (text) => `${text} km`)],
   ['currency signs', retypeAmounts('en-GB')],
   ['decimal commas', retypeAmounts('de-DE')],
   ['spaces between thousands', retypeAmounts('fr-FR')],

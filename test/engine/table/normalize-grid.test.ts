@@ -145,8 +145,27 @@ describe('number formats', () => {
     expect(readColumn([{ value, text }]).numberFormat).toEqual(expected);
   });
 
+  test.each([
+    ['an unformatted fraction', ['1,200', '7.25']],
+    ['a fraction below many whole amounts', [...repeatValue('$5', 30), '$7.25']],
+  ])('keeps the decimals of %s', (_, cells) => {
+    expect(readColumn(cells).numberFormat?.decimalCount).toBe(2);
+  });
+
   test('gives mixed currencies no format', () => {
     expect(readColumn(['$5', '€5']).numberFormat).toBeUndefined();
+  });
+});
+
+describe('short dotted texts', () => {
+  test('are dates among dates', () => {
+    const { rows } = createSheetTable([['Due'], ['4.1.27'], ['5.1.27'], ['24.12.26']]);
+
+    expect(getColumnValues(rows, 'Due')).toEqual(['2027-01-04', '2027-01-05', '2026-12-24']);
+  });
+
+  test('are version numbers on their own', () => {
+    expect(readColumn(['1.2.10', '1.2.11']).type).toBe('text');
   });
 });
 
@@ -172,6 +191,19 @@ describe('Total rows', () => {
   });
 
   test.each([
+    ['a currency', ['Total', 50, 'EUR']],
+    ['a note', ['Total', createFormulaCell(50), 'under budget']],
+    ["its group's name", ['January', 'Total', createFormulaCell(50)]],
+    ["its group's name and a typed subtotal", ['January', 'Subtotal', 50]],
+    ['the label Average', ['Average', createFormulaCell(25)]],
+  ])('marks a total with %s', (_, row) => {
+    expect(isTotal(row)).toBe(true);
+  });
+
+  test.each([
+    [['Average', 12]],
+    [[7, 'Total', 60]],
+    [['2027-01-09', 'Total', createFormulaCell(60)]],
     [['Total Recall', 1990]],
     [['Colgate Total', 3.5]],
     [['Total', 'Fuel', 60]],
@@ -179,5 +211,29 @@ describe('Total rows', () => {
     [['total', 'totale']],
   ])('does not mark %j', (row) => {
     expect(isTotal(row)).toBe(false);
+  });
+});
+
+describe('rows of formulas alone', () => {
+  function readRowsEndingWith(lastRow: CellInput[]) {
+    return createSheetTable([['Item', 'Cost'], ['Lamp', 20], ['Rug', 30], lastRow]).rows;
+  }
+
+  test('marks a sum without a label as a total', () => {
+    expect(readRowsEndingWith([null, createFormulaCell(50)])[2].isTotal).toBe(true);
+  });
+
+  test.each([
+    ['a typed amount without a label', [null, 50]],
+    ['a computed label and amount', [createFormulaCell(2027), createFormulaCell(50)]],
+  ])('does not mark %s as a total', (_, row) => {
+    expect(readRowsEndingWith(row)[2].isTotal).toBeUndefined();
+  });
+
+  test.each([
+    ['zero', createFormulaCell(0)],
+    ['an error', ERROR_CELL],
+  ])('drops an unused row whose formula gives %s', (_, cell) => {
+    expect(readRowsEndingWith([null, cell])).toHaveLength(2);
   });
 });

@@ -1,0 +1,40 @@
+import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { CURRENCY } from '@/engine/table/parse-number';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
+
+// Weeks and months are absent, since interval recurrence would read `2 weeks` as two days.
+const MEASURE =
+  '[mk]?g|lbs?|oz|[mck]?m|mi|miles?|ft|m[2²3³]|[mc]?[lL]|h|hrs?|hours?|mins?|minutes?|secs?|days?|k?cal|kWh|°[CF]|bpm|[MGT]B|pcs|pts?|steps?|pages?';
+const DATE_PLACEHOLDER = '[dmyjagt]{1,4}(?:[-/.][dmyjagt]{1,4}){2}';
+const UNIT_LABEL = new RegExp(
+  `^[([]?(?:[ie]n )?(?:${CURRENCY}|${MEASURE}|${DATE_PLACEHOLDER}|[%#]|y/n|yes/no)[)\\]]?$`,
+  'i',
+);
+const QUANTITY = new RegExp(`^(-?[\\d.,]*\\d)\\s?(${MEASURE})$`);
+const SAMPLE_SIZE = 31;
+
+/** Tests for text such as `kg`, `(EUR)` or `dd/mm/yyyy`. */
+export function isUnitLabel(text: string): boolean {
+  return UNIT_LABEL.test(text);
+}
+
+/** Splits `3 days` into `3` and `day`. `unit` is null for text that is not a quantity. */
+export function splitQuantity(text: string): { amount: string; unit: string | null } {
+  const match = QUANTITY.exec(text);
+  return match
+    ? { amount: match[1], unit: match[2].replace(/s$/, '') }
+    : { amount: text, unit: null };
+}
+
+/** Returns the unit that follows every sampled number. Mixed units give null: they do not add up. */
+export function findColumnUnit({
+  values,
+  textRowIndexes,
+  typeCounts,
+}: ColumnBuffer): string | null {
+  const texts = sampleEvenly(textRowIndexes, SAMPLE_SIZE).map((index) => String(values[index]));
+  const units = texts.filter((text) => /\d/.test(text)).map((text) => splitQuantity(text).unit);
+  const isUniform = units.length > texts.length / 2 && new Set(units).size === 1;
+  const hasTypedCells = Object.values(typeCounts).some((count) => count > 0);
+  return isUniform && !hasTypedCells ? units[0] : null;
+}
