@@ -214,7 +214,10 @@ function limitSeries(points: readonly ChartPoint[], maxCount: number): readonly 
 }
 
 /** Bars are vertical for dates and for names that fit below them, and horizontal otherwise. */
-export function drawBarChart(context: LayoutContext, { points }: ChartData): LayoutOutput {
+export function drawBarChart(
+  context: LayoutContext,
+  { points, pointCount }: ChartData,
+): LayoutOutput {
   const { theme, frame } = context;
   if (points[0].day !== null) {
     const shownPoints = limitSeries(
@@ -223,7 +226,7 @@ export function drawBarChart(context: LayoutContext, { points }: ChartData): Lay
     );
     return {
       nodes: drawColumns(context, shownPoints),
-      hiddenItemCount: points.length - shownPoints.length,
+      hiddenItemCount: pointCount - shownPoints.length,
     };
   }
   const columnWidth = frame.width / points.length;
@@ -237,6 +240,6 @@ export function drawBarChart(context: LayoutContext, { points }: ChartData): Lay
   const shownPoints = points.slice(0, Math.max(1, countFittingItems(frame.height, rowHeight)));
   return {
     nodes: drawRows(context, shownPoints),
-    hiddenItemCount: points.length - shownPoints.length,
+    hiddenItemCount: pointCount - shownPoints.length,
   };
 }

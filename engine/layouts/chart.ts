@@ -39,6 +39,7 @@ export function drawChart(baseContext: LayoutContext): LayoutOutput {
     summary: summaryPoints
       .map((point) => `${readPointLabel(context, point)} ${formatValue(context, point.value)}`)
       .join(', '),
+    hiddenItemCount: chart.pointCount - chart.points.length,
     skippedCellCount: chart.total.skippedCellCount,
     ...CHARTS[chartType](context, chart),
   };

@@ -109,7 +109,7 @@ export function computeTotals(
   slots: PipelineResult['slots'],
   { layout, aggregation }: Pick<ViewRules, 'layout'> & { readonly aggregation: Aggregation },
   locale: string,
-): PipelineResult['totals'] {
+): Record<string, Total> {
   const totals: Record<string, Total> = {};
   for (const [slotName, slot] of Object.entries(slots)) {
     const column = slot?.column;

@@ -15,7 +15,11 @@ import { replaceCell } from '@/engine/table/cell-values';
 import type { Column, Table } from '@/engine/table/table';
 
 const PLAIN_SUM: Aggregation = { function: 'sum', dateBucket: null, invertSign: false };
-const EMPTY_CHART: ChartData = { points: [], total: { value: null, skippedCellCount: 0 } };
+const EMPTY_CHART: ChartData = {
+  points: [],
+  pointCount: 0,
+  total: { value: null, skippedCellCount: 0 },
+};
 
 function isPieChart(view: ViewRules): boolean {
   return view.chartType === 'pie' || view.chartType === 'doughnut';
@@ -112,7 +116,11 @@ export function computeChartData(
   const orderedPoints = view.aggregation ? orderAggregatedPoints(points, view) : points;
   const groupedRowCount = groups.reduce((rowCount, group) => rowCount + group.rows.length, 0);
   return {
-    chart: { points: limitPoints(orderedPoints, view), total: getTotal(chartSummary, aggregation) },
+    chart: {
+      points: limitPoints(orderedPoints, view),
+      pointCount: points.length,
+      total: getTotal(chartSummary, aggregation),
+    },
     excludedTotalRowCount: table.rows.length - groupedRowCount,
   };
 }

@@ -43,7 +43,7 @@ export interface ResolvedMapping {
 export interface Total {
   /** Null when there was no number to aggregate. */
   readonly value: number | null;
-  /** Filled cells that were not numbers. The total is incomplete when this is above zero. */
+  /** Amounts or dates that were not readable. The total is incomplete when this is above zero. */
   readonly skippedCellCount: number;
 }
 
@@ -58,6 +58,8 @@ export interface ChartPoint {
 
 export interface ChartData {
   readonly points: readonly ChartPoint[];
+  /** Counts every point, including those beyond the row limit. */
+  readonly pointCount: number;
   /** The aggregate of every charted row; their sum when the view has no aggregation. */
   readonly total: Total;
 }

@@ -6,11 +6,13 @@ import type {
   FormattedRow,
   PipelineContext,
   PipelineResult,
+  Total,
   ViewRules,
 } from '@/engine/pipeline/pipeline-result';
 import { applyRecurrence } from '@/engine/pipeline/recurrence';
 import { type ResolvedView, resolveView } from '@/engine/pipeline/resolve-view';
 import { selectRowWindow } from '@/engine/pipeline/row-window';
+import { countUndatedRows } from '@/engine/pipeline/undated-rows';
 import { findColumn } from '@/engine/table/columns';
 import type { Row, Table } from '@/engine/table/table';
 import { canAggregate } from '@/engine/views/layout-features';
@@ -21,19 +23,40 @@ function hasAggregates(view: ViewRules): boolean {
   return view.layout === 'chart' || (view.aggregation !== null && canAggregate(view.layout));
 }
 
-function computeAggregates(table: Table, view: ResolvedView, locale: string): Aggregates {
+function computeAggregates(
+  table: Table,
+  filteredRows: Row[],
+  view: ResolvedView,
+  context: PipelineContext,
+): Aggregates {
   const { layout, aggregation } = view;
+  const { locale } = context;
+  const undatedRowCount = hasAggregates(view) ? countUndatedRows(table, view, context) : 0;
+  const addUndatedRows = (total: Total): Total => ({
+    ...total,
+    skippedCellCount: total.skippedCellCount + undatedRowCount,
+  });
   if (layout === 'chart') {
-    return { ...computeChartData(table, view, locale), totals: null };
+    const { chart, excludedTotalRowCount } = computeChartData(
+      { ...table, rows: filteredRows },
+      view,
+      locale,
+    );
+    return {
+      chart: { ...chart, total: addUndatedRows(chart.total) },
+      totals: null,
+      excludedTotalRowCount,
+    };
   }
   if (!aggregation || !canAggregate(layout)) {
     return { chart: null, totals: null, excludedTotalRowCount: 0 };
   }
-  const rows = table.rows.filter((row) => !row.isTotal);
+  const rows = filteredRows.filter((row) => !row.isTotal);
+  const totals = Object.entries(computeTotals(rows, view.slots, { layout, aggregation }, locale));
   return {
     chart: null,
-    totals: computeTotals(rows, view.slots, { layout, aggregation }, locale),
-    excludedTotalRowCount: table.rows.length - rows.length,
+    totals: Object.fromEntries(totals.map(([slot, total]) => [slot, addUndatedRows(total)])),
+    excludedTotalRowCount: filteredRows.length - rows.length,
   };
 }
 
@@ -76,7 +99,7 @@ export function runPipeline(
 
   return {
     ...rowWindow,
-    ...computeAggregates({ columns, rows }, view, context.locale),
+    ...computeAggregates({ columns, rows: recurringRows }, rows, view, context),
     slots: view.slots,
     rows: groups ? groups.flatMap((group) => group.rows) : formatRows(rowWindow.rows),
     groups: groups ?? null,

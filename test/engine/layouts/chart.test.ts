@@ -1,7 +1,9 @@
 import type { ChartType } from '@/engine/configuration';
 import { WIDGET_SIZES } from '@/engine/scene/scene';
 import { addDays } from '@/engine/table/calendar-days';
+import { createSequence } from '@/test/factories/pipeline';
 import {
+  createNames,
   createScene,
   getBodyTexts,
   getNodes,
@@ -105,4 +107,13 @@ test('a chart says when it skipped a cell', () => {
 
 test('a chart of text says that it has no numbers', () => {
   expect(getBodyTexts(createChart('bar', ['A'], ['many']))).toEqual(['No numbers to show']);
+});
+
+test.each([
+  ['bar', '+295 more'],
+  ['line', '+100 more'],
+] as const)('a %s chart counts the points beyond the row limit', (chartType, expected) => {
+  const scene = createChart(chartType, createNames('Shop', 300), createSequence(300));
+
+  expect(getTexts(scene)).toContain(expected);
 });
