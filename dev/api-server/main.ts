@@ -6,7 +6,8 @@ import { createInMemoryApi } from '@/dev/api-server/create-in-memory-api';
 
 const DEFAULT_PORT = 8000;
 
-const { HOST: hostname = '127.0.0.1', PORT: port = DEFAULT_PORT } = process.env;
+const hostname = process.env.HOST ?? '127.0.0.1';
+const port = Number(process.env.PORT ?? DEFAULT_PORT);
 const server = new Hono().use(cors({ exposeHeaders: ['ETag'] })).route('/', createInMemoryApi());
 
-serve({ fetch: server.fetch, hostname, port: Number(port) });
+serve({ fetch: server.fetch, hostname, port });
