@@ -39,6 +39,12 @@ export const STATE_SAMPLES: readonly GallerySample[] = [
     name: 'Six views',
     tabNames: ['Today', 'Week', 'Overdue', 'Kitchen', 'Garden', 'Done'],
   },
+  {
+    ...LIST_SAMPLE,
+    name: 'Long view names',
+    tabNames: ['Due this week', 'Next week', 'Overdue', 'Kitchen and hall', 'Garden', 'Done'],
+  },
+  { ...PHOTO_SAMPLE, name: 'Photo with tabs', tabNames: ['Photos', 'Places', 'Calendar'] },
   { ...FLIP_CARD_SAMPLE, name: 'Flipped card', state: { isFlipped: true } },
   { ...PHOTO_SAMPLE, name: 'Missing image', state: { pageIndex: 4 } },
   { ...QR_CODE_SAMPLE, name: 'Value too long for a code', state: { pageIndex: 1 } },

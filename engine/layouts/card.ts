@@ -51,6 +51,7 @@ const MAX_INLINE_LABEL_HEIGHT_SHARE = 0.7;
 const TILE_PADDING_SHARE = 0.12;
 const TILE_PADDING = 12;
 const CELL_GAP = 4;
+const NARROW_COLUMN_GAP = 10;
 const MAX_IMAGE_ASPECT_RATIO = 1.6;
 
 const TOTALS_ROW: FormattedRow = { id: 'totals', cells: {}, textColor: null };
@@ -187,7 +188,10 @@ export function drawCard(context: LayoutContext): LayoutOutput {
   const cells = result.totals ? readTotalCells(context) : readCells(context, getCurrentRow(result));
   // Rows of the arrangement that have no mapped cell give their height to the others.
   const rowCount = Math.ceil(cells.length / columnCount);
-  const frames = splitGrid(frame, rowCount, columnCount, isWide(size) ? TILE_GAP : CELL_GAP);
+  const [rowGap, columnGap] = isWide(size) ? [TILE_GAP, TILE_GAP] : [CELL_GAP, NARROW_COLUMN_GAP];
+  const frames = splitGrid(frame, rowCount, 1, rowGap).flatMap((rowFrame) =>
+    splitGrid(rowFrame, 1, columnCount, columnGap),
+  );
   const nodes = cells.flatMap((cell, index) => drawCardCell(context, cell, frames[index]));
   return result.totals
     ? { nodes, skippedCellCount: countSkippedCells(result) }

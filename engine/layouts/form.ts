@@ -37,8 +37,8 @@ import { measureWidestText } from '@/engine/scene/text-metrics';
 
 const ROW_PADDING_EMS = 0.25;
 const MAX_STRETCH_EMS = 3.2;
-const MAX_ROOMY_FIELD_COUNT = 5;
-const ROOMY_FONT_SCALE = 1.25;
+const MAX_ENLARGED_FIELD_COUNT = 5;
+const ENLARGED_FONT_SCALE = 1.25;
 const COLUMN_GAP_EMS = 0.7;
 const MAX_LABEL_SHARE = 0.36;
 const MIN_INLINE_WIDTH_EMS = 14;
@@ -160,15 +160,15 @@ function drawStackedFields(
 }
 
 export function drawForm(baseContext: LayoutContext): LayoutOutput {
-  const isRoomy =
+  const isEnlarged =
     isTall(baseContext.size) &&
     baseContext.frame.width >=
-      MIN_INLINE_WIDTH_EMS * ROOMY_FONT_SCALE * baseContext.theme.fontSize &&
-    Object.keys(baseContext.result.slots).length <= MAX_ROOMY_FIELD_COUNT;
+      MIN_INLINE_WIDTH_EMS * ENLARGED_FONT_SCALE * baseContext.theme.fontSize &&
+    Object.keys(baseContext.result.slots).length <= MAX_ENLARGED_FIELD_COUNT;
   const context = limitFontSize(baseContext, {
     lineCount: 2,
     emCount: 5,
-    scale: isRoomy ? ROOMY_FONT_SCALE : 1,
+    scale: isEnlarged ? ENLARGED_FONT_SCALE : 1,
   });
   const { theme, frame, size, result } = context;
   const cells = readCells(context, getCurrentRow(result));
@@ -195,8 +195,5 @@ export function drawForm(baseContext: LayoutContext): LayoutOutput {
     const [usedFrame] = splitTop(columnFrame, (frame.height * columnCells.length) / rowCount);
     return drawStackedFields(context, columnCells, usedFrame);
   });
-  // Beside the pager, a narrow footer has no room for the count.
-  const hiddenItemCount =
-    isWide(size) || paging.pageCount === 1 ? cells.length - rowCount * columnCount : 0;
-  return { nodes, paging, hiddenItemCount };
+  return { nodes, paging, hiddenColumnCount: Math.max(0, cells.length - rowCount * columnCount) };
 }

@@ -18,7 +18,7 @@ import {
   getHeadlineStyle,
   measureTextStack,
 } from '@/engine/scene/text';
-import type { Theme } from '@/engine/scene/theme';
+import { SCRIM_OPACITY, type Theme } from '@/engine/scene/theme';
 
 const TITLE_SCALE = 1.1;
 const TALL_TITLE_SCALE = 1.6;
@@ -27,11 +27,10 @@ const MAX_PLACEHOLDER_TITLE_SHARE = 0.5;
 
 // A scene has no gradients, so each fade is a stack of faint rectangles of growing height.
 const FADE_STEP_COUNT = 28;
-const FADE_STEP_OPACITY = 0.027;
-/** A fade is at full strength this far inside the text. */
-const FADE_INSET = 32;
-const MAX_FADE_LENGTH = 120;
-const MAX_FADE_SHARE = 0.6;
+/** Every step covers the text, where together they reach the opacity that the theme assumes. */
+const FADE_STEP_OPACITY = 1 - (1 - SCRIM_OPACITY) ** (1 / FADE_STEP_COUNT);
+const MAX_FADE_LENGTH = 110;
+const MAX_FADE_SHARE = 0.45;
 
 /** Returns the current row's image, when it has been downloaded. */
 export function findPhoto(
@@ -46,7 +45,11 @@ export function findPhoto(
 function getFadeOffset(stepIndex: number, widgetHeight: number): number {
   const length = Math.min(widgetHeight * MAX_FADE_SHARE, MAX_FADE_LENGTH);
   const progress = (stepIndex + 0.5) / FADE_STEP_COUNT;
-  return (length * Math.acos(1 - 2 * progress)) / Math.PI - FADE_INSET;
+  return (length * Math.acos(1 - 2 * progress)) / Math.PI;
+}
+
+function getTextFrames(nodes: readonly SceneNode[]): Frame[] {
+  return nodes.filter((node) => node.type === 'text').map((node) => node.frame);
 }
 
 /** Draws the photo over all of `frame`, shaded behind the nodes at its top and at its bottom. */
@@ -61,8 +64,8 @@ export function drawPhotoBackdrop(
       const [stepFrame] = split(frame, height + getFadeOffset(index, frame.height));
       return drawScrim(stepFrame, theme.colors.background, FADE_STEP_OPACITY);
     }).filter((step) => step.frame.height > 0);
-  const topHeight = Math.max(0, ...topNodes.map((node) => node.frame.y + node.frame.height / 2));
-  const bottomHeight = Math.max(0, ...bottomNodes.map((node) => frame.height - node.frame.y));
+  const topHeight = Math.max(0, ...getTextFrames(topNodes).map(({ y, height }) => y + height));
+  const bottomHeight = Math.max(0, ...getTextFrames(bottomNodes).map(({ y }) => frame.height - y));
   return [
     { type: 'image', frame, image: photo, cornerRadius: 0 },
     ...(topNodes.length > 0 ? drawFade(splitTop, topHeight) : []),

@@ -45,8 +45,8 @@ interface ColumnLayout {
 }
 
 const COLUMN_GAP_EMS = 0.5;
-const ROOMY_COLUMN_GAP_EMS = 0.9;
-const ROOMY_COLUMN_WIDTH_EMS = 4.8;
+const WIDE_COLUMN_GAP_EMS = 0.9;
+const WIDE_COLUMN_WIDTH_EMS = 4.8;
 const MIN_TEXT_WIDTH_EMS = 4.6;
 const MAX_FIGURE_WIDTH_EMS = 8;
 const ROW_PADDING_EMS = 0.36;
@@ -149,10 +149,10 @@ export function drawTable(baseContext: LayoutContext): LayoutOutput {
       cellsByRow.map((cells) => cells[index]),
     ),
   );
-  const isRoomy =
+  const hasWideColumns =
     isWide(context.size) &&
-    frame.width / allColumns.length >= ROOMY_COLUMN_WIDTH_EMS * theme.fontSize;
-  const gap = (isRoomy ? ROOMY_COLUMN_GAP_EMS : COLUMN_GAP_EMS) * theme.fontSize;
+    frame.width / allColumns.length >= WIDE_COLUMN_WIDTH_EMS * theme.fontSize;
+  const gap = (hasWideColumns ? WIDE_COLUMN_GAP_EMS : COLUMN_GAP_EMS) * theme.fontSize;
   const layout = fitColumns(allColumns, frame.width, gap);
 
   const headerStyle = getCaptionStyle(theme);
@@ -172,5 +172,9 @@ export function drawTable(baseContext: LayoutContext): LayoutOutput {
       hasDividers: true,
     },
   );
-  return { ...rows, nodes: [...headerNodes, drawDivider(theme, headerFrame), ...rows.nodes] };
+  return {
+    ...rows,
+    nodes: [...headerNodes, drawDivider(theme, headerFrame), ...rows.nodes],
+    hiddenColumnCount: allColumns.length - layout.columns.length,
+  };
 }

@@ -4,13 +4,8 @@ import type { LayoutOutput } from '@/engine/layouts/layout';
 import { drawPhotoBackdrop, findPhoto } from '@/engine/layouts/photo';
 import { getProjectLink, getViewLink, SOURCES_LINK } from '@/engine/links';
 import { getChromeTheme, getContentFrame, resolveSize } from '@/engine/scene/chrome';
-import {
-  drawFooter,
-  type FooterContext,
-  getFooterNotes,
-  getUpdatedTexts,
-  reserveFooter,
-} from '@/engine/scene/footer';
+import { drawFooter, type FooterContext, reserveFooter } from '@/engine/scene/footer';
+import { getFooterNotes, getUpdatedTexts } from '@/engine/scene/footer-texts';
 import { insetFrame, isTall } from '@/engine/scene/frames';
 import { drawHeader } from '@/engine/scene/header';
 import { type Scene, WIDGET_SIZES } from '@/engine/scene/scene';
@@ -46,7 +41,7 @@ function summarizeScene(
     footerContext.warning?.text,
     body.summary ?? bodyTexts.join(', '),
     getFooterNotes(footerContext, body)[0],
-    fetchedAt && getUpdatedTexts(footerContext)[0],
+    fetchedAt && getUpdatedTexts(footerContext, fetchedAt)[0],
   ];
   return parts
     .map((part) => sanitizeText(part ?? ''))

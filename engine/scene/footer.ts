@@ -1,8 +1,7 @@
-import { formatFetchTime } from '@/engine/scene/date-format';
+import { getFooterNotes, getUpdatedTexts, type Omissions } from '@/engine/scene/footer-texts';
 import { alignSquare, isWide, splitBottom, splitLeft, splitRight } from '@/engine/scene/frames';
 import { drawIcon, type IconName } from '@/engine/scene/icons';
 import { fillLabel } from '@/engine/scene/labels';
-import { formatNumber } from '@/engine/scene/number-format';
 import type { Frame, SceneNode } from '@/engine/scene/scene';
 import type { SceneEnvironment } from '@/engine/scene/scene-input';
 import { createTapTarget } from '@/engine/scene/shapes';
@@ -28,10 +27,7 @@ export interface Paging {
 }
 
 /** What a layout reports for the footer to show. */
-export interface FooterStatus {
-  readonly hiddenItemCount?: number;
-  /** Filled cells that a total left out. */
-  readonly skippedCellCount?: number;
+export interface FooterStatus extends Omissions {
   readonly paging?: Paging;
 }
 
@@ -144,27 +140,19 @@ function drawPager(context: FooterContext, paging: Paging, frame: Frame): [Scene
   return [nodes, remainingFrame];
 }
 
-/** Returns the wordings of the note at the right of the status line, longest first. */
-export function getFooterNotes(context: FooterContext, status: FooterStatus): string[] {
-  const { labels, locale } = context;
-  const { hiddenItemCount = 0, skippedCellCount = 0 } = status;
-  const number = formatNumber(hiddenItemCount, undefined, locale);
-  const moreNotes = hiddenItemCount > 0 ? [fillLabel(labels.more, { number }), `+${number}`] : [];
-  if (skippedCellCount === 0) {
-    return moreNotes;
-  }
-  const skippedNote = fillLabel(labels.incomplete, { number: skippedCellCount });
-  return [...moreNotes.map((note) => `${skippedNote} · ${note}`), skippedNote];
-}
-
-/** Returns the wordings of the last fetch's time, longest first. */
-export function getUpdatedTexts(context: FooterContext): string[] {
-  if (context.fetchedAt === null) {
-    return [context.labels.refresh];
-  }
-  const time = formatFetchTime(new Date(context.fetchedAt), context);
-  const shortTime = formatFetchTime(new Date(context.fetchedAt), context, 'short');
-  return [fillLabel(context.labels.updated, { time }), time, shortTime];
+/** Returns the longest time, then the longest note, that fit `width` together; else the shortest. */
+function fitStatusTexts(
+  updatedTexts: readonly string[],
+  notes: readonly string[],
+  width: number,
+  style: TextStyle,
+): { updatedText: string; note: string } {
+  const pairs = updatedTexts.flatMap((updatedText) => notes.map((note) => ({ updatedText, note })));
+  const fittingPair = pairs.find(({ updatedText, note }) => {
+    const noteWidth = note === '' ? 0 : ITEM_GAP + measureText(note, style);
+    return measureText(updatedText, style) + noteWidth <= width;
+  });
+  return fittingPair ?? pairs[pairs.length - 1];
 }
 
 export function drawFooter(
@@ -174,20 +162,17 @@ export function drawFooter(
 ): SceneNode[] {
   const style = getStatusStyle(context.theme);
   const iconWidth = ICON_WIDTH_EMS * style.fontSize;
-  const findFitting = (texts: string[], width: number): string | undefined =>
-    texts.find((text) => measureText(text, style) <= width);
 
   const [pagerNodes, lineFrame] =
     status.paging && status.paging.pageCount > 1
       ? drawPager(context, status.paging, frames.statusFrame)
       : [[], frames.statusFrame];
 
-  const updatedTexts = getUpdatedTexts(context);
+  const updatedTexts = getUpdatedTexts(context, context.fetchedAt);
   const notes = getFooterNotes(context, status);
-  const spareWidth = lineFrame.width - iconWidth - measureText(updatedTexts[0], style);
-  const note = findFitting(notes, spareWidth) ?? notes.at(-1) ?? '';
+  const textWidth = lineFrame.width - iconWidth;
+  const { updatedText, note } = fitStatusTexts(updatedTexts, notes, textWidth, style);
   const [noteFrame, updatedFrame] = splitRight(lineFrame, measureText(note, style));
-  const updatedText = findFitting(updatedTexts, updatedFrame.width - iconWidth) ?? '';
   const [refreshFrame] = splitLeft(updatedFrame, iconWidth + measureText(updatedTexts[0], style));
 
   return [

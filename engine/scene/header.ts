@@ -2,6 +2,7 @@ import type { View, Widget } from '@/engine/configuration';
 import {
   alignFrame,
   clampNumber,
+  EPSILON,
   insetFrame,
   isCompact,
   isTall,
@@ -48,8 +49,10 @@ const STACKED_TAB_HEIGHT_EMS = 1.45;
 const TAB_PADDING_EMS = 0.62;
 const MIN_TAB_PADDING_EMS = 0.35;
 const MIN_INITIAL_TAB_WIDTH_EMS = 1.3;
-const MAX_INITIAL_TAB_WIDTH_EMS = 2.6;
-const MIN_TRUNCATED_TAB_WIDTH_EMS = 3.6;
+const MAX_ACTIVE_TAB_SHARE = 0.5;
+const ABBREVIATION_LENGTH = 3;
+const MIN_TRUNCATED_TAB_WIDTH_EMS = 3.1;
+const MIN_LABEL_INSET_EMS = 0.2;
 
 function getTabStyle(theme: Theme): TextStyle {
   return { ...getSecondaryStyle(theme), fontWeight: 'medium', align: 'center' };
@@ -62,42 +65,48 @@ function measureTabs({ widget, theme }: HeaderContext, paddingEms: number): numb
   );
 }
 
-/** Gives up padding first, then the ends of long names, then all but the inactive tabs' initials. */
-function fitTabs(context: HeaderContext, width: number): { widths: number[]; labels: string[] } {
+/** Tabs give up their padding first, then the inactive ones give up the ends of their names. */
+function fitTabWidths(context: HeaderContext, width: number): number[] {
   const { widget, view: activeView, theme } = context;
   const tabCount = widget.views.length;
-  const names = widget.views.map((view) => view.name);
   const tightWidths = measureTabs(context, MIN_TAB_PADDING_EMS);
   const spareWidth = (width - sumNumbers(tightWidths)) / tabCount;
   const maxExtraWidth = 2 * (TAB_PADDING_EMS - MIN_TAB_PADDING_EMS) * theme.fontSize;
-  if (spareWidth >= 0) {
-    const extraWidth = Math.min(spareWidth, maxExtraWidth);
-    return { widths: tightWidths.map((tabWidth) => tabWidth + extraWidth), labels: names };
-  }
-  if (width / tabCount >= MIN_TRUNCATED_TAB_WIDTH_EMS * theme.fontSize) {
-    return { widths: shrinkLengths(tightWidths, width), labels: names };
+  if (spareWidth >= -EPSILON) {
+    return tightWidths.map((tabWidth) => tabWidth + Math.min(spareWidth, maxExtraWidth));
   }
 
   const activeIndex = widget.views.indexOf(activeView);
   const minInitialWidth = Math.min(MIN_INITIAL_TAB_WIDTH_EMS * theme.fontSize, width / tabCount);
-  const maxActiveWidth = width - (tabCount - 1) * minInitialWidth;
-  const activeWidth = Math.min(tightWidths[activeIndex] + maxExtraWidth, maxActiveWidth);
-  const initialWidth = Math.min(
-    (width - activeWidth) / (tabCount - 1),
-    MAX_INITIAL_TAB_WIDTH_EMS * theme.fontSize,
+  const activeWidth = Math.min(
+    tightWidths[activeIndex] + maxExtraWidth,
+    width * MAX_ACTIVE_TAB_SHARE,
+    width - (tabCount - 1) * minInitialWidth,
   );
-  const hasActiveName = maxActiveWidth > MAX_INITIAL_TAB_WIDTH_EMS * theme.fontSize;
-  return {
-    widths: names.map((_, index) => (index === activeIndex ? activeWidth : initialWidth)),
-    labels: names.map((name, index) =>
-      index === activeIndex && hasActiveName ? name : (Array.from(name.trim())[0] ?? ''),
-    ),
-  };
+  const inactiveWidths = tightWidths.filter((_, index) => index !== activeIndex);
+  const widths = shrinkLengths(inactiveWidths, width - activeWidth);
+  widths.splice(activeIndex, 0, activeWidth);
+  return widths;
+}
+
+/** A tab too narrow for an ellipsis shows the first letters of `name` instead. */
+function drawTabLabel(theme: Theme, name: string, frame: Frame, style: TextStyle): SceneNode[] {
+  const maxWidth = frame.width - 2 * MIN_LABEL_INSET_EMS * theme.fontSize;
+  if (measureText(name, style) <= maxWidth) {
+    return drawText(name, frame, style);
+  }
+  if (frame.width >= MIN_TRUNCATED_TAB_WIDTH_EMS * theme.fontSize) {
+    return drawText(name, insetFrame(frame, MIN_TAB_PADDING_EMS * theme.fontSize, 0), style);
+  }
+  const letters = Array.from(name.trim());
+  const abbreviation = letters.slice(0, ABBREVIATION_LENGTH).join('');
+  const label = measureText(abbreviation, style) <= maxWidth ? abbreviation : letters[0];
+  return drawText(label ?? '', frame, style);
 }
 
 function drawTabs(context: HeaderContext, frame: Frame, align: Theme['align']): SceneNode[] {
   const { widget, view: activeView, theme } = context;
-  const { widths, labels } = fitTabs(context, frame.width);
+  const widths = fitTabWidths(context, frame.width);
   const tabFrames = splitColumns(alignFrame(frame, { width: sumNumbers(widths) }, align), widths);
   const style = getTabStyle(theme);
   const activeStyle = { ...style, color: theme.onAccentColor, opacity: 1 };
@@ -105,11 +114,10 @@ function drawTabs(context: HeaderContext, frame: Frame, align: Theme['align']): 
   return widget.views.flatMap((view, index) => {
     const tabFrame = tabFrames[index];
     const isActive = view === activeView;
-    const padding = labels[index] === view.name ? MIN_TAB_PADDING_EMS * theme.fontSize : 0;
     const tapFrame = { ...tabFrame, y: 0, height: frame.y + frame.height + HEADER_GAP };
     return [
       ...(isActive ? [drawAccentFill(theme, tabFrame)] : []),
-      ...drawText(labels[index], insetFrame(tabFrame, padding, 0), isActive ? activeStyle : style),
+      ...drawTabLabel(theme, view.name, tabFrame, isActive ? activeStyle : style),
       createTapTarget(tapFrame, { type: 'selectView', viewId: view.id }, view.name),
     ];
   });

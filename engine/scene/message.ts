@@ -11,7 +11,7 @@ import {
 } from '@/engine/scene/text';
 import type { Theme } from '@/engine/scene/theme';
 
-/** Takes the place of a layout that has nothing to draw. */
+/** Replaces a layout that has nothing to draw. */
 export interface Message {
   readonly icon: IconName;
   readonly title: string;

@@ -28,7 +28,8 @@ export const SURFACE_OPACITY = 0.07;
 /** The background colour covers a background image at this opacity. */
 export const SCRIM_OPACITY = 0.58;
 
-const MID_GREY = '#808080';
+/** WCAG's level for large text. At 4.5 over a white image, every rule's colour would be white. */
+const MIN_IMAGE_RULE_CONTRAST = 3;
 const COMPACT_FONT_SCALE = 0.88;
 const SECONDARY_OPACITIES = [0.72, 0.86];
 
@@ -76,10 +77,10 @@ export function createImageTheme(style: Style, environment: SceneEnvironment): T
     text: ensureContrast(text, backdrop),
     accent: ensureContrast(style.accentColor ?? text, backdrop),
   };
-  // Against the worst case every rule colour would turn white, so those assume a mid-grey image.
-  const typicalBackdrop = blendColors(background, MID_GREY, SCRIM_OPACITY);
   return {
     ...assembleTheme(style, environment, colors, backdrop),
-    getReadableColor: memoize((color: string) => ensureContrast(color, typicalBackdrop)),
+    getReadableColor: memoize((color: string) =>
+      ensureContrast(color, backdrop, MIN_IMAGE_RULE_CONTRAST),
+    ),
   };
 }

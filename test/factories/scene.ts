@@ -7,7 +7,8 @@ import {
 } from '@/engine/configuration';
 import { runPipeline } from '@/engine/pipeline/run-pipeline';
 import { buildScene } from '@/engine/scene/build-scene';
-import { type Scene, type SceneNode, WIDGET_SIZES } from '@/engine/scene/scene';
+import { blendColors, getContrast, WHITE } from '@/engine/scene/colors';
+import { type Scene, type SceneNode, type TextNode, WIDGET_SIZES } from '@/engine/scene/scene';
 import type { SceneEnvironment, SceneInput } from '@/engine/scene/scene-input';
 import { INITIAL_WIDGET_STATE, type WidgetState } from '@/engine/scene/widget-state';
 import type { Table } from '@/engine/table/table';
@@ -110,4 +111,13 @@ export function getTextNode(scene: Scene, text: string) {
 export function findAction(scene: Scene, accessibilityLabel: string) {
   return getNodes(scene, 'tapTarget').find((node) => node.accessibilityLabel === accessibilityLabel)
     ?.action;
+}
+
+/** Returns the contrast of a text over a white image, under the rectangles that span its height. */
+export function getContrastOverWhite(scene: Scene, { frame, color, opacity }: TextNode): number {
+  const backdrop = getNodes(scene, 'rect')
+    .filter((rect) => rect.frame.width === scene.size.width)
+    .filter(({ frame: { y, height } }) => y <= frame.y && y + height >= frame.y + frame.height)
+    .reduce((lowerColor, rect) => blendColors(rect.color, lowerColor, rect.opacity), WHITE);
+  return getContrast(blendColors(color, backdrop, opacity), backdrop);
 }

@@ -10,7 +10,7 @@ import {
 const NAMES = createNames('Field', 8);
 const OPTIONS: SceneOptions = {
   layout: 'form',
-  cells: Object.fromEntries(NAMES.map((name) => [name, ['value']])),
+  cells: Object.fromEntries(NAMES.map((name) => [name, ['value', 'next value']])),
   slots: Object.fromEntries(NAMES.map((name, index) => [`field${index + 1}`, name])),
 };
 
@@ -23,6 +23,6 @@ test.each(['medium', 'large'] as const)(
   },
 );
 
-test('counts the fields that do not fit the small size', () => {
-  expect(getTexts(createScene({ ...OPTIONS, size: WIDGET_SIZES.small }))).toContain('+5 more');
+test('counts the fields that do not fit the small size, beside the pager', () => {
+  expect(getTexts(createScene({ ...OPTIONS, size: WIDGET_SIZES.small }))).toContain('+5 col.');
 });

@@ -1,6 +1,8 @@
+import { WIDGET_SIZES } from '@/engine/scene/scene';
 import {
   createScene,
   findAction,
+  getContrastOverWhite,
   getNodes,
   getTextNode,
   getTexts,
@@ -35,4 +37,20 @@ test('a row whose photo is missing keeps its title and the pager', () => {
   const scene = createScene({ ...OPTIONS, state: { pageIndex: 1 } });
 
   expect(getTexts(scene)).toEqual(['Home', 'Tatras', 'Updated 09:41', '2 of 2']);
+});
+
+test.each(Object.entries(WIDGET_SIZES))(
+  'every text is readable over a white photo at the %s size',
+  (_, size) => {
+    const scene = createScene({ ...OPTIONS, size });
+
+    const contrasts = getNodes(scene, 'text').map((node) => getContrastOverWhite(scene, node));
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  },
+);
+
+test('an inactive tab is readable over a white photo', () => {
+  const scene = createScene({ ...OPTIONS, viewNames: ['Photos', 'List'] });
+
+  expect(getContrastOverWhite(scene, getTextNode(scene, 'List'))).toBeGreaterThanOrEqual(4.5);
 });

@@ -1,5 +1,11 @@
 import { WIDGET_SIZES } from '@/engine/scene/scene';
-import { createScene, getBodyTexts, getTextNode, type SceneOptions } from '@/test/factories/scene';
+import {
+  createScene,
+  getBodyTexts,
+  getTextNode,
+  getTexts,
+  type SceneOptions,
+} from '@/test/factories/scene';
 
 const OPTIONS: SceneOptions = {
   layout: 'table',
@@ -29,4 +35,14 @@ test('keeps the leading columns that fit the small size', () => {
     'Middlemarch',
     '880',
   ]);
+});
+
+test('counts the columns that do not fit', () => {
+  expect(getTexts(createScene({ ...OPTIONS, size: WIDGET_SIZES.small }))).toContain('+1 col.');
+});
+
+test('tells a screen reader about the columns that do not fit', () => {
+  const scene = createScene({ ...OPTIONS, size: WIDGET_SIZES.small });
+
+  expect(scene.accessibilitySummary).toContain('+1 column.');
 });

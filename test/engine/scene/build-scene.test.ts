@@ -5,6 +5,7 @@ import { createFilter, createFormat } from '@/test/factories/configuration';
 import {
   createScene,
   findAction,
+  getContrastOverWhite,
   getNodes,
   getTextNode,
   getTexts,
@@ -58,6 +59,20 @@ describe('header', () => {
     });
 
     expect(getTexts(scene).slice(0, 7)).toEqual(['Home', 'T', 'Week', 'O', 'K', 'G', 'D']);
+  });
+
+  test('names all six tabs on the medium widget of a small phone', () => {
+    const scene = createScene({ viewNames: SIX_VIEW_NAMES, size: { width: 292, height: 141 } });
+
+    expect(getTexts(scene).slice(1, 7)).toEqual(SIX_VIEW_NAMES);
+  });
+
+  test('abbreviates to three letters where the tabs have room for them', () => {
+    const viewNames = ['Due today', 'Overdue', 'Kitchen'];
+
+    const scene = createScene({ viewNames, size: WIDGET_SIZES.small });
+
+    expect(getTexts(scene).slice(1, 4)).toEqual(['Due today', 'Ove', 'Kit']);
   });
 
   test("makes the active tab's fill translucent in tinted mode", () => {
@@ -159,7 +174,16 @@ describe('background image', () => {
 
     expect(
       getContrast(getTextNode(scene, 'Mop').color, getTextNode(scene, 'Dust').color),
-    ).toBeGreaterThan(2);
+    ).toBeGreaterThan(1.4);
+  });
+
+  test("keeps a rule's colour readable where the image is white", () => {
+    const scene = createScene({
+      style: { bgImageUri: IMAGE_URL },
+      rules: { formats: [createFormat('Task', 'eq', 'Mop', '#C2342A')] },
+    });
+
+    expect(getContrastOverWhite(scene, getTextNode(scene, 'Mop'))).toBeGreaterThanOrEqual(3);
   });
 
   test('leaves the plain background until it is downloaded', () => {

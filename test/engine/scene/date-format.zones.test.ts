@@ -8,6 +8,8 @@ test.each([
   ['2027-01-06', '3 days ago'],
   ['2027-01-08', 'Yesterday'],
   ['2027-01-09', 'Today'],
+  ['2027-01-20T16:30:00', '20 Jan, 16:30'],
+  ['2027-01-01T16:30:00', '1 Jan'],
   ['2027-01-09T16:30:00', 'Today, 16:30'],
   [new Date(2027, 0, 10, 0, 30).toISOString(), 'Tomorrow, 00:30'],
   ['2027-01-12', 'In 3 days'],
@@ -39,4 +41,16 @@ test.each([
   ['1 Jul 2026 12:00', new Date(2026, 6, 1, 12)],
 ])('formats a fetch time as "%s"', (expected, fetchedAt) => {
   expect(formatFetchTime(fetchedAt, SCENE_ENVIRONMENT)).toBe(expected);
+});
+
+test.each([
+  ['February 2027', 'February 2027'],
+  ['Feb-27', 'Feb-27'],
+  ['02/2027', '02/2027'],
+  ['Feb 01', '1 Feb'],
+  ['01/02/2027', '1 Feb'],
+])('formats the first of a month that the source shows as %s as %s', (text, expected) => {
+  const row = { id: 'row-1', cells: { Due: '2027-02-01' }, displayText: { Due: text } };
+
+  expect(formatCell(row, DUE_COLUMN, SCENE_ENVIRONMENT)).toBe(expected);
 });
