@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WidgetFan } from '@/components/illustrations/widget-fan';
 import { BenefitList } from '@/components/premium/benefit-list';
+import { PaywallIllustration } from '@/components/premium/paywall-illustration';
 import { PurchasePanel } from '@/components/premium/purchase-panel';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUnlockPremium } from '@/hooks/use-billing';
@@ -41,9 +40,7 @@ export function PaywallScreen({
   return (
     <Screen isFullBleed>
       <ScreenScrollView>
-        <PreviewBackdrop className="-mx-4 rounded-b-sheet" style={{ paddingTop: insets.top }}>
-          <WidgetFan className="mb-6 mt-11 h-[140px] w-full" />
-        </PreviewBackdrop>
+        <PaywallIllustration />
         <View className="w-full max-w-md grow justify-between gap-4 self-center px-2 pt-5">
           <View className="gap-3">
             <Text role="heading" variant="largeTitle">
