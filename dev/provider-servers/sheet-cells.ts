@@ -1,7 +1,7 @@
+import { isSpreadsheetProvider } from '@/constants/providers';
 import {
   createRow,
   createSheet,
-  isSpreadsheetProvider,
   type StoredCell,
   type StoredColumn,
   type StoredFormat,

@@ -106,10 +106,6 @@ export interface ProviderStore {
   addFile(file: NewFile): StoredFile;
 }
 
-export function isSpreadsheetProvider(provider: Provider): boolean {
-  return provider === 'gsheets' || provider === 'excel';
-}
-
 export function getAccess(file: StoredFile, email: string): Access | null {
   return file.ownerEmail === email ? 'write' : (file.access[email] ?? null);
 }

@@ -1,11 +1,10 @@
 import { html } from 'hono/html';
 
-import { PROVIDER_NAMES } from '@/constants/providers';
+import { isSpreadsheetProvider, PROVIDER_NAMES } from '@/constants/providers';
 import type { Account } from '@/dev/provider-servers/control';
 import { type Html, renderPage } from '@/dev/provider-servers/page-layout';
 import { readSheetCells } from '@/dev/provider-servers/sheet-cells';
 import {
-  isSpreadsheetProvider,
   type ProviderStore,
   type StoredCell,
   type StoredFile,

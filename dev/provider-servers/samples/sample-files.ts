@@ -1,11 +1,8 @@
 import { addDays, lightFormat, subHours, subYears } from 'date-fns';
 
+import { isSpreadsheetProvider } from '@/constants/providers';
 import { createSheetFromRows, type SheetInput } from '@/dev/provider-servers/sheet-cells';
-import {
-  isSpreadsheetProvider,
-  type ProviderStore,
-  type StoredFormat,
-} from '@/dev/provider-servers/store';
+import { type ProviderStore, type StoredFormat } from '@/dev/provider-servers/store';
 import type { Provider } from '@/engine/configuration';
 
 const EXPENSE_ROW_COUNT = 3000;
