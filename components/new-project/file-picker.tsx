@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, type ListRenderItemInfo, View } from 'react-native';
+import { FlatList, Keyboard, type ListRenderItemInfo, RefreshControl, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { EmptyFileList } from '@/components/new-project/empty-file-list';
@@ -16,6 +16,7 @@ import { formatCalendarDay } from '@/engine/scene/date-format';
 import { getLocalDay } from '@/engine/table/calendar-days';
 import { useLocale } from '@/hooks/use-locale';
 import { useSourceFiles } from '@/hooks/use-source-files';
+import { useTheme } from '@/hooks/use-theme';
 import type { SourceFile } from '@/services/sources/source-provider';
 
 const SEARCH_DEBOUNCE_MS = 300;
@@ -36,6 +37,7 @@ export function FilePicker({
 }: FilePickerProps): ReactElement {
   const { t } = useTranslation('new-project');
   const { locale } = useLocale();
+  const { colors } = useTheme();
   const [inputText, setInputText] = useState('');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [searchText] = useDebounce(inputText.trim(), SEARCH_DEBOUNCE_MS);
@@ -92,8 +94,15 @@ export function FilePicker({
       keyExtractor={({ sourceRef }) => sourceRef}
       renderItem={renderFile}
       onEndReached={handleEndReached}
-      refreshing={isRefreshing}
-      onRefresh={refreshFiles}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshFiles}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="px-4 pb-6"

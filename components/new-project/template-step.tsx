@@ -9,15 +9,13 @@ import { TemplateSummary } from '@/components/new-project/template-summary';
 import { useContentWidth } from '@/components/new-project/use-content-width';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { PROVIDER_NAMES } from '@/constants/providers';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useCreateTemplateTable, useTemplate } from '@/hooks/use-template';
 import { buildNewProject } from '@/services/projects/new-project';
-import { hasSourceErrorCode } from '@/services/sources/source-error';
 import type { CreatedTable } from '@/services/sources/source-provider';
 import type { NewProjectStepProps } from '@/types/navigation';
 
@@ -30,7 +28,6 @@ export function TemplateStep({
 }: NewProjectStepProps<'TemplateStep'>): ReactElement {
   const { t } = useTranslation(['new-project', 'templates', 'common']);
   const { templateKey, provider, base } = route.params;
-  const getErrorMessage = useErrorMessage();
   const previewSize = { width: useContentWidth(), height: PREVIEW_HEIGHT };
   const template = useTemplate(templateKey);
   const {
@@ -63,13 +60,9 @@ export function TemplateStep({
         : t('template.create', { provider: PROVIDER_NAMES[provider] });
       return <Button label={label} isLoading={isPending} onPress={createTable} />;
     }
-    // The general message for `unconfirmed` discourages a retry, which is idempotent here.
-    const message = hasSourceErrorCode(error, 'unconfirmed')
-      ? t('template.unconfirmed')
-      : getErrorMessage(error);
     return (
       <>
-        <Notice tone="danger" title={t('template.failed')} message={message} />
+        <ErrorNotice title={t('template.failed')} error={error} />
         <RetryButton
           provider={provider}
           error={error}

@@ -58,11 +58,12 @@ export function Notice({
 
 interface ErrorNoticeProps {
   readonly error: unknown;
+  readonly title?: string;
   readonly className?: string;
 }
 
 /** Shows and announces the message for `error`. Renders nothing when `error` is null. */
-export function ErrorNotice({ error, className }: ErrorNoticeProps): ReactElement | null {
+export function ErrorNotice({ error, ...noticeProps }: ErrorNoticeProps): ReactElement | null {
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
 
@@ -72,5 +73,5 @@ export function ErrorNotice({ error, className }: ErrorNoticeProps): ReactElemen
     }
   }, [message]);
 
-  return message ? <Notice tone="danger" message={message} className={className} /> : null;
+  return message ? <Notice tone="danger" message={message} {...noticeProps} /> : null;
 }
