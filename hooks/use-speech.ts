@@ -6,13 +6,16 @@ import { Platform } from 'react-native';
 import type { Utterance } from '@/engine/rows/row-fields';
 import { showToast } from '@/stores/toast-store';
 
+/** Null stands for a cell that no longer exists, which a toast reports. */
+export type SpeakUtterance = (utterance: Utterance | null) => Promise<void>;
+
 /** On Android, expo-speech passes the tag to `Locale(language)`, which takes no region. */
 function getVoiceLanguage({ language }: Utterance): string | undefined {
   return Platform.OS === 'android' ? language?.split('-')[0] : (language ?? undefined);
 }
 
 /** Returns a function that speaks, interrupting earlier speech. Speech stops on unmount. */
-export function useSpeech(): (utterance: Utterance) => Promise<void> {
+export function useSpeech(): SpeakUtterance {
   const { t } = useTranslation('widget-detail');
   const currentUtteranceRef = useRef<Utterance>(null);
 
@@ -28,6 +31,10 @@ export function useSpeech(): (utterance: Utterance) => Promise<void> {
 
   return useCallback(
     async (utterance) => {
+      if (utterance === null) {
+        showToast(t('speech.missing'));
+        return;
+      }
       const isCurrent = (): boolean => currentUtteranceRef.current === utterance;
       currentUtteranceRef.current = utterance;
       await stop();

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Project, View } from '@/engine/configuration';
 import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
@@ -13,10 +12,9 @@ import { getLocalDay, getLocalMidnight } from '@/engine/table/calendar-days';
 import type { Table } from '@/engine/table/table';
 import { useLocale } from '@/hooks/use-locale';
 import { useFullSnapshot, useSnapshot } from '@/hooks/use-snapshot';
-import { useSpeech } from '@/hooks/use-speech';
+import type { SpeakUtterance } from '@/hooks/use-speech';
 import type { AppWidgetData } from '@/hooks/use-widget-data';
 import { getWidgetLabels } from '@/locales/widget-labels';
-import { showToast } from '@/stores/toast-store';
 
 /** Every row of a widget's active view, and the actions on its cells. */
 export interface ViewRows {
@@ -31,15 +29,17 @@ export interface ViewRows {
   /** Prefers the cached file, since a source's image URL can expire. */
   readonly getImageUri: (url: string) => string;
   readonly toggleCell: (rowId: string, slot: string) => void;
-  readonly speakCell: (rowId: string, slot: string, view?: View) => void;
+  readonly speakCell: (rowId: string, slot: string) => void;
 }
 
 /** Returns null while the widget has no data. */
-export function useViewRows(project: Project, data: AppWidgetData): ViewRows | null {
+export function useViewRows(
+  project: Project,
+  data: AppWidgetData,
+  speakUtterance: SpeakUtterance,
+): ViewRows | null {
   const { view, table: latestTable, images, onAction } = data;
-  const { t } = useTranslation('widget-detail');
   const { language, locale } = useLocale();
-  const speakUtterance = useSpeech();
   const lacksColumns = Boolean(useSnapshot(project, 'latest').data?.keptColumns);
   const fullTable = useFullSnapshot(lacksColumns ? project : null).data?.table;
   // These two keep their identity across flips and minutes, so those do not sort every row again.
@@ -71,20 +71,11 @@ export function useViewRows(project: Project, data: AppWidgetData): ViewRows | n
         getImageUri: (url) => images.get(url)?.uri ?? url,
         toggleCell: (rowId, slot) =>
           onAction({ type: 'toggleCell', viewId: content.view.id, rowId, slot }),
-        speakCell: (rowId, slot, speechView = content.view) => {
-          const utterance = getUtterance(
-            content.table,
-            speechView,
-            { rowId, slot },
-            content.context,
-          );
-          if (utterance) {
-            void speakUtterance(utterance);
-          } else {
-            showToast(t('speech.missing'));
-          }
-        },
+        speakCell: (rowId, slot) =>
+          void speakUtterance(
+            getUtterance(content.table, content.view, { rowId, slot }, content.context),
+          ),
       },
-    [content, images, onAction, speakUtterance, t],
+    [content, images, onAction, speakUtterance],
   );
 }

@@ -1,42 +1,51 @@
-import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { DEVICE_KEY } from '@/hooks/query-keys';
+import type { Project } from '@/engine/configuration';
+import { getUtterance } from '@/engine/rows/row-fields';
+import { getActiveView } from '@/engine/scene/widget-state';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLocale } from '@/hooks/use-locale';
+import { useServices } from '@/hooks/use-services';
+import type { SpeakUtterance } from '@/hooks/use-speech';
 import type { AppWidgetData } from '@/hooks/use-widget-data';
-import type { ViewRows } from '@/hooks/use-view-rows';
+import { getWidgetLabels } from '@/locales/widget-labels';
+import { loadWidgetData } from '@/services/sync/widget-data';
 import type { RootStackParamList } from '@/types/navigation';
 
 /**
- * Selects the view and speaks the cell that the route's parameters name. It then clears them, so
+ * Selects the view and speaks the cell that the route's parameters name. It also clears them, so
  * that the same link works again.
  */
 export function useWidgetLink(
   { viewId, speakRowId, speakSlot }: RootStackParamList['WidgetDetail'],
+  project: Project,
   data: AppWidgetData,
-  rows: ViewRows | null,
+  speakUtterance: SpeakUtterance,
 ): void {
+  const services = useServices();
   const navigation = useAppNavigation();
-  // The widget can show a row from a background refresh that the app is still reading.
-  const isRowMissing =
-    speakRowId !== undefined && !data.table?.rows.some(({ id }) => id === speakRowId);
-  const isRowLoading = useIsFetching({ queryKey: DEVICE_KEY, predicate: () => isRowMissing }) > 0;
-  const isReady = !data.isPending && !isRowLoading;
+  const { language, locale } = useLocale();
 
-  const followLink = useEffectEvent(() => {
-    const view = data.widget.views.find(({ id }) => id === (viewId ?? data.view.id));
-    if (view && view.id !== data.view.id) {
+  const followLink = useEffectEvent(async () => {
+    navigation.setParams({ viewId: undefined, speakRowId: undefined, speakSlot: undefined });
+    // The tapped widget can show a background refresh that `data` does not have yet.
+    const { widget, state, table } = await loadWidgetData(services, project, data.widget);
+    const activeView = getActiveView(widget, state);
+    const view = widget.views.find(({ id }) => id === viewId) ?? activeView;
+    if (view !== activeView) {
       data.onAction({ type: 'selectView', viewId: view.id });
     }
-    if (view && speakRowId && speakSlot) {
-      rows?.speakCell(speakRowId, speakSlot, view);
+    if (speakRowId && speakSlot) {
+      const context = { now: data.now, locale, labels: getWidgetLabels(language) };
+      await speakUtterance(
+        table && getUtterance(table, view, { rowId: speakRowId, slot: speakSlot }, context),
+      );
     }
-    navigation.setParams({ viewId: undefined, speakRowId: undefined, speakSlot: undefined });
   });
 
   useEffect(() => {
-    if (isReady && (viewId || speakRowId)) {
-      followLink();
+    if (!data.isPending && (viewId || speakRowId)) {
+      followLink().catch(services.crashReporter.reportError);
     }
-  }, [isReady, viewId, speakRowId, speakSlot]);
+  }, [data.isPending, services.crashReporter, speakRowId, speakSlot, viewId]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -44,7 +44,15 @@ export function RowSheet({ project, rows, rowId, onClose }: RowSheetProps): Reac
   // A recurrence replaces the listed row's date. The fields show the date at the source.
   const sourceRow = table.rows.find(({ id }) => id === rowId);
   const listedRow = result.rows.find(({ id }) => id === rowId);
-  if (!sourceRow || !listedRow) {
+  const isRowMissing = !sourceRow || !listedRow;
+
+  useEffect(() => {
+    if (isRowMissing) {
+      onClose();
+    }
+  }, [isRowMissing, onClose]);
+
+  if (isRowMissing) {
     return null;
   }
   const { title } = formatRowTexts(listedRow, outline, view, context);

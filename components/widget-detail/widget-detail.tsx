@@ -17,6 +17,7 @@ import { type ListItem, listRowItems } from '@/engine/rows/row-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCompleteSnapshot } from '@/hooks/use-complete-snapshot';
 import { useRefreshStatus } from '@/hooks/use-refresh';
+import { useSpeech } from '@/hooks/use-speech';
 import { useTheme } from '@/hooks/use-theme';
 import { useViewRows } from '@/hooks/use-view-rows';
 import { useWidgetData } from '@/hooks/use-widget-data';
@@ -34,10 +35,11 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const data = useWidgetData(project, widget);
-  const rows = useViewRows(project, data);
+  const speakUtterance = useSpeech();
+  const rows = useViewRows(project, data, speakUtterance);
   const { refresh, isRefreshing } = useCompleteSnapshot(project, 'latest');
   const isOwnerSnapshot = useRefreshStatus(project.id).data?.isOwnerSnapshot;
-  useWidgetLink(params, data, rows);
+  useWidgetLink(params, project, data, speakUtterance);
 
   const listRef = useRef<FlatList<ListItem>>(null);
   const rowsOffsetRef = useRef(0);

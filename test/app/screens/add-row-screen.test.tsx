@@ -1,0 +1,128 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Table } from '@/engine/table/table';
+import { SourceError } from '@/services/sources/source-error';
+import { fillFields, pressButton } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/render-app';
+import { arrangeProject } from '@/test/support/render-editor';
+
+const TABLE: Table = {
+  columns: [
+    { name: 'Task', type: 'text' },
+    { name: 'Cost (est.)', type: 'number' },
+    { name: 'List', type: 'text', options: ['Home', 'Errands'] },
+    { name: 'Due', type: 'date' },
+  ],
+  rows: [],
+};
+const UNCONFIRMED_ERROR = new SourceError('unconfirmed', 'The append request timed out');
+
+async function openForm() {
+  const { services, project } = await arrangeProject({ table: TABLE });
+  await renderApp(services, { name: 'AddRow', params: { projectId: project.id } });
+  await screen.findByLabelText('Task');
+  return { source: services.source, appendRow: jest.spyOn(services.source, 'appendRow') };
+}
+
+test("adds the typed and chosen values, with today's date", async () => {
+  const { source } = await openForm();
+  fillFields({ Task: 'Refund', 'Cost (est.)': '12,50' });
+  await pressButton('Plus or minus: Cost (est.)');
+  await pressButton('Errands');
+
+  await pressButton('Add row');
+
+  expect(await screen.findByText('Row added')).toBeOnTheScreen();
+  expect(source.getTable().rows[0].cells).toEqual({
+    Task: 'Refund',
+    'Cost (est.)': -12.5,
+    List: 'Errands',
+    Due: '2027-01-09',
+  });
+});
+
+test('takes a date from the calendar', async () => {
+  const { source } = await openForm();
+  await pressButton(/^Due/);
+  fireEvent(screen.getByTestId('day-picker'), 'valueChange', {}, new Date(2027, 2, 14));
+
+  await pressButton('Add row');
+
+  await screen.findByText('Row added');
+  expect(source.getTable().rows[0].cells.Due).toBe('2027-03-14');
+});
+
+test.each([
+  [{ 'Cost (est.)': '1.2.3' }, 'Enter a number, such as 12.5.'],
+  [{}, 'Fill in at least one field.'],
+])('refuses %j with %p', async (values, expectedMessage) => {
+  const { appendRow } = await openForm();
+  fillFields(values);
+
+  await pressButton('Add row');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(appendRow).not.toHaveBeenCalled();
+});
+
+test('a double tap adds one row', async () => {
+  const { appendRow } = await openForm();
+  fillFields({ Task: 'Mop' });
+  const button = screen.getByRole('button', { name: 'Add row' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('Row added');
+  expect(appendRow).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['noAccess', /doesn't have permission/],
+  ['signInNeeded', 'Sign in to Google Sheets'],
+  ['unconfirmed', 'The row may have been added'],
+] as const)('keeps the typed text after the failure %s', async (code, expectedMessage) => {
+  const { source } = await openForm();
+  fillFields({ Task: 'Mop' });
+  source.failWith(code);
+
+  await pressButton('Add row');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Task')).toHaveDisplayValue('Mop');
+});
+
+test('repeats an unconfirmed append only after a check and a confirmation', async () => {
+  const { appendRow } = await openForm();
+  appendRow.mockRejectedValueOnce(UNCONFIRMED_ERROR);
+  fillFields({ Task: 'Mop' });
+  await pressButton('Add row');
+  await screen.findByText("The row isn't there yet");
+  await pressButton('Add row');
+  expect(appendRow).toHaveBeenCalledTimes(1);
+
+  await pressButton('Add it again');
+
+  await screen.findByText('Row added');
+  expect(appendRow).toHaveBeenCalledTimes(2);
+});
+
+test('cannot submit while offline', async () => {
+  await openForm();
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Add row' })).toBeDisabled();
+});
+
+test('asks before typed text is dropped', async () => {
+  await openForm();
+  fillFields({ Task: 'Mop' });
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
