@@ -56,10 +56,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// BottomTabView sets state from its own timer after mounting, which no test can wrap in `act`.
+// These set state from their own timers after mounting, which no test can wrap in `act`.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (message, ...args) => {
-  if (!(String(message).includes('not wrapped in act') && args[0] === 'BottomTabView')) {
+  if (!(
+    String(message).includes('not wrapped in act') && TIMER_DRIVEN_COMPONENTS.includes(args[0])
+  )) {
     logError(message, ...args);
   }
 };
