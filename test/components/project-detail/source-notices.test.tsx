@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+
+import { SourceError } from '@/services/sources/source-error';
+import { refreshProject } from '@/services/sync/refresh-project';
+import { pressButton } from '@/test/support/interactions';
+import { createCollaborator } from '@/test/support/project-devices';
+import {
+  addAppServices,
+  createProjectOwner,
+  renderProjectDetail,
+} from '@/test/support/render-project';
+import { createMapping, createView, createWidget } from '@/test/factories/configuration';
+
+const SUMMARY = '3 rows · updated 09:41 · every 30 min';
+
+async function openLoadedProject() {
+  const mappings = [createMapping('title', 'Task'), createMapping('checkbox', 'Done', 'checkbox')];
+  const owner = await createProjectOwner({
+    widgets: [createWidget({ views: [createView({ mappings })] })],
+  });
+  await renderProjectDetail(owner);
+  await screen.findByText(SUMMARY);
+  return owner.services.source;
+}
+
+async function startSlowRefresh() {
+  jest.spyOn(await openLoadedProject(), 'fetchRows').mockImplementation((_location, options) => {
+    options?.onProgress?.(1200);
+    return new Promise((_resolve, reject) => {
+      options?.signal?.addEventListener('abort', () =>
+        reject(new SourceError('cancelled', 'The signal was aborted')),
+      );
+    });
+  });
+  await pressButton('Refresh data');
+}
+
+test('a refresh shows its progress', async () => {
+  await startSlowRefresh();
+
+  expect(await screen.findByText('Refreshing… 1,200 rows so far')).toBeOnTheScreen();
+});
+
+test('a cancelled refresh keeps the data and reports no problem', async () => {
+  await startSlowRefresh();
+
+  await pressButton('Cancel refresh');
+
+  expect(await screen.findByText(SUMMARY)).toBeOnTheScreen();
+  expect(screen.queryByText("Couldn't update")).toBeNull();
+});
+
+test.each([
+  ['signInNeeded', /until you sign in to Google Sheets/, 'Sign in'],
+  ['noAccess', /No access to the source/, 'Use another account'],
+  ['notFound', /moved or deleted/, 'Choose another sheet'],
+  ['tooLarge', /10,000 rows/, 'Open in Google Sheets'],
+  ['rateLimited', /limiting requests/, 'Try again'],
+  ['unavailable', /Can't reach the source/, 'Try again'],
+] as const)('the failure %s is explained, with its action', async (cause, message, actionName) => {
+  (await openLoadedProject()).failWith(cause);
+
+  await pressButton('Refresh data');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: actionName })).toBeOnTheScreen();
+});
+
+test('a collaborator whom the provider refuses is told to ask the owner', async () => {
+  const editor = addAppServices(await createCollaborator(await createProjectOwner(), 'editor'));
+  editor.services.source.failWith('noAccess');
+
+  await renderProjectDetail(editor);
+
+  expect(await screen.findByText('Ask owner for source access')).toBeOnTheScreen();
+});
+
+test('a source beyond the background limit says that it reloads when the app opens', async () => {
+  const owner = await createProjectOwner();
+  await refreshProject(owner.services, owner.projectId, { mode: 'background', maxCellCount: 1 });
+
+  await renderProjectDetail(owner);
+
+  expect(await screen.findByText(/reloads when the app opens/)).toBeOnTheScreen();
+});
+
+describe('a toggle that could not be sent', () => {
+  async function queueToggle() {
+    const source = await openLoadedProject();
+    source.failWith('timeout');
+    await pressButton('Tick Buy milk');
+    return source;
+  }
+
+  test('is shown as pending', async () => {
+    await queueToggle();
+
+    expect(
+      await screen.findByText('1 tick is waiting to be sent to Google Sheets.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the reason when it is refused later', async () => {
+    const source = await queueToggle();
+    await screen.findByText(/1 tick is waiting/);
+    source.failWith(null);
+    source.setTable({ ...source.getTable(), rows: [] });
+
+    await pressButton('Refresh data');
+
+    expect(await screen.findByText(/That row was changed or removed/)).toBeOnTheScreen();
+  });
+});
