@@ -19,7 +19,7 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 /** Days up to this far from today are named relative to it. */
-export const NEAR_DAY_COUNT = 6;
+const NEAR_DAY_COUNT = 6;
 
 // Constructing a formatter costs far more than building a whole scene. A formatter keeps the time
 // zone of its construction, so these work in UTC and stay right when the device's zone changes.

@@ -16,7 +16,7 @@ export type GaugeTexts = Record<'percent' | 'value' | 'max' | 'remaining', strin
 /** A gauge that is not full never rounds up to 100%. */
 const MAX_INCOMPLETE_FRACTION = 0.99;
 
-export function getGaugeFraction(value: number, max: number): number {
+function getGaugeFraction(value: number, max: number): number {
   return max > 0 ? clampNumber(value / max, 0, 1) : 0;
 }
 

@@ -59,7 +59,7 @@ export function countDaysBetween(startDay: string, endDay: string): number {
 }
 
 /** Monday is 0 and Sunday is 6. */
-export function getWeekdayIndex(day: string): number {
+function getWeekdayIndex(day: string): number {
   return (new Date(day).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
 }
 
