@@ -60,7 +60,8 @@ export interface SourceClient {
   append<Body>(request: SourceRequest): Promise<Body>;
 }
 
-function isOutcomeUnknown(error: unknown): boolean {
+/** Whether the failed request may have taken effect. */
+export function isOutcomeUnknown(error: unknown): boolean {
   const isServerError =
     error instanceof SourceResponseError && error.status >= 500 && error.code === 'unavailable';
   return isServerError || error instanceof NoResponseError;

@@ -28,7 +28,7 @@ export type SourceLocation = Pick<ProjectConfiguration, 'sourceRef' | 'sheetId' 
 
 export interface RequestLimits {
   readonly signal?: AbortSignal;
-  /** Epoch milliseconds. No request or retry delay extends beyond it. */
+  /** Epoch milliseconds. Only a token refresh that has started extends beyond it. */
   readonly deadline?: number;
 }
 
@@ -71,6 +71,7 @@ export interface SourceProvider {
   getFileByLink?(link: string): Promise<SourceFile>;
   listSheets(sourceRef: string): Promise<SourceSheet[]>;
   fetchRows(location: SourceLocation, options?: FetchRowsOptions): Promise<Table>;
+  /** Rejects with `unconfirmed` while an earlier attempt's table may exist but cannot be found. */
   createTemplateTable(request: TemplateTableRequest): Promise<CreatedTable>;
   /** Idempotent. Writes nothing when the row is missing or ambiguous, or the cell is computed. */
   updateCell(location: SourceLocation, update: CellUpdate, limits?: RequestLimits): Promise<void>;

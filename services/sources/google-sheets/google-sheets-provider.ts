@@ -5,7 +5,7 @@ import {
   listGoogleSheets,
 } from '@/services/sources/google-sheets/google-files';
 import { readGooglePages } from '@/services/sources/google-sheets/google-pages';
-import { createGoogleTemplate } from '@/services/sources/google-sheets/google-template';
+import { createTemplateOperation } from '@/services/sources/google-sheets/google-template';
 import { insertGoogleRow, writeGoogleCell } from '@/services/sources/google-sheets/google-writes';
 import type { SourceProvider } from '@/services/sources/source-provider';
 import { createRowOperations } from '@/services/sources/spreadsheet/row-operations';
@@ -19,7 +19,7 @@ export function createGoogleSheetsProvider(platform: PlatformServices): SourcePr
     listFiles: (request) => listGoogleFiles(api, request),
     getFileByLink: (link) => getGoogleFileByLink(api, link),
     listSheets: (sourceRef) => listGoogleSheets(api, sourceRef),
-    createTemplateTable: (request) => createGoogleTemplate(api, request),
+    createTemplateTable: createTemplateOperation(api),
     getSourceUrl: async ({ sourceRef, sheetId }) =>
       `${DOCUMENT_URL}/${encodeURIComponent(sourceRef)}/edit#gid=${encodeURIComponent(sheetId)}`,
     ...createRowOperations(platform, {

@@ -15,8 +15,8 @@ import {
 } from '@/services/sources/google-sheets/google-files';
 import { SourceResponseError } from '@/services/sources/source-error';
 import type {
-  CreatedTable,
   SourceFile,
+  SourceProvider,
   TemplateTableRequest,
 } from '@/services/sources/source-provider';
 import {
@@ -24,6 +24,7 @@ import {
   getTemplateFormula,
   getTemplateValue,
 } from '@/services/sources/spreadsheet/template-cells';
+import { deduplicateFileCreation } from '@/services/sources/template-attempts';
 
 const MAX_SHEET_ID = 2 ** 31 - 1;
 const EARLIER_ATTEMPT_SEARCH_SIZE = 3;
@@ -85,10 +86,10 @@ function createSheet(table: TemplateTable, sheetId: number): object {
 
 async function findEarlierAttempt(
   api: GoogleApi,
-  title: string,
-  sheetId: number,
+  { table, idempotencyKey }: TemplateTableRequest,
 ): Promise<SourceFile | null> {
-  const terms = [`name = ${quoteDriveString(title)}`, "'me' in owners"];
+  const sheetId = deriveSheetId(idempotencyKey);
+  const terms = [`name = ${quoteDriveString(table.title)}`, "'me' in owners"];
   const parameters = { orderBy: 'createdTime desc', pageSize: EARLIER_ATTEMPT_SEARCH_SIZE };
   for (const file of (await searchSpreadsheets(api, terms, parameters)).files) {
     const sheets = await listGoogleSheets(api, file.sourceRef);
@@ -101,38 +102,38 @@ async function findEarlierAttempt(
 
 async function createSpreadsheet(
   { platform, client }: GoogleApi,
-  table: TemplateTable,
-  sheetId: number,
+  { table, idempotencyKey }: TemplateTableRequest,
 ): Promise<SourceFile> {
-  function sendRequest(locale?: string): Promise<Spreadsheet> {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  function sendRequest(region?: { locale: string; timeZone: string }): Promise<Spreadsheet> {
     return client.write({
       method: 'POST',
       url: platform.endpoints.gsheets.sheetsUrl,
       params: { fields: 'spreadsheetId' },
       data: {
-        properties: { title: table.title, locale, timeZone },
-        sheets: [createSheet(table, sheetId)],
+        properties: { title: table.title, ...region },
+        sheets: [createSheet(table, deriveSheetId(idempotencyKey))],
       },
     });
   }
 
-  const { spreadsheetId } = await sendRequest(platform.locale.replace(/-/g, '_')).catch(
-    (error: unknown) => {
-      // Sheets supports fewer locales than a phone does, and publishes no list of them.
-      const isRejected = error instanceof SourceResponseError && error.status === 400;
-      return isRejected ? sendRequest() : Promise.reject(error);
-    },
-  );
+  const locale = platform.locale.replace(/-/g, '_');
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { spreadsheetId } = await sendRequest({ locale, timeZone }).catch((error: unknown) => {
+    // Sheets publishes no list of the locales and time zones that it supports.
+    const isRejected = error instanceof SourceResponseError && error.status === 400;
+    return isRejected ? sendRequest() : Promise.reject(error);
+  });
   return { sourceRef: spreadsheetId, name: table.title, modifiedAt: null };
 }
 
-export async function createGoogleTemplate(
-  api: GoogleApi,
-  { table, idempotencyKey }: TemplateTableRequest,
-): Promise<CreatedTable> {
-  const sheetId = deriveSheetId(idempotencyKey);
-  const earlierFile = await findEarlierAttempt(api, table.title, sheetId);
-  const file = earlierFile ?? (await createSpreadsheet(api, table, sheetId));
-  return { file, sheet: { sheetId: String(sheetId), name: table.sheetName } };
+export function createTemplateOperation(api: GoogleApi): SourceProvider['createTemplateTable'] {
+  const findOrCreateFile = deduplicateFileCreation(api.platform.clock, {
+    findFile: (request) => findEarlierAttempt(api, request),
+    createFile: (request) => createSpreadsheet(api, request),
+  });
+  return async (request) => {
+    const sheetId = String(deriveSheetId(request.idempotencyKey));
+    const file = await findOrCreateFile(request);
+    return { file, sheet: { sheetId, name: request.table.sheetName } };
+  };
 }

@@ -11,6 +11,7 @@ import type { NotionDatabase } from '@/services/sources/notion/notion-types';
 import { getCurrencyFormatName } from '@/services/sources/notion/number-formats';
 import { getPlainText } from '@/services/sources/notion/read-property';
 import { createPageProperties, createRichText } from '@/services/sources/notion/write-properties';
+import { hasSourceErrorCode } from '@/services/sources/source-error';
 import type { TemplateTableRequest } from '@/services/sources/source-provider';
 
 function formatReference(column: string): string {
@@ -52,16 +53,23 @@ function getDescription({ idempotencyKey }: TemplateTableRequest): string {
   return `Pinrow ${idempotencyKey}`;
 }
 
-/** Finds the database of an attempt whose response was lost. */
-async function findDatabase(
+/** Search can still list a database that was deleted or is no longer shared. */
+function ignoreUnreadableDatabase(error: unknown): null {
+  if (hasSourceErrorCode(error, 'notFound') || hasSourceErrorCode(error, 'noAccess')) {
+    return null;
+  }
+  throw error;
+}
+
+export async function findTemplateDatabase(
   api: NotionApi,
   request: TemplateTableRequest,
 ): Promise<NotionDatabase | null> {
   const { items } = await api.searchDataSources(request.table.title, null);
   const candidates = items.filter(({ title }) => getPlainText(title) === request.table.title);
   for (const { parent } of candidates) {
-    const database = await api.getDatabase(parent.database_id);
-    if (getPlainText(database.description) === getDescription(request)) {
+    const database = await api.getDatabase(parent.database_id).catch(ignoreUnreadableDatabase);
+    if (database && getPlainText(database.description) === getDescription(request)) {
       return database;
     }
   }
@@ -69,14 +77,10 @@ async function findDatabase(
 }
 
 /** The new database appears among the user's private pages. */
-export async function findOrCreateDatabase(
+export function createTemplateDatabase(
   api: NotionApi,
   request: TemplateTableRequest,
 ): Promise<NotionDatabase> {
-  const existingDatabase = await findDatabase(api, request);
-  if (existingDatabase) {
-    return existingDatabase;
-  }
   const { table } = request;
   const properties = table.columns.map((column) => [
     column.name,

@@ -1,7 +1,8 @@
 import { resolveFieldValues } from '@/services/sources/database/field-values';
 import {
   addExampleRows,
-  findOrCreateDatabase,
+  createTemplateDatabase,
+  findTemplateDatabase,
 } from '@/services/sources/notion/create-notion-table';
 import { fetchNotionRows, readPageCells } from '@/services/sources/notion/fetch-notion-rows';
 import { createNotionApi } from '@/services/sources/notion/notion-api';
@@ -15,12 +16,9 @@ import type {
   SourceFile,
   SourceProvider,
   SourceSheet,
-  TemplateTableRequest,
 } from '@/services/sources/source-provider';
+import { deduplicateFileCreation } from '@/services/sources/template-attempts';
 import type { PlatformServices } from '@/services/widget-services';
-
-/** Notion states no indexing time, so this is an estimate. */
-const SEARCH_INDEX_DELAY_MS = 10_000;
 
 function describeFile(sourceRef: string, source: NotionDatabase | NotionDataSource): SourceFile {
   return { sourceRef, name: getPlainText(source.title), modifiedAt: source.last_edited_time };
@@ -33,23 +31,10 @@ function getSheets(database: NotionDatabase): SourceSheet[] {
 /** A file is a database, a sheet is one of its data sources, and a row is a page. */
 export function createNotionProvider(platform: PlatformServices): SourceProvider {
   const api = createNotionApi(platform);
-  // Notion's search lags, so it may not find the database of an attempt that has only just failed.
-  // Null marks an attempt that got no database back, but may have created one.
-  const databasesByIdempotencyKey = new Map<string, NotionDatabase | null>();
-
-  async function getTemplateDatabase(request: TemplateTableRequest): Promise<NotionDatabase> {
-    const knownDatabase = databasesByIdempotencyKey.get(request.idempotencyKey);
-    if (knownDatabase) {
-      return knownDatabase;
-    }
-    if (knownDatabase === null) {
-      await platform.clock.sleep(SEARCH_INDEX_DELAY_MS);
-    }
-    databasesByIdempotencyKey.set(request.idempotencyKey, null);
-    const database = await findOrCreateDatabase(api, request);
-    databasesByIdempotencyKey.set(request.idempotencyKey, database);
-    return database;
-  }
+  const findOrCreateDatabase = deduplicateFileCreation(platform.clock, {
+    findFile: (request) => findTemplateDatabase(api, request),
+    createFile: (request) => createTemplateDatabase(api, request),
+  });
 
   /** Search finds only data sources. A database that has just one shares its title. */
   async function describeDatabase(
@@ -94,7 +79,7 @@ export function createNotionProvider(platform: PlatformServices): SourceProvider
       fetchNotionRows(api, sheetId, options, platform.locale),
 
     createTemplateTable: async (request) => {
-      const database = await getTemplateDatabase(request);
+      const database = await findOrCreateDatabase(request);
       const [sheet] = getSheets(database);
       await addExampleRows(api, sheet.sheetId, request.table);
       return { file: describeFile(database.id, database), sheet };

@@ -1,4 +1,6 @@
 import { PROVIDERS } from '@/constants/providers';
+import type { FaultEffect } from '@/dev/provider-servers/traffic';
+import type { Provider } from '@/engine/configuration';
 import { TEMPLATE_KEYS, type TemplateKey } from '@/engine/templates/build-template';
 import {
   createTemplateRequest,
@@ -15,20 +17,20 @@ const CREATE_REQUESTS = {
   airtable: { method: 'POST', pathIncludes: '/tables' },
 };
 
-describe.each(PROVIDERS)('%s', (provider) => {
-  async function prepareTemplate(key: TemplateKey) {
-    const sheet = await openSheet(provider, [['Name']]);
-    const request = createTemplateRequest(
-      key,
-      provider === 'airtable' ? sheet.location.sourceRef : null,
-    );
-    const countNewTables = async () =>
-      (await sheet.control.listFiles(sheet.account)).flatMap((file) => file.sheets).length - 1;
-    return { ...sheet, request, countNewTables };
-  }
+async function prepareTemplate(provider: Provider, key: TemplateKey) {
+  const sheet = await openSheet(provider, [['Name']]);
+  const request = createTemplateRequest(
+    key,
+    provider === 'airtable' ? sheet.location.sourceRef : null,
+  );
+  const countNewTables = async () =>
+    (await sheet.control.listFiles(sheet.account)).flatMap((file) => file.sheets).length - 1;
+  return { ...sheet, request, countNewTables };
+}
 
+describe.each(PROVIDERS)('%s', (provider) => {
   test.each(TEMPLATE_KEYS)('reads back the columns and rows of %s', async (key) => {
-    const { request, source } = await prepareTemplate(key);
+    const { request, source } = await prepareTemplate(provider, key);
 
     const table = await source.fetchRows(getLocation(await source.createTemplateTable(request)));
 
@@ -44,7 +46,7 @@ describe.each(PROVIDERS)('%s', (provider) => {
   ])(
     'computes the formulas of an appended holding with price $price',
     async ({ price, expectedResults }) => {
-      const { request, source } = await prepareTemplate('stockPortfolio');
+      const { request, source } = await prepareTemplate(provider, 'stockPortfolio');
       const location = getLocation(await source.createTemplateTable(request));
       const names = request.table.columns.map(({ name }) => name);
 
@@ -59,7 +61,10 @@ describe.each(PROVIDERS)('%s', (provider) => {
   );
 
   test('creates no second table when a lost response is retried', async () => {
-    const { countNewTables, injectFault, request, source } = await prepareTemplate('toDoList');
+    const { countNewTables, injectFault, request, source } = await prepareTemplate(
+      provider,
+      'toDoList',
+    );
     await injectFault({ ...CREATE_REQUESTS[provider], effect: { kind: 'lostResponse' } });
     await expect(source.createTemplateTable(request)).rejects.toMatchObject({
       code: 'unavailable',
@@ -74,7 +79,10 @@ describe.each(PROVIDERS)('%s', (provider) => {
   });
 
   test('leaves an earlier table of the same name unchanged', async () => {
-    const { control, countNewTables, request, source } = await prepareTemplate('toDoList');
+    const { control, countNewTables, request, source } = await prepareTemplate(
+      provider,
+      'toDoList',
+    );
     const earlier = getLocation(await source.createTemplateTable(request));
     await control.setCell({ ...earlier, rowIndex: 1, columnIndex: 0, cell: 'My own task' });
 
@@ -82,5 +90,55 @@ describe.each(PROVIDERS)('%s', (provider) => {
 
     expect(await countNewTables()).toBe(2);
     expect((await control.readCells(earlier))[1][0]).toBe('My own task');
+  });
+});
+
+describe.each([
+  { provider: 'gsheets', searchPath: '/files', body: { files: [] } },
+  { provider: 'notion', searchPath: '/search', body: { results: [], next_cursor: null } },
+] as const)('$provider, while its search finds nothing', ({ provider, searchPath, body }) => {
+  async function prepareRetry(createEffect: FaultEffect) {
+    const template = await prepareTemplate(provider, 'toDoList');
+    const emptySearch = { kind: 'status', status: 200, body } as const;
+    await template.injectFault({ pathIncludes: searchPath, effect: emptySearch, count: 2 });
+    await template.injectFault({ ...CREATE_REQUESTS[provider], effect: createEffect });
+    const createTable = () => template.source.createTemplateTable(template.request);
+    await Promise.allSettled([createTable()]);
+    return { ...template, createTable };
+  }
+
+  test('reuses the table of a confirmed request', async () => {
+    const { countNewTables, createTable } = await prepareRetry({ kind: 'delay', durationMs: 0 });
+
+    await createTable();
+
+    expect(await countNewTables()).toBe(1);
+  });
+
+  test('refuses to create again after a lost response', async () => {
+    const { countNewTables, createTable } = await prepareRetry({ kind: 'lostResponse' });
+
+    await expect(createTable()).rejects.toMatchObject({ code: 'unconfirmed' });
+    expect(await countNewTables()).toBe(1);
+  });
+
+  test('creates again five minutes after a server error', async () => {
+    const { countNewTables, createTable, platform } = await prepareRetry({
+      kind: 'status',
+      status: 503,
+    });
+    await platform.clock.sleep(5 * 60_000);
+
+    await createTable();
+
+    expect(await countNewTables()).toBe(1);
+  });
+
+  test('creates again at once after a refused request', async () => {
+    const { countNewTables, createTable } = await prepareRetry({ kind: 'status', status: 403 });
+
+    await createTable();
+
+    expect(await countNewTables()).toBe(1);
   });
 });
