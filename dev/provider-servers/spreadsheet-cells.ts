@@ -1,12 +1,10 @@
 import type { StoredCell } from '@/dev/provider-servers/store';
 import { memoize } from '@/engine/table/memoize';
-import { evaluateFormula } from '@/engine/templates/template-formula';
-import type { TemplateFormula } from '@/engine/templates/template-table';
+import { evaluateFormula, parseFormula } from '@/engine/templates/template-formula';
 import { parseColumnLetters } from '@/services/sources/spreadsheet/a1-notation';
 
-const OPERATORS = ['*', '-', '(', ')'] as const;
 const TEMPLATE_FORMULA_PATTERN = /^=IF\(COUNT\([^)]*\)=\d+[,;](.+)[,;]NA\(\)\)$/;
-const CELL_ADDRESS_PATTERN = /\b([A-Z]{1,2})\d+\b/g;
+const CELL_ADDRESS_PATTERN = /(?<!:)\b([A-Z]{1,2})\d+\b(?!:)/g;
 
 const getNumberFormatter = memoize(
   (digitCount: number) =>
@@ -16,7 +14,7 @@ const getNumberFormatter = memoize(
     }),
 );
 
-/** The fakes read every cell address in a formula as a cell of the formula's own row. */
+/** The fakes read every cell address outside a range as a cell of the formula's own row. */
 export function replaceAddresses(
   formula: string,
   getAddress: (columnIndex: number) => string,
@@ -32,10 +30,7 @@ export function computeCell(cell: StoredCell, rowCells: readonly StoredCell[]): 
   if (expression === undefined) {
     return cell;
   }
-  const tokens = replaceAddresses(expression, String).match(/\d+|\S/g) ?? [];
-  const formula: TemplateFormula = tokens.map(
-    (token) => OPERATORS.find((operator) => operator === token) ?? { column: token },
-  );
+  const formula = parseFormula(replaceAddresses(expression, String), /(\d+)/);
   const valuesByIndex = Object.fromEntries(rowCells.map(({ value }, index) => [index, value]));
   const value = evaluateFormula(formula, valuesByIndex);
   return { ...cell, value, error: value === null ? '#N/A' : undefined };

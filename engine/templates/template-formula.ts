@@ -1,5 +1,6 @@
-import type { CellValue } from '@/engine/table/table';
 import type { TemplateColumn, TemplateFormula } from '@/engine/templates/template-table';
+
+const OPERATORS = ['*', '-', '(', ')'] as const;
 
 export function getColumnFormula(column: TemplateColumn): TemplateFormula | null {
   return column.type === 'currency' ? (column.formula ?? null) : null;
@@ -20,10 +21,21 @@ export function formatFormula(
     .join('');
 }
 
+/** The inverse of `formatFormula`. `referencePattern` captures the column of one reference. */
+export function parseFormula(expression: string, referencePattern: RegExp): TemplateFormula {
+  return expression.split(referencePattern).flatMap((part, index): TemplateFormula => {
+    // `split` puts each capture at an odd index.
+    if (index % 2 === 1) {
+      return [{ column: part }];
+    }
+    return [...part].flatMap((character) => OPERATORS.filter((operator) => operator === character));
+  });
+}
+
 /** Returns null unless every operand in `cells` is a number. */
 export function evaluateFormula(
   formula: TemplateFormula,
-  cells: Readonly<Record<string, CellValue>>,
+  cells: Readonly<Record<string, unknown>>,
 ): number | null {
   const tokens = [...formula];
 

@@ -169,6 +169,12 @@ function addSchemaRoutes(app: Hono, store: ProviderStore): void {
     return context.json(serializeTable(table));
   });
 
+  app.patch('/v0/meta/bases/:baseId/tables/:tableId', async (context) => {
+    const table = openTable(store, context, 'schema.bases:write');
+    table.description = (await context.req.json<TableRequest>()).description;
+    return context.json(serializeTable(table));
+  });
+
   app.post('/v0/meta/bases/:baseId/tables/:tableId/fields', async (context) => {
     const table = openTable(store, context, 'schema.bases:write');
     return context.json(serializeField(addField(table, await context.req.json())));

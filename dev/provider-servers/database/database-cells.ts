@@ -1,9 +1,6 @@
 import type { StoredColumn, StoredRow, StoredSheet } from '@/dev/provider-servers/store';
 import type { CellValue } from '@/engine/table/table';
-import { evaluateFormula } from '@/engine/templates/template-formula';
-import type { TemplateFormula } from '@/engine/templates/template-table';
-
-const OPERATORS = ['*', '-', '(', ')'] as const;
+import { evaluateFormula, parseFormula } from '@/engine/templates/template-formula';
 
 export interface FormulaSyntax {
   /** Captures the `guard` that tests for blank cells, and the `arithmetic`. */
@@ -28,16 +25,6 @@ export function writeValues(
   );
 }
 
-/** `split` puts each captured column name at an odd index. */
-function parseArithmetic(expression: string, referencePattern: RegExp): TemplateFormula {
-  return expression.split(referencePattern).flatMap((part, index): TemplateFormula => {
-    if (index % 2 === 1) {
-      return [{ column: part }];
-    }
-    return [...part].flatMap((character) => OPERATORS.filter((operator) => operator === character));
-  });
-}
-
 /**
  * Computes the templates' formulas; any other formula keeps its stored value. As at the real
  * providers, a blank operand counts as zero unless the formula's guard tests it.
@@ -60,6 +47,6 @@ export function computeFormula(
     return { value: null, isError: true };
   }
   const operands = Object.fromEntries([...values].map(([name, value]) => [name, value ?? 0]));
-  const value = evaluateFormula(parseArithmetic(parts.arithmetic, referencePattern), operands);
+  const value = evaluateFormula(parseFormula(parts.arithmetic, referencePattern), operands);
   return { value, isError: value === null };
 }

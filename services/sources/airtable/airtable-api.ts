@@ -39,6 +39,7 @@ export interface AirtableApi {
   listBases(offset?: string): Promise<{ bases: readonly AirtableBase[]; offset?: string }>;
   listTables(baseId: string, limits?: RequestLimits): Promise<readonly TableSchema[]>;
   createTable(baseId: string, table: object): Promise<TableSchema>;
+  updateDescription(location: TableLocation, description: string): Promise<TableSchema>;
   createField(location: TableLocation, field: object): Promise<FieldSchema>;
   listRecords(
     location: TableLocation,
@@ -79,6 +80,11 @@ export function createAirtableApi(platform: PlatformServices): AirtableApi {
 
     createTable: (baseId, data) =>
       client.write({ method: 'POST', url: getUrl('meta', 'bases', baseId, 'tables'), data }),
+
+    updateDescription: ({ sourceRef, sheetId }, description) => {
+      const url = getUrl('meta', 'bases', sourceRef, 'tables', sheetId);
+      return client.write({ method: 'PATCH', url, data: { description } });
+    },
 
     createField: ({ sourceRef, sheetId }, data) => {
       const url = getUrl('meta', 'bases', sourceRef, 'tables', sheetId, 'fields');

@@ -1,4 +1,3 @@
-import { foldAccents } from '@/engine/table/fold-text';
 import { createAirtableApi } from '@/services/sources/airtable/airtable-api';
 import { runWithFields } from '@/services/sources/airtable/airtable-schema';
 import { createAirtableTable } from '@/services/sources/airtable/create-airtable-table';
@@ -6,6 +5,7 @@ import { fetchAirtableRows } from '@/services/sources/airtable/fetch-airtable-ro
 import { readField } from '@/services/sources/airtable/read-field';
 import { createRecordFields } from '@/services/sources/airtable/write-fields';
 import { resolveFieldValues } from '@/services/sources/database/field-values';
+import { filterFilesByName } from '@/services/sources/filter-files';
 import { SourceError } from '@/services/sources/source-error';
 import type {
   NewCell,
@@ -60,11 +60,7 @@ export function createAirtableProvider(platform: PlatformServices): SourceProvid
 
   return {
     // Airtable has no search, and one of its pages holds 1,000 bases.
-    listFiles: async ({ query }) => {
-      const bases = await listAllBases();
-      const files = bases.filter(({ name }) => foldAccents(name).includes(foldAccents(query)));
-      return { files, nextCursor: null };
-    },
+    listFiles: async ({ query }) => filterFilesByName(await listAllBases(), query),
 
     listSheets: async (sourceRef) => {
       const tables = await api.listTables(sourceRef);

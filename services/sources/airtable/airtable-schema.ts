@@ -3,6 +3,7 @@ import { hashText } from '@/engine/table/hash-text';
 import type { AirtableApi, TableLocation } from '@/services/sources/airtable/airtable-api';
 import type { FieldSchema } from '@/services/sources/airtable/airtable-types';
 import { type AirtableField, describeFields } from '@/services/sources/airtable/field-types';
+import { getAllFields } from '@/services/sources/airtable/local-formulas';
 import { SourceError, SourceResponseError } from '@/services/sources/source-error';
 import type { RequestLimits } from '@/services/sources/source-provider';
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
@@ -65,10 +66,10 @@ async function fetchFields(
   if (!table) {
     throw new SourceError('notFound', `The base has no table with id ${location.sheetId}`);
   }
-  const schema: CachedSchema = { fetchedAt: clock.getNow().getTime(), fields: table.fields };
+  const schema: CachedSchema = { fetchedAt: clock.getNow().getTime(), fields: getAllFields(table) };
   // A full disk costs only the cache.
   await Promise.allSettled([writeStoredFile(fileStorage, getSchemaFile(location), schema)]);
-  return table.fields;
+  return schema.fields;
 }
 
 /**

@@ -1,5 +1,7 @@
 // The parts of Airtable's responses that Pinrow reads.
 
+import type { TemplateFormula } from '@/engine/templates/template-table';
+
 export interface FieldType {
   readonly type: string;
   readonly options?: {
@@ -17,6 +19,8 @@ export interface FieldType {
 export interface FieldSchema extends FieldType {
   readonly id: string;
   readonly name: string;
+  /** Marks a field that only Pinrow has; see local-formulas.ts. Its operands are field ids. */
+  readonly localFormula?: TemplateFormula;
 }
 
 export interface TableSchema {

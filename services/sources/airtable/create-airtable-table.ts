@@ -14,8 +14,10 @@ import type {
 import type { AirtableApi, TableLocation } from '@/services/sources/airtable/airtable-api';
 import type { TableSchema } from '@/services/sources/airtable/airtable-types';
 import { describeFields } from '@/services/sources/airtable/field-types';
+import { formatFormulaLine, getAllFields } from '@/services/sources/airtable/local-formulas';
 import { createRecordFields } from '@/services/sources/airtable/write-fields';
 import { getExampleValues } from '@/services/sources/database/field-values';
+import { SourceResponseError } from '@/services/sources/source-error';
 import type { SourceSheet, TemplateTableRequest } from '@/services/sources/source-provider';
 
 const MAX_BATCH_SIZE = 10;
@@ -54,9 +56,45 @@ function createFieldSchema(column: TemplateColumn, { currency }: TemplateTable):
     case 'number':
       return { name, type: 'number', options: { precision: column.decimalCount } };
     case 'currency':
-      return column.formula
-        ? { name, type: 'formula', options: { formula: createExpression(column.formula) } }
-        : { name, type: 'currency', options: { precision: 2, symbol: currency.symbol } };
+      return { name, type: 'currency', options: { precision: 2, symbol: currency.symbol } };
+  }
+}
+
+/** Resolves to false when Airtable refuses the field. */
+async function createFormulaField(
+  api: AirtableApi,
+  location: TableLocation,
+  name: string,
+  formula: TemplateFormula,
+): Promise<boolean> {
+  try {
+    const options = { formula: createExpression(formula) };
+    await api.createField(location, { name, type: 'formula', options });
+    return true;
+  } catch (error) {
+    if (error instanceof SourceResponseError && error.status === 422) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+async function addFormulas(
+  api: AirtableApi,
+  location: TableLocation,
+  schema: TableSchema,
+  columns: TemplateTable['columns'],
+): Promise<void> {
+  const fields = getAllFields(schema);
+  const formulaLines: string[] = [];
+  for (const column of columns.filter(({ name }) => !findColumn(fields, name))) {
+    const formula = getColumnFormula(column);
+    if (formula && !(await createFormulaField(api, location, column.name, formula))) {
+      formulaLines.push(formatFormulaLine(column.name, formula, fields));
+    }
+  }
+  if (formulaLines.length > 0) {
+    await api.updateDescription(location, [schema.description, ...formulaLines].join('\n'));
   }
 }
 
@@ -81,7 +119,7 @@ export async function createAirtableTable(
 ): Promise<SourceSheet> {
   const description = `Pinrow ${idempotencyKey}`;
   const tables = await api.listTables(baseId);
-  const existingSchema = tables.find((schema) => schema.description === description);
+  const existingSchema = tables.find((schema) => schema.description?.startsWith(description));
   // Airtable accepts a formula only as a field that is added to an existing table.
   const plainColumns = table.columns.filter((column) => getColumnFormula(column) === null);
   const schema =
@@ -96,9 +134,7 @@ export async function createAirtableTable(
     }));
 
   const location = { sourceRef: baseId, sheetId: schema.id };
-  for (const column of table.columns.filter(({ name }) => !findColumn(schema.fields, name))) {
-    await api.createField(location, createFieldSchema(column, table));
-  }
+  await addFormulas(api, location, schema, table.columns);
   const existingPage =
     existingSchema && (await api.listRecords(location, { fields: [schema.fields[0].id] }));
   await addExampleRows(api, location, schema, table.rows.slice(existingPage?.records.length));

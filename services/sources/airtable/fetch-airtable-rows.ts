@@ -8,6 +8,7 @@ import type {
 import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
 import type { RecordPage } from '@/services/sources/airtable/airtable-types';
 import { type AirtableField, getValueType } from '@/services/sources/airtable/field-types';
+import { getFieldValue, getRequiredFieldIds } from '@/services/sources/airtable/local-formulas';
 import { readField } from '@/services/sources/airtable/read-field';
 import { createTextCell } from '@/services/sources/database/database-cells';
 import { buildTable, selectFields } from '@/services/sources/database/database-field';
@@ -50,20 +51,24 @@ async function fetchRecords(
   api: AirtableApi,
   request: RowsRequest,
   fields: readonly AirtableField[],
+  allFields: readonly AirtableField[],
 ): Promise<FetchedRecord[]> {
   const { options, locale } = request;
 
-  const fieldIds = new Set(fields.map(({ schema }) => schema.id));
+  const fieldIds = new Set(fields.flatMap(({ schema }) => getRequiredFieldIds(schema)));
+  const requiredFields = allFields.filter(({ schema }) => fieldIds.has(schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
-  const query = { fields: fields.map(({ name }) => name) };
+  const query = { fields: requiredFields.map(({ name }) => name) };
   const records: FetchedRecord[] = [];
   await visitPages(api, request, query, (page) => {
-    for (const { id, createdTime, fields: values } of page.records) {
-      if (Object.keys(values).some((fieldId) => !fieldIds.has(fieldId))) {
+    for (const record of page.records) {
+      if (Object.keys(record.fields).some((fieldId) => !fieldIds.has(fieldId))) {
         throw new StaleSchemaError();
       }
-      const cells = fields.map(({ schema }) => readField(values[schema.id], schema, locale));
-      records.push({ id, createdAt: Date.parse(createdTime), cells });
+      const cells = fields.map(({ schema }) =>
+        readField(getFieldValue(record, schema), schema, locale),
+      );
+      records.push({ id: record.id, createdAt: Date.parse(record.createdTime), cells });
     }
     const columnCount = fields.length;
     assertWithinLimits(
@@ -120,7 +125,7 @@ export async function fetchAirtableRows(
     columnCount: allFields.length,
     retainedColumnCount: fields.length,
   });
-  const records = await fetchRecords(api, request, fields);
+  const records = await fetchRecords(api, request, fields, allFields);
   await resolveLinks(api, request, fields, records);
   return buildTable(fields, records, { ...request.options, locale: request.locale });
 }
