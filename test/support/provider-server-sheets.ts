@@ -58,6 +58,17 @@ export function setUpProviderServer() {
       readRows: async () => (await control.readCells(location)).slice(1),
       listRequests: () => control.listRequests(account),
       injectFault: (fault: Fault) => control.injectFault({ ...account, ...fault }),
+      /** Runs `action` once, before the adapter gets a response to a matching `METHOD url`. */
+      runAfterResponse: (requestPattern: RegExp, action: () => Promise<unknown>) => {
+        const interceptorId = platform.http.interceptors.response.use(async (response) => {
+          const { method = '', url } = response.config;
+          if (requestPattern.test(`${method.toUpperCase()} ${url}`)) {
+            platform.http.interceptors.response.eject(interceptorId);
+            await action();
+          }
+          return response;
+        });
+      },
       /** Fetches now, and returns a function that later writes to the fetched row. */
       prepareWrite: async (rowIndex: number, column: string, keepColumns?: string[]) => {
         const toggleColumns = [column];

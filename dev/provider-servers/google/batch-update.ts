@@ -25,7 +25,15 @@ interface CopyPaste {
   pasteType: string;
 }
 
+interface FindReplace {
+  find: string;
+  replacement: string;
+  range: GridRange;
+  includeFormulas?: boolean;
+}
+
 export interface BatchRequest {
+  findReplace?: FindReplace;
   updateCells?: UpdateCells;
   copyPaste?: CopyPaste;
   insertDimension?: { range: { sheetId: number; startIndex: number }; inheritFromBefore: boolean };
@@ -56,11 +64,20 @@ function copyFormula(file: StoredFile, { source, destination }: CopyPaste): void
   writeSheetCell('gsheets', sheet, position, { ...cell });
 }
 
+function replaceInFormulas(file: StoredFile, { find, replacement, range }: FindReplace): void {
+  const rows = getGridSheet(file, range.sheetId).rows.slice(range.startRowIndex, range.endRowIndex);
+  for (const cell of rows.flatMap(({ cells }) => cells)) {
+    cell.formula = cell.formula?.replaceAll(find, () => replacement);
+  }
+}
+
 export function applyBatchRequest(file: StoredFile, request: BatchRequest): void {
   if (request.updateCells) {
     updateCells(file, request.updateCells);
   } else if (request.copyPaste?.pasteType === 'PASTE_FORMULA') {
     copyFormula(file, request.copyPaste);
+  } else if (request.findReplace?.includeFormulas) {
+    replaceInFormulas(file, request.findReplace);
   } else if (request.insertDimension) {
     const { range, inheritFromBefore } = request.insertDimension;
     const formatRowIndex = inheritFromBefore ? range.startIndex - 1 : range.startIndex;

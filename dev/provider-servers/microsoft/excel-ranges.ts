@@ -39,6 +39,7 @@ export interface RangeBounds {
 
 export interface RangeUpdate {
   values?: CellValue[][];
+  formulas?: CellValue[][];
   formulasR1C1?: CellValue[][];
 }
 
@@ -142,7 +143,8 @@ function parseInput(
 
 /** Null leaves a cell unchanged, and an empty string clears it. */
 export function updateRange(sheet: StoredSheet, bounds: RangeBounds, update: RangeUpdate): void {
-  for (const matrix of [update.values, update.formulasR1C1].filter((rows) => rows !== undefined)) {
+  const matrices = [update.values, update.formulas, update.formulasR1C1];
+  for (const matrix of matrices.filter((rows) => rows !== undefined)) {
     if (
       matrix.length !== bounds.rowCount ||
       matrix.some((row) => row.length !== bounds.columnCount)

@@ -15,7 +15,7 @@ import {
 import type { ProviderStore, StoredFile } from '@/dev/provider-servers/store';
 
 const DEFAULT_PAGE_SIZE = 200;
-const SEARCH_PATTERN = /^search\(q='((?:[^']|'')*)'\)$/;
+const SEARCH_PATTERN = /^search\(q='((?:[^'/]|'')*)'\)$/;
 const REVOKED_GRANT_BODY = {
   error: 'invalid_grant',
   error_description: 'AADSTS50173: The provided grant has expired due to it being revoked.',
@@ -45,9 +45,14 @@ function renderDriveItem(context: Context, file: StoredFile): object {
 export function createMicrosoftRoutes(store: ProviderStore): Hono {
   const app = new Hono();
 
+  function listOwnFiles(email: string): StoredFile[] {
+    return store.listFiles('excel', email).filter((file) => file.ownerEmail === email);
+  }
+
   function findOwnFile(email: string, fileName: string): StoredFile | undefined {
-    const ownFiles = store.listFiles('excel', email).filter((file) => file.ownerEmail === email);
-    return ownFiles.find((file) => getFileName(file).toLowerCase() === fileName.toLowerCase());
+    return listOwnFiles(email).find(
+      (file) => getFileName(file).toLowerCase() === fileName.toLowerCase(),
+    );
   }
 
   addConsentRoutes(app, store, { provider: 'excel', path: '/authorize', requiresPkce: true });
@@ -93,6 +98,11 @@ export function createMicrosoftRoutes(store: ProviderStore): Hono {
         .map((file) => renderDriveItem(context, file)),
       '@odata.nextLink': endIndex < matches.length ? nextUrl.href : undefined,
     });
+  });
+
+  app.get('/v1.0/me/drive/root/children', (context) => {
+    const files = listOwnFiles(requireEmail(store, context));
+    return context.json({ value: files.map((file) => renderDriveItem(context, file)) });
   });
 
   app.get('/v1.0/me/drive/:root{root:}/:fileName', (context) => {

@@ -2,11 +2,14 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import { convertToBase64Url } from '@/services/sources/base64-url';
 import { getItemUrl, type GraphApi } from '@/services/sources/excel/graph-api';
+import { filterFilesByName } from '@/services/sources/filter-files';
 import { SourceError, SourceResponseError } from '@/services/sources/source-error';
 import type { FilePage, SourceFile, SourceSheet } from '@/services/sources/source-provider';
 
 const FILE_PAGE_SIZE = 50;
 const WORKBOOK_EXTENSION_PATTERN = /\.xls[xm]$/i;
+/** The search text is part of the URL's path, where Graph rejects even an encoded `/`. */
+const PATH_DELIMITER_PATTERN = /[/\\:?*<>]/g;
 
 interface ItemReference {
   readonly id: string;
@@ -41,18 +44,32 @@ export function readDriveItem(item: DriveItem): SourceFile {
   };
 }
 
+async function fetchWorkbookPage(api: GraphApi, url: string): Promise<FilePage> {
+  const page = await api.client.read<Collection<DriveItem>>({ url });
+  const files = page.value.filter(isWorkbook).map(readDriveItem);
+  const nextCursor = page['@odata.nextLink'] ?? null;
+  // Folders and other documents can fill a whole page.
+  const needsNextPage = files.length === 0 && nextCursor !== null;
+  return needsNextPage ? fetchWorkbookPage(api, nextCursor) : { files, nextCursor };
+}
+
+function getSearchUrl({ graphUrl }: GraphApi, query: string): string {
+  const words = query.replace(PATH_DELIMITER_PATTERN, ' ').trim() || '.xlsx';
+  const searchText = encodeURIComponent(words.replace(/'/g, "''"));
+  return `${graphUrl}/me/drive/search(q='${searchText}')?$top=${FILE_PAGE_SIZE}`;
+}
+
 export async function listExcelFiles(
   api: GraphApi,
   { query, cursor }: { query: string; cursor: string | null },
 ): Promise<FilePage> {
-  const searchText = encodeURIComponent((query || '.xlsx').replace(/'/g, "''"));
-  const url = cursor ?? `${api.graphUrl}/me/drive/search(q='${searchText}')?$top=${FILE_PAGE_SIZE}`;
-  const page = await api.client.read<Collection<DriveItem>>({ url });
-  const files = page.value.filter(isWorkbook).map(readDriveItem);
-  const nextCursor = page['@odata.nextLink'] ?? null;
-  // The search also matches folders and other documents, which can fill a whole page.
-  const needsNextPage = files.length === 0 && nextCursor !== null;
-  return needsNextPage ? listExcelFiles(api, { query, cursor: nextCursor }) : { files, nextCursor };
+  const page = await fetchWorkbookPage(api, cursor ?? getSearchUrl(api, query));
+  if (cursor !== null || page.files.length > 0) {
+    return page;
+  }
+  // The search finds nothing at all on some drives. Listing the root directory needs no index.
+  const { files } = await fetchWorkbookPage(api, `${api.graphUrl}/me/drive/root/children`);
+  return filterFilesByName(files, query);
 }
 
 function encodeSharingUrl(url: string): string {

@@ -1,5 +1,5 @@
 import type { GridCell, GridRow } from '@/engine/table/grid';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
+import { type CellValue, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
 import { createDateReader, type DateReader } from '@/services/sources/excel/excel-dates';
 import { getRangeUrl, getWorksheetUrl, type GraphApi } from '@/services/sources/excel/graph-api';
 import { SourceError } from '@/services/sources/source-error';
@@ -33,6 +33,11 @@ interface RangeCells {
   readonly formulas: readonly RangeValue[][];
 }
 
+/** Literal text such as `=1+1` is its own value. */
+export function isFormulaCell(formula: CellValue, value: CellValue): formula is `=${string}` {
+  return formula !== value && typeof formula === 'string' && formula.startsWith('=');
+}
+
 function readRow(
   range: RangeCells,
   { pageRowIndex, sheetRowIndex }: { pageRowIndex: number; sheetRowIndex: number },
@@ -45,8 +50,7 @@ function readRow(
   const numberFormats = range.numberFormat[pageRowIndex];
   return values.map((value, columnIndex): GridCell | null => {
     const formula = formulas[columnIndex];
-    // Literal text such as `=1+1` is its own value.
-    const isFormula = formula !== value && typeof formula === 'string' && formula.startsWith('=');
+    const isFormula = isFormulaCell(formula, value);
     const image = isFormula && readImageFormula(formula, sheetRowIndex, (index) => values[index]);
     if (image) {
       return image;

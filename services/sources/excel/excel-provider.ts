@@ -6,8 +6,9 @@ import {
 } from '@/services/sources/excel/excel-files';
 import { readExcelPages } from '@/services/sources/excel/excel-pages';
 import { createExcelTemplate } from '@/services/sources/excel/excel-template';
-import { insertExcelRow, writeExcelCell } from '@/services/sources/excel/excel-writes';
+import { writeExcelCell } from '@/services/sources/excel/excel-writes';
 import { createGraphApi } from '@/services/sources/excel/graph-api';
+import { insertExcelRow } from '@/services/sources/excel/insert-excel-row';
 import type { SourceProvider } from '@/services/sources/source-provider';
 import { createRowOperations } from '@/services/sources/spreadsheet/row-operations';
 import type { PlatformServices } from '@/services/widget-services';

@@ -62,6 +62,17 @@ function fitPageRowCount(pageRowCount: number, sample: SheetSize, pageByteCount:
   return Math.ceil((scale < 1 ? sample.rowCount : pageRowCount) * scale);
 }
 
+/** A page that is the whole sheet may exceed `pageByteCount`, because no other rows are in memory. */
+function getFirstPageRowCount(previousSize: SheetSize, pageByteCount: number): number {
+  if (previousSize.byteCount <= PAGE_BYTE_COUNT) {
+    return DEFAULT_PAGE_ROW_COUNT;
+  }
+  return Math.min(
+    DEFAULT_PAGE_ROW_COUNT,
+    fitPageRowCount(DEFAULT_PAGE_ROW_COUNT, previousSize, pageByteCount),
+  );
+}
+
 export async function readGooglePages(
   api: GoogleApi,
   location: SourceLocation,
@@ -73,13 +84,12 @@ export async function readGooglePages(
   const size: SheetSize = { rowCount: 0, byteCount: 0 };
   const previousSize = (await readSheetSizes(fileStorage))[sheetKey] ?? size;
 
-  let pageRowCount = Math.min(
-    DEFAULT_PAGE_ROW_COUNT,
-    fitPageRowCount(DEFAULT_PAGE_ROW_COUNT, previousSize, pageByteCount),
-  );
+  let pageRowCount = getFirstPageRowCount(previousSize, pageByteCount);
   let gridRowCount = Infinity;
   let startRowIndex = 0;
-  while (startRowIndex < gridRowCount) {
+
+  // A suspended loop would keep its last page in memory while the next one is parsed.
+  async function readNextPage(): Promise<void> {
     const endRowIndex = startRowIndex + pageRowCount;
     const range = { fields: PAGE_FIELDS, startRowIndex, endRowIndex };
     const { properties, sheets } = await fetchRowRange(api, location, range, limits);
@@ -96,6 +106,10 @@ export async function readGooglePages(
     );
     onPage({ rows, locale: properties.locale?.replace(/_/g, '-') ?? null });
     startRowIndex = endRowIndex;
+  }
+
+  while (startRowIndex < gridRowCount) {
+    await readNextPage();
   }
   // The size is only a hint, so a full disk must not fail the read.
   await storeSheetSize(fileStorage, sheetKey, size).catch(() => null);

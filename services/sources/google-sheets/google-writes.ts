@@ -9,6 +9,7 @@ import type { SourceRequest } from '@/services/sources/http-request';
 import type { RequestLimits, SourceLocation } from '@/services/sources/source-provider';
 import { convertIsoToSerial } from '@/services/sources/spreadsheet/serial-date';
 import type { RowInsertion, SheetCell } from '@/services/sources/spreadsheet/spreadsheet-api';
+import { getRangeExtensions } from '@/services/sources/spreadsheet/total-ranges';
 
 function createCellData({ value, isDate, hasDateFormat }: SheetCell): CellData {
   if (!isDate || typeof value !== 'string') {
@@ -64,27 +65,61 @@ export async function writeGoogleCell(
   await api.client.write(createBatchRequest(api, sourceRef, [update]), limits);
 }
 
-async function findRowFormulaColumns(
+/** Resolves to the row's formulas by column index, with '' for a cell that has none. */
+async function fetchFormulas(
+  api: GoogleApi,
+  location: SourceLocation,
+  rowIndex: number,
+): Promise<string[]> {
+  const { sheets } = await fetchRowRange(api, location, {
+    fields: 'sheets/data/rowData/values/userEnteredValue',
+    startRowIndex: rowIndex,
+    endRowIndex: rowIndex + 1,
+  });
+  const cells = sheets[0].data?.[0]?.rowData?.[0]?.values ?? [];
+  return cells.map((cell) => cell.userEnteredValue?.formulaValue ?? '');
+}
+
+async function planFormulaCopies(
   api: GoogleApi,
   location: SourceLocation,
   { rowIndex, formulaColumnIndexes }: RowInsertion,
-): Promise<number[]> {
+): Promise<object[]> {
   if (formulaColumnIndexes.length === 0) {
     return [];
   }
-  const { sheets } = await fetchRowRange(api, location, {
-    fields: 'sheets/data/rowData/values/userEnteredValue',
-    startRowIndex: rowIndex - 1,
-    endRowIndex: rowIndex,
-  });
-  const cells = sheets[0].data?.[0]?.rowData?.[0]?.values ?? [];
+  const formulas = await fetchFormulas(api, location, rowIndex - 1);
   // The one-based number of the row above equals rowIndex.
   const ownRowPattern = new RegExp(`\\b[A-Z]{1,3}${rowIndex}\\b`);
-  return formulaColumnIndexes.filter((index) => {
-    const formula = cells[index]?.userEnteredValue?.formulaValue ?? '';
-    // An array formula fills the new row itself, and a copy would block it.
-    return ownRowPattern.test(formula) && !/ARRAYFORMULA/i.test(formula);
-  });
+  // An array formula fills the new row itself, and a copy would block it.
+  const isCopied = (formula = ''): boolean =>
+    ownRowPattern.test(formula) && !/ARRAYFORMULA/i.test(formula);
+  return formulaColumnIndexes
+    .filter((index) => isCopied(formulas[index]))
+    .map((index) => createFormulaCopy(Number(location.sheetId), rowIndex, index));
+}
+
+/** Unlike a write to the Total row's address, `findReplace` overwrites nothing if that row moved. */
+async function planRangeExtensions(
+  api: GoogleApi,
+  location: SourceLocation,
+  { rowIndex, totalRowIndexes }: RowInsertion,
+): Promise<object[]> {
+  const requests: object[] = [];
+  for (const totalRowIndex of totalRowIndexes) {
+    const formulas = await fetchFormulas(api, location, totalRowIndex);
+    // The insertion moves the Total row down.
+    const startRowIndex = totalRowIndex + 1;
+    const range = {
+      sheetId: Number(location.sheetId),
+      startRowIndex,
+      endRowIndex: startRowIndex + 1,
+    };
+    for (const extension of formulas.flatMap((formula) => getRangeExtensions(formula, rowIndex))) {
+      requests.push({ findReplace: { ...extension, range, includeFormulas: true } });
+    }
+  }
+  return requests;
 }
 
 /** `appendCells` would put the row below any unchecked checkboxes that fill the column. */
@@ -94,7 +129,6 @@ export async function insertGoogleRow(
   insertion: RowInsertion,
 ): Promise<void> {
   const { rowIndex, cells, followsDataRow } = insertion;
-  const formulaColumnIndexes = await findRowFormulaColumns(api, location, insertion);
   const sheetId = Number(location.sheetId);
   const range = { sheetId, dimension: 'ROWS', startIndex: rowIndex, endIndex: rowIndex + 1 };
   // A row can inherit its format from the row below only when the grid has one.
@@ -102,7 +136,8 @@ export async function insertGoogleRow(
   const requests = [
     ...(followsDataRow ? [] : [gridExtension]),
     { insertDimension: { range, inheritFromBefore: followsDataRow } },
-    ...formulaColumnIndexes.map((index) => createFormulaCopy(sheetId, rowIndex, index)),
+    ...(await planFormulaCopies(api, location, insertion)),
+    ...(await planRangeExtensions(api, location, insertion)),
     ...cells.map((cell) => createCellUpdate(sheetId, rowIndex, cell)),
   ];
   await api.client.append(createBatchRequest(api, location.sourceRef, requests));

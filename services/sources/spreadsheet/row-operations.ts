@@ -4,10 +4,11 @@ import type { CheckboxVocabulary } from '@/engine/table/checkbox-vocabulary';
 import { findColumn } from '@/engine/table/columns';
 import type { Grid, GridOptions } from '@/engine/table/grid';
 import { normalizeGrid } from '@/engine/table/normalize-grid';
-import { createSheetLayoutReader, type SheetLayout } from '@/engine/table/sheet-layout';
+import { createSheetLayoutReader } from '@/engine/table/sheet-layout';
 import type { CellValue, Table } from '@/engine/table/table';
 import { createTableBuilder, type TableBuilder } from '@/engine/table/table-builder';
 import { TableTooLargeError } from '@/engine/table/table-limits';
+import { isTotalRow } from '@/engine/table/total-rows';
 import { SourceError } from '@/services/sources/source-error';
 import { assertAtMost } from '@/services/sources/source-limits';
 import type {
@@ -36,17 +37,6 @@ function applyVocabulary(value: CellValue, { checked, unchecked }: CheckboxVocab
   return value ? checked : unchecked;
 }
 
-/** A Total row's `SUM(B2:B9)` grows only when a row is inserted inside that range. */
-function getInsertionIndex({
-  headerRowIndex,
-  nextRowIndex,
-  hasTotalRowsBelow,
-}: SheetLayout): number {
-  const lastDataRowIndex = nextRowIndex - 1;
-  const hasSeveralDataRows = lastDataRowIndex > headerRowIndex + 1;
-  return hasTotalRowsBelow && hasSeveralDataRows ? lastDataRowIndex : nextRowIndex;
-}
-
 function planInsertion(
   grid: Grid,
   options: GridOptions,
@@ -54,9 +44,7 @@ function planInsertion(
 ): RowInsertion {
   const layoutReader = createSheetLayoutReader(options);
   layoutReader.appendRows(grid);
-  const layout = layoutReader.getResult();
-  const { columns, headerRowIndex } = layout;
-  const rowIndex = getInsertionIndex(layout);
+  const { columns, headerRowIndex, nextRowIndex: rowIndex } = layoutReader.getResult();
   const tableColumns = normalizeGrid(grid, options).columns;
   const followsDataRow = rowIndex > headerRowIndex + 1;
   const rowAbove = followsDataRow ? grid[rowIndex - 1] : [];
@@ -80,7 +68,11 @@ function planInsertion(
     .filter(
       (index) => rowAbove[index]?.isFormula && !cells.some((cell) => cell.columnIndex === index),
     );
-  return { rowIndex, cells, followsDataRow, formulaColumnIndexes };
+  const columnCount = Math.max(0, ...columns.map(({ columnIndex }) => columnIndex)) + 1;
+  const totalRowIndexes = grid.flatMap((row, index) =>
+    index >= rowIndex && isTotalRow(row) ? index : [],
+  );
+  return { rowIndex, columnCount, cells, followsDataRow, formulaColumnIndexes, totalRowIndexes };
 }
 
 /** The reads and writes that work alike on Google Sheets and Excel. */

@@ -24,6 +24,8 @@ export interface SheetCell {
 export interface RowInsertion {
   /** The rows from this index on move down. */
   readonly rowIndex: number;
+  /** The width of the table, from column A. */
+  readonly columnCount: number;
   readonly cells: readonly SheetCell[];
   /** False when the row above is the header, whose format the new row must not inherit. */
   readonly followsDataRow: boolean;
@@ -32,6 +34,8 @@ export interface RowInsertion {
    * when it refers to its own row, unlike a typed sum or an `IMAGE()` of a URL.
    */
   readonly formulaColumnIndexes: readonly number[];
+  /** The indexes, before the insertion, of the Total rows that must include the new row. */
+  readonly totalRowIndexes: readonly number[];
 }
 
 /** The requests in which Google Sheets and Excel differ. */
