@@ -24,6 +24,7 @@ import {
   disconnectSource,
 } from '@/services/sources/oauth/connect-source';
 import { isProviderConfigured } from '@/services/sources/oauth/oauth-providers';
+import type { ScopeOptions } from '@/services/sources/oauth/oauth-scopes';
 import { refreshProject } from '@/services/sync/refresh-project';
 import type { PlatformServices } from '@/services/widget-services';
 
@@ -86,11 +87,13 @@ function usePublishConnectionChange(): (provider: Provider) => Promise<void> {
 }
 
 /** Opens the provider's sign-in. A cancelled or refused sign-in is a result, not an error. */
-export function useConnectSource(): UseMutationResult<ConnectResult, Error, Provider> {
+export function useConnectSource(
+  options?: ScopeOptions,
+): UseMutationResult<ConnectResult, Error, Provider> {
   const services = useServices();
   const publishConnectionChange = usePublishConnectionChange();
   return useMutation({
-    mutationFn: (provider) => connectSource(services, provider, oauthBrowser),
+    mutationFn: (provider) => connectSource(services, provider, oauthBrowser, options),
     onSuccess: async ({ status }, provider) => {
       if (status === 'connected') {
         await publishConnectionChange(provider);

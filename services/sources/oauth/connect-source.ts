@@ -3,6 +3,7 @@ import { convertToBase64Url } from '@/services/sources/base64-url';
 import { deleteConnection, readConnection, writeConnection } from '@/services/sources/connections';
 import { revokeNotionToken } from '@/services/sources/oauth/notion-oauth';
 import { isProviderConfigured, OAUTH_PROVIDERS } from '@/services/sources/oauth/oauth-providers';
+import { getRequestedScopes, type ScopeOptions } from '@/services/sources/oauth/oauth-scopes';
 import { SourceError } from '@/services/sources/source-error';
 import type { PlatformServices } from '@/services/widget-services';
 
@@ -44,12 +45,14 @@ async function runAuthorization(
   platform: PlatformServices,
   provider: Provider,
   browser: OAuthBrowser,
+  options: ScopeOptions,
 ): Promise<ConnectResult> {
   const oauth = OAUTH_PROVIDERS[provider];
   const codeVerifier = createRandomString(browser);
   const authorization = await oauth.startAuthorization(platform, {
     state: createRandomString(browser),
     codeChallenge: convertToBase64Url(await browser.computeSha256(codeVerifier)),
+    scopes: getRequestedScopes(provider, options),
   });
 
   const callbackUrl = await browser.openAuthSession(authorization.url, authorization.returnUrl);
@@ -82,12 +85,13 @@ export async function connectSource(
   platform: PlatformServices,
   provider: Provider,
   browser: OAuthBrowser,
+  options: ScopeOptions = {},
 ): Promise<ConnectResult> {
   if (!isProviderConfigured(platform.endpoints, provider)) {
     return { status: 'notConfigured' };
   }
   try {
-    return await runAuthorization(platform, provider, browser);
+    return await runAuthorization(platform, provider, browser, options);
   } catch (error) {
     if (error instanceof SourceError) {
       return { status: 'unavailable' };

@@ -18,7 +18,7 @@ export type ExchangeResult =
 export interface OAuthProvider {
   startAuthorization(
     platform: PlatformServices,
-    request: { state: string; codeChallenge: string },
+    request: { state: string; codeChallenge: string; scopes: readonly string[] },
   ): Promise<Authorization>;
   exchangeCode(
     platform: PlatformServices,

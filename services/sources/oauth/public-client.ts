@@ -2,7 +2,7 @@ import type { Provider } from '@/engine/configuration';
 import type { Tokens } from '@/services/sources/connections';
 import { sendHttpRequest } from '@/services/sources/http-request';
 import type { OAuthProvider } from '@/services/sources/oauth/oauth-provider';
-import { hasRequiredScopes, OAUTH_SCOPES } from '@/services/sources/oauth/oauth-scopes';
+import { hasRequiredScopes } from '@/services/sources/oauth/oauth-scopes';
 import { appendQuery, encodeQuery, type QueryParameters } from '@/services/sources/query-string';
 import { SourceError } from '@/services/sources/source-error';
 import type { Endpoints, PlatformServices } from '@/services/widget-services';
@@ -77,13 +77,13 @@ export function createPublicClient<Account>(client: PublicClient<Account>): OAut
   }
 
   return {
-    startAuthorization: async ({ endpoints }, { state, codeChallenge }) => {
+    startAuthorization: async ({ endpoints }, { state, codeChallenge, scopes }) => {
       const { authorizationUrl, clientId, redirectUri } = endpoints[provider];
       const url = appendQuery(authorizationUrl, {
         client_id: clientId ?? undefined,
         redirect_uri: redirectUri,
         response_type: 'code',
-        scope: OAUTH_SCOPES[provider].join(' '),
+        scope: scopes.join(' '),
         state,
         code_challenge: codeChallenge,
         code_challenge_method: 'S256',

@@ -13,6 +13,8 @@ import type { Clock, PlatformServices } from '@/services/widget-services';
 
 /** A token this close to its expiry is refreshed before use. */
 const EXPIRY_MARGIN_MS = 60_000;
+/** A token request gets this long even when less remains before the caller's deadline. */
+const MIN_TOKEN_TIMEOUT_MS = 5000;
 const LEASE_DURATION_MS = REQUEST_TIMEOUT_MS + 5000;
 
 /** A locked Keychain, a full disk or a network failure says nothing about the credentials. */
@@ -39,7 +41,7 @@ function createDeadlineClock(clock: Clock, limits: RequestLimits): Clock {
 async function replaceTokens(
   platform: PlatformServices,
   stale: SourceConnection,
-  { deadline }: RequestLimits,
+  limits: RequestLimits,
 ): Promise<SourceConnection | null> {
   const stored = await readConnection(platform, stale.provider);
   // The previous holder of the lease may have done the work.
@@ -47,7 +49,10 @@ async function replaceTokens(
     return stored;
   }
   const { provider, refreshToken } = stored;
-  // The request has no abort signal: an aborted rotation would lose the only valid tokens.
+  // An aborted rotation would lose the only valid tokens, so the request has no abort signal and a
+  // minimum timeout.
+  const timeoutMs = Math.max(MIN_TOKEN_TIMEOUT_MS, getTimeoutMs(platform.clock, limits));
+  const deadline = platform.clock.getNow().getTime() + timeoutMs;
   const tokens =
     refreshToken === null
       ? null

@@ -106,3 +106,15 @@ test('reports a provider without a client id as notConfigured', async () => {
     status: 'notConfigured',
   });
 });
+
+test.each([false, true])(
+  "requests Microsoft's scope for shared files only if includesSharedFiles is true: %p",
+  async (includesSharedFiles) => {
+    const platform = getServer().createPlatform();
+
+    await connectSource(platform, 'excel', createBrowser(), { includesSharedFiles });
+
+    const grantedScopes = getServer().store.state.grants.at(-1)?.scope.split(' ');
+    expect(grantedScopes?.includes('Files.ReadWrite.All')).toBe(includesSharedFiles);
+  },
+);

@@ -7,6 +7,7 @@ import {
   readConnection,
 } from '@/services/sources/connections';
 import { createSources } from '@/services/sources/create-sources';
+import { refreshConnection } from '@/services/sources/oauth/token-refresh';
 import { setUpProviderServer } from '@/test/support/provider-server-sheets';
 
 const { openSheet } = setUpProviderServer();
@@ -106,4 +107,16 @@ test("stops waiting for another process's refresh at the deadline", async () => 
     code: 'unavailable',
   });
   expect(await control.listRequests(TOKEN_REQUESTS)).toEqual([]);
+});
+
+test('keeps the rotated tokens when the deadline passes during their request', async () => {
+  const { control, fetchCells, platform } = await openExpiredSheet();
+  await control.injectFault({ ...TOKEN_REQUESTS, effect: { kind: 'delay', durationMs: 50 } });
+  const connection = await readConnection(platform, 'airtable');
+
+  await refreshConnection(platform, connection!, {
+    deadline: platform.clock.getNow().getTime() + 1,
+  });
+
+  expect(await fetchCells()).toHaveLength(1);
 });
