@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { readAccount } from '@/services/account/session';
+import { ApiError } from '@/services/api/api-error';
 import { mergeOperations } from '@/services/projects/project-operations';
 import {
   deleteQueuedSave,
@@ -15,10 +17,10 @@ import type { PlatformServices } from '@/services/widget-services';
 const replayMutex = new Mutex();
 
 /**
- * Merges a blocked save into the first later save that depends on it, and resolves to whether there
+ * Merges a blocked save with the first later save that depends on it, and resolves to whether there
  * was one. The later save may remove the cause, and otherwise the two stay blocked as one.
  */
-async function mergeIntoDependentSave(
+async function mergeWithDependentSave(
   services: PlatformServices,
   blockedSave: QueuedSave,
 ): Promise<boolean> {
@@ -29,32 +31,39 @@ async function mergeIntoDependentSave(
   for (const laterSave of laterSaves) {
     const operation = mergeOperations(blockedSave.operation, laterSave.operation);
     if (operation !== null) {
-      await writeQueuedSave(services, { ...laterSave, operation });
-      await deleteQueuedSave(services, blockedSave);
+      // A restart between the two steps must not leave two creations: the server ignores the second.
+      const [keptSave, replacedSave] =
+        operation.type === 'createProject' ? [blockedSave, laterSave] : [laterSave, blockedSave];
+      await writeQueuedSave(services, { ...keptSave, operation });
+      await deleteQueuedSave(services, replacedSave);
       return true;
     }
   }
   return false;
 }
 
-/** Sends one save and updates the queue. Resolves to whether the save left the queue. */
+/** Sends one save and updates the queue. Resolves to whether the queue became shorter. */
 async function replaySave(
   services: PlatformServices,
   save: QueuedSave,
   onResult: (save: QueuedSave, result: SendResult) => void,
 ): Promise<boolean> {
+  // A replay that waited for `replayMutex` can outlast its session.
+  if ((await readAccount(services))?.user.id !== save.userId) {
+    throw new ApiError({ code: 'unauthenticated' });
+  }
   const result = await sendSave(services, save);
   if (result.status !== 'blocked') {
     await deleteQueuedSave(services, save);
     onResult(save, result);
     return true;
   }
-  if (await mergeIntoDependentSave(services, save)) {
-    return true;
+  const isMerged = await mergeWithDependentSave(services, save);
+  if (!isMerged) {
+    await writeQueuedSave(services, { ...save, blocker: result.blocker });
   }
-  await writeQueuedSave(services, { ...save, blocker: result.blocker });
   onResult(save, result);
-  return false;
+  return isMerged;
 }
 
 /** Sends the user's queued saves. It rejects at the first transient failure, keeping the rest. */
@@ -67,9 +76,9 @@ export function replaySaves(
     let blockedCount = 0;
     let saves = await readQueuedSaves(services, userId);
     while (blockedCount < saves.length) {
-      const hasLeftQueue = await replaySave(services, saves[blockedCount], onResult);
+      const isQueueShorter = await replaySave(services, saves[blockedCount], onResult);
       // A finished save, such as a delete, can unblock an earlier one, so those are tried again.
-      blockedCount = hasLeftQueue ? 0 : blockedCount + 1;
+      blockedCount = isQueueShorter ? 0 : blockedCount + 1;
       saves = await readQueuedSaves(services, userId);
     }
   });
@@ -90,7 +99,11 @@ export async function keepLocalVersion(
     throw new Error(`The save with sequenceNumber ${save.sequenceNumber} has no conflict`);
   }
   const rebasedOperation = { ...operation, baseWidget: blocker.serverWidget };
-  await replayMutex.runExclusive(() =>
-    writeQueuedSave(services, { ...save, operation: rebasedOperation, blocker: null }),
-  );
+  await replayMutex.runExclusive(async () => {
+    // A replay may have merged `save` with a later one since the screen read it.
+    const saves = await readQueuedSaves(services, save.userId);
+    if (saves.some(({ sequenceNumber }) => sequenceNumber === save.sequenceNumber)) {
+      await writeQueuedSave(services, { ...save, operation: rebasedOperation, blocker: null });
+    }
+  });
 }

@@ -55,6 +55,7 @@ export async function createDevice(api = createInMemoryApi(), projectId: string 
   return {
     api,
     client,
+    credentials,
     network,
     services,
     session,

@@ -70,6 +70,15 @@ describe('when another user signs in after a session expired', () => {
 
     expect(await owner.readQueue()).toHaveLength(1);
   });
+
+  test("a late replay does not send the first user's saves in the new session", async () => {
+    const owner = await switchUser();
+    const request = jest.spyOn(owner.services.http, 'request');
+
+    await expect(owner.replayQueue()).rejects.toMatchObject({ code: 'unauthenticated' });
+
+    expect(request).not.toHaveBeenCalled();
+  });
 });
 
 test("signing out leaves only the device's own files", async () => {

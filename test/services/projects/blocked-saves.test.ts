@@ -29,6 +29,17 @@ async function createPremiumRefusal() {
   return owner;
 }
 
+/** A device that has queued a creation beyond its plan, then an edit of that project. */
+async function createBlockedCreation() {
+  const device = await createDevice();
+  const widget = createWidget();
+  const configuration = getConfiguration(createProject({ widgets: [widget] }));
+  device.network.intercept = refuseWrites(402, 'premium_required');
+  await device.enqueue({ type: 'createProject', configuration });
+  await device.renameWidget(widget, 'Renamed');
+  return device;
+}
+
 describe('two changes to one widget', () => {
   test("block the later save with the server's version", async () => {
     const { save } = await createConflict();
@@ -110,16 +121,32 @@ describe('a save that needs premium', () => {
 });
 
 test('edits to a project whose creation is blocked are created with it', async () => {
-  const device = await createDevice();
-  const widget = createWidget();
-  const configuration = getConfiguration(createProject({ widgets: [widget] }));
-  device.network.intercept = refuseWrites(402, 'premium_required');
-  await device.enqueue({ type: 'createProject', configuration });
-  await device.renameWidget(widget, 'Renamed');
+  const device = await createBlockedCreation();
   await device.replayQueue();
   device.network.intercept = forwardRequest;
 
   await device.replayQueue();
 
   expect(await device.fetchWidgetNames()).toEqual(['Renamed']);
+});
+
+test('a restart while an edit is merged into a blocked creation keeps the edit', async () => {
+  const device = await createBlockedCreation();
+  jest.spyOn(device.services.fileStorage, 'deleteFile').mockRejectedValueOnce(new Error());
+  await expect(device.replayQueue()).rejects.toThrow();
+  device.network.intercept = forwardRequest;
+
+  await device.replayQueue();
+
+  expect(await device.fetchWidgetNames()).toEqual(['Renamed']);
+});
+
+test('keeping a local version that a later delete has replaced queues nothing', async () => {
+  const { owner, save } = await createConflict();
+  await owner.enqueue({ type: 'deleteWidget', widgetId: owner.widgets[0].id });
+  await owner.replayQueue();
+
+  await keepLocalVersion(owner.services, save);
+
+  expect(await owner.readQueue()).toEqual([]);
 });
