@@ -131,6 +131,8 @@ test.describe('Flash Card', () => {
     const expectedUtterance = { text: 'madrugar', language: 'es-ES' };
 
     await widget.getByRole('button', playIcon).click();
+    await page.waitForURL(/widgets/);
+    await expect(page.getByTestId('flip-card')).toBeVisible();
     await expect.poll(() => utterances).toEqual([expectedUtterance]);
     await page
       .getByTestId('row-list')
