@@ -34,6 +34,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // On Android the real picker requires its native modules at import.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
+// Jest resolves its CommonJS build, in which Babel misses the worklets. Metro resolves its source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
+
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
