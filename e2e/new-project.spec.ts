@@ -77,6 +77,7 @@ test('a new user gets from sign-up to a widget that follows their sheet', async 
   expect(new URL(popup.url()).searchParams.get('code_challenge_method')).toBe('S256');
   await grantConsent(popup, 'gsheets', email);
   await clickButtons(page, 'Flat share', 'Tasks');
+  await page.getByTestId('editor-preview').waitFor();
   await saveProject(page);
   await clickButtons(page, 'Add to home');
 
