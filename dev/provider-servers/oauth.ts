@@ -94,7 +94,7 @@ export function findGrant(
   return store.state.grants.find((grant) => authorizationHeader === `Bearer ${grant.accessToken}`);
 }
 
-export function authenticate(
+export function findValidGrant(
   store: ProviderStore,
   provider: Provider,
   authorizationHeader: string | undefined,

@@ -31,7 +31,7 @@ export function getRemainingMs(clock: Clock, { deadline = Infinity }: RequestLim
   return deadline - clock.getNow().getTime();
 }
 
-export function assertNotCancelled({ signal }: RequestLimits): void {
+function assertNotCancelled({ signal }: RequestLimits): void {
   if (signal?.aborted) {
     throw new SourceError('cancelled', 'The request was aborted through its signal');
   }

@@ -1,5 +1,5 @@
 import type { ProjectConfiguration } from '@/engine/configuration';
-import type { NewCell, Table } from '@/engine/table/table';
+import type { CellValue, NewCell, Table } from '@/engine/table/table';
 import type { TemplateTable } from '@/engine/templates/template-table';
 
 export type { NewCell };
@@ -47,8 +47,8 @@ export interface CellUpdate {
   /** The `toggleColumns` of the fetch that produced `rowId`. */
   readonly toggleColumns: readonly string[];
   readonly column: string;
-  /** A checkbox state, an ISO date, or null to clear the cell. */
-  readonly value: boolean | string | null;
+  /** A checkbox state, an ISO date, the value that an undo restores, or null to clear the cell. */
+  readonly value: CellValue;
 }
 
 export interface TemplateTableRequest {

@@ -4,7 +4,7 @@ import {
   createAirtableError,
   createModelNotFoundError,
 } from '@/dev/provider-servers/airtable/airtable-errors';
-import { authenticate } from '@/dev/provider-servers/oauth';
+import { findValidGrant } from '@/dev/provider-servers/oauth';
 import {
   getAccess,
   type Grant,
@@ -17,7 +17,7 @@ import {
 type Scope = `${'data.records' | 'schema.bases'}:${'read' | 'write'}`;
 
 export function getGrant(store: ProviderStore, context: Context, scope?: Scope): Grant {
-  const grant = authenticate(store, 'airtable', context.req.header('Authorization'));
+  const grant = findValidGrant(store, 'airtable', context.req.header('Authorization'));
   if (!grant) {
     throw createAirtableError(401, 'AUTHENTICATION_REQUIRED', 'Authentication required');
   }

@@ -41,7 +41,7 @@ export function getGridSheet(file: StoredFile, sheetId: number): StoredSheet {
 }
 
 /** The grid's capacity, which says nothing about how many rows hold data. */
-export function getGridRowCount(sheet: StoredSheet): number {
+function getGridRowCount(sheet: StoredSheet): number {
   return Math.max(DEFAULT_GRID_ROW_COUNT, sheet.rows.length);
 }
 

@@ -16,7 +16,7 @@ import {
   ACCESS_TOKEN_LIFETIME_SECONDS,
   addConsentRoutes,
   answerTokenRequest,
-  authenticate,
+  findValidGrant,
 } from '@/dev/provider-servers/oauth';
 import {
   createSheet,
@@ -51,7 +51,7 @@ export function createGoogleRoutes(store: ProviderStore): Hono {
   const app = new Hono();
 
   function requireEmail(context: Context): string {
-    const grant = authenticate(store, 'gsheets', context.req.header('Authorization'));
+    const grant = findValidGrant(store, 'gsheets', context.req.header('Authorization'));
     if (!grant) {
       throw createGoogleError(401, 'Request had invalid authentication credentials.');
     }

@@ -5,7 +5,7 @@ import type { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
 import { createApiFailure } from '@/dev/provider-servers/api-failure';
-import { authenticate } from '@/dev/provider-servers/oauth';
+import { findValidGrant } from '@/dev/provider-servers/oauth';
 import { getAccess, type ProviderStore, type StoredFile } from '@/dev/provider-servers/store';
 
 export function createGraphError(
@@ -18,7 +18,7 @@ export function createGraphError(
 }
 
 export function requireEmail(store: ProviderStore, context: Context): string {
-  const grant = authenticate(store, 'excel', context.req.header('Authorization'));
+  const grant = findValidGrant(store, 'excel', context.req.header('Authorization'));
   if (!grant) {
     throw createGraphError(401, 'InvalidAuthenticationToken', 'Access token has expired.');
   }

@@ -28,7 +28,7 @@ import {
   serializeDataSource,
   serializePage,
 } from '@/dev/provider-servers/notion/notion-responses';
-import { authenticate } from '@/dev/provider-servers/oauth';
+import { findValidGrant } from '@/dev/provider-servers/oauth';
 import {
   createRow,
   createSheet,
@@ -88,7 +88,7 @@ export function createNotionRoutes(store: ProviderStore): Hono {
 
   /** Checks the token and the version header, and returns the account's email. */
   function authorizeRequest(context: Context): string {
-    const grant = authenticate(store, 'notion', context.req.header('Authorization'));
+    const grant = findValidGrant(store, 'notion', context.req.header('Authorization'));
     if (!grant) {
       throw createNotionError(401, 'unauthorized', 'API token is invalid.');
     }

@@ -14,7 +14,7 @@ const PATH_DELIMITER_PATTERN = /[/\\:?*<>]/g;
 interface ItemReference {
   readonly id: string;
   readonly parentReference: { readonly driveId: string };
-  /** Absent on a folder. */
+  /** Absent on a directory. */
   readonly file?: object;
 }
 
@@ -48,7 +48,7 @@ async function fetchWorkbookPage(api: GraphApi, url: string): Promise<FilePage> 
   const page = await api.client.read<Collection<DriveItem>>({ url });
   const files = page.value.filter(isWorkbook).map(readDriveItem);
   const nextCursor = page['@odata.nextLink'] ?? null;
-  // Folders and other documents can fill a whole page.
+  // Directories and other documents can fill a whole page.
   const needsNextPage = files.length === 0 && nextCursor !== null;
   return needsNextPage ? fetchWorkbookPage(api, nextCursor) : { files, nextCursor };
 }

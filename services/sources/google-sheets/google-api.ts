@@ -3,8 +3,14 @@ import {
   type Failure,
   type SourceClient,
 } from '@/services/sources/source-client';
+import { SourceError } from '@/services/sources/source-error';
 import type { RequestLimits, SourceLocation } from '@/services/sources/source-provider';
 import type { PlatformServices } from '@/services/widget-services';
+
+const CELL_FIELDS =
+  'userEnteredValue,effectiveValue,formattedValue,effectiveFormat/numberFormat/type';
+const SHEET_FIELDS = `properties(sheetId,gridProperties/rowCount),data/rowData/values(${CELL_FIELDS})`;
+const ROW_RANGE_FIELDS = `properties/locale,sheets(${SHEET_FIELDS})`;
 
 export interface ExtendedValue {
   readonly numberValue?: number;
@@ -101,17 +107,39 @@ export function getSpreadsheetUrl({ platform }: GoogleApi, spreadsheetId: string
   return `${platform.endpoints.gsheets.sheetsUrl}/${encodeURIComponent(spreadsheetId)}`;
 }
 
+export interface RowRange {
+  /** Omits the range's trailing empty rows. */
+  readonly rows: readonly RowData[];
+  /** The capacity of the sheet's grid. */
+  readonly gridRowCount: number;
+  /** A BCP 47 tag. */
+  readonly locale: string | null;
+}
+
 /** Addresses the sheet by its id, which survives a rename. `endRowIndex` is exclusive. */
-export function fetchRowRange(
+export async function fetchRowRange(
   api: GoogleApi,
-  { sourceRef, sheetId }: SourceLocation,
-  { fields, ...rowRange }: { fields: string; startRowIndex: number; endRowIndex: number },
+  location: SourceLocation,
+  rowIndexes: { startRowIndex: number; endRowIndex: number },
   limits?: RequestLimits,
-): Promise<Spreadsheet> {
-  const url = `${getSpreadsheetUrl(api, sourceRef)}:getByDataFilter`;
-  const data = { dataFilters: [{ gridRange: { sheetId: Number(sheetId), ...rowRange } }] };
-  return api.client.read(
-    { method: 'POST', url, params: { fields, prettyPrint: false }, data },
+): Promise<RowRange> {
+  const sheetId = Number(location.sheetId);
+  const { properties, sheets = [] } = await api.client.read<Partial<Spreadsheet>>(
+    {
+      method: 'POST',
+      url: `${getSpreadsheetUrl(api, location.sourceRef)}:getByDataFilter`,
+      params: { fields: ROW_RANGE_FIELDS, prettyPrint: false },
+      data: { dataFilters: [{ gridRange: { sheetId, ...rowIndexes } }] },
+    },
     limits,
   );
+  const sheet = sheets.find((candidate) => candidate.properties.sheetId === sheetId);
+  if (!sheet) {
+    throw new SourceError('notFound', `The spreadsheet has no sheet with sheetId ${sheetId}`);
+  }
+  return {
+    rows: sheet.data?.[0]?.rowData ?? [],
+    gridRowCount: sheet.properties.gridProperties?.rowCount ?? 0,
+    locale: properties?.locale?.replace(/_/g, '-') ?? null,
+  };
 }

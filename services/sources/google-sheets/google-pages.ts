@@ -14,9 +14,6 @@ const DEFAULT_PAGE_ROW_COUNT = 1000;
 const MAX_PAGE_GROWTH = 4;
 /** The JSON around a cell's text, which a response holds three times. */
 const CELL_OVERHEAD_BYTE_COUNT = 110;
-const CELL_FIELDS =
-  'userEnteredValue,effectiveValue,formattedValue,effectiveFormat/numberFormat/type';
-const PAGE_FIELDS = `properties/locale,sheets(properties/gridProperties/rowCount,data/rowData/values(${CELL_FIELDS}))`;
 
 /**
  * No request reveals a sheet's size without reading it. So each read records it here, and the
@@ -91,20 +88,18 @@ export async function readGooglePages(
   // A suspended loop would keep its last page in memory while the next one is parsed.
   async function readNextPage(): Promise<void> {
     const endRowIndex = startRowIndex + pageRowCount;
-    const range = { fields: PAGE_FIELDS, startRowIndex, endRowIndex };
-    const { properties, sheets } = await fetchRowRange(api, location, range, limits);
-    // The response omits the page's trailing empty rows.
-    const rowData = sheets[0].data?.[0]?.rowData ?? [];
-    gridRowCount = sheets[0].properties.gridProperties?.rowCount ?? 0;
-    const pageSize = { rowCount: rowData.length, byteCount: estimateByteCount(rowData) };
+    const range = { startRowIndex, endRowIndex };
+    const page = await fetchRowRange(api, location, range, limits);
+    gridRowCount = page.gridRowCount;
+    const pageSize = { rowCount: page.rows.length, byteCount: estimateByteCount(page.rows) };
     pageRowCount = fitPageRowCount(pageRowCount, pageSize, pageByteCount);
     size.rowCount += pageSize.rowCount;
     size.byteCount += pageSize.byteCount;
     const length = Math.min(endRowIndex, gridRowCount) - startRowIndex;
     const rows = Array.from({ length }, (_, index) =>
-      readGoogleRow(rowData[index] ?? {}, range.startRowIndex + index),
+      readGoogleRow(page.rows[index] ?? {}, range.startRowIndex + index),
     );
-    onPage({ rows, locale: properties.locale?.replace(/_/g, '-') ?? null });
+    onPage({ rows, locale: page.locale });
     startRowIndex = endRowIndex;
   }
 

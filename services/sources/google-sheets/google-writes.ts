@@ -71,12 +71,8 @@ async function fetchFormulas(
   location: SourceLocation,
   rowIndex: number,
 ): Promise<string[]> {
-  const { sheets } = await fetchRowRange(api, location, {
-    fields: 'sheets/data/rowData/values/userEnteredValue',
-    startRowIndex: rowIndex,
-    endRowIndex: rowIndex + 1,
-  });
-  const cells = sheets[0].data?.[0]?.rowData?.[0]?.values ?? [];
+  const range = { startRowIndex: rowIndex, endRowIndex: rowIndex + 1 };
+  const cells = (await fetchRowRange(api, location, range)).rows[0]?.values ?? [];
   return cells.map((cell) => cell.userEnteredValue?.formulaValue ?? '');
 }
 

@@ -17,7 +17,7 @@ test.each([
   expect(await fetchCells()).toEqual([{ Task: 'Mop' }]);
 });
 
-test('gives a read up after three attempts', async () => {
+test('fails a read after three attempts', async () => {
   const { fetchRows, injectFault, listRequests } = await openTasks();
   await injectFault({ effect: { kind: 'status', status: 500 }, count: 10 });
 
