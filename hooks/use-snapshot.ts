@@ -1,5 +1,6 @@
 import {
   type QueryKey,
+  replaceEqualDeep,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -33,6 +34,11 @@ export function getProjectActivityKey(projectId: string): QueryKey {
   return [...getProjectDataKey(projectId), 'activity'];
 }
 
+/** The default structural sharing copies a changed row, and loses a column named `__proto__`. */
+function keepEqualSnapshot(previous: unknown, next: unknown): unknown {
+  return replaceEqualDeep(previous, next) === previous ? previous : next;
+}
+
 /** The data is null when `project` is null, or has not been fetched on this device. */
 export function useSnapshot(
   project: ProjectLocation | null,
@@ -47,6 +53,7 @@ export function useSnapshot(
       project && getSourceLocation(project),
     ],
     queryFn: async () => project && SNAPSHOT_LOADERS[kind](services, project),
+    structuralSharing: keepEqualSnapshot,
   });
 }
 

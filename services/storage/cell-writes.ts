@@ -6,6 +6,7 @@ import {
   getProjectFileName,
   listFilesWithPrefix,
 } from '@/services/storage/project-files';
+import { isSameLocation } from '@/services/storage/source-location';
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
 
 /** Times are epoch milliseconds. */
@@ -24,9 +25,12 @@ export interface CellWrite extends CellUpdate {
   readonly location: SourceLocation;
   /** The view in which the user tapped. */
   readonly viewId: string;
+  /** For a cell without a value of its column's type, such as "never" among dates, its text. */
   readonly previousValue: CellValue;
   readonly outcome: CellWriteOutcome;
 }
+
+type CellReference = Pick<CellWrite, 'location' | 'rowId' | 'column'>;
 
 const VERSION = 1;
 
@@ -65,6 +69,15 @@ export async function deleteCellWrites(
   for (const write of writes) {
     await fileStorage.deleteFile(getCellWriteFile(write).name);
   }
+}
+
+/** Equal rows of two sheets have the same id, so the location is compared too. */
+export function isSameCell(first: CellReference, second: CellReference): boolean {
+  return (
+    isSameLocation(first.location, second.location) &&
+    first.rowId === second.rowId &&
+    first.column === second.column
+  );
 }
 
 export function isPending(write: CellWrite): boolean {

@@ -5,6 +5,10 @@ type LeaseServices = Pick<PlatformServices, 'fileStorage' | 'clock'>;
 
 const POLL_INTERVAL_MS = 100;
 
+function getLeaseFileName(name: string, generation: number): string {
+  return `lease.${name}.${generation}`;
+}
+
 async function readExpiry(services: LeaseServices, fileName: string): Promise<string | null> {
   const expiry = await services.fileStorage.readFile(fileName);
   if (expiry !== '') {
@@ -19,20 +23,21 @@ async function readExpiry(services: LeaseServices, fileName: string): Promise<st
  * A lease is the file `lease.<name>.<generation>`, which holds its expiry time. It expires because
  * the system can kill its holder. A contender takes over by creating the next generation, not by
  * deleting the expired file: two contenders could both delete, and then both hold the lease.
+ * Resolves to the acquired generation, or to null.
  */
 async function tryAcquireLease(
   { fileStorage, clock }: LeaseServices,
   name: string,
   durationMs: number,
-): Promise<string | null> {
+): Promise<number | null> {
   for (let generation = 0; ; generation += 1) {
-    const fileName = `lease.${name}.${generation}`;
+    const fileName = getLeaseFileName(name, generation);
     const nowMs = clock.getNow().getTime();
     const isCreated = await fileStorage
       .createFileExclusively(fileName, String(nowMs + durationMs))
       .catch((error: unknown) => Promise.reject(new StorageError(fileName, error)));
     if (isCreated) {
-      return fileName;
+      return generation;
     }
     const expiry = await readExpiry({ fileStorage, clock }, fileName);
     const remainingMs = Number(expiry) - clock.getNow().getTime();
@@ -44,9 +49,20 @@ async function tryAcquireLease(
   }
 }
 
+/** After a takeover the expired file stays, or a third caller would acquire its generation. */
+async function releaseLease(
+  { fileStorage }: LeaseServices,
+  name: string,
+  generation: number,
+): Promise<void> {
+  if ((await fileStorage.readFile(getLeaseFileName(name, generation + 1))) === null) {
+    await fileStorage.deleteFile(getLeaseFileName(name, generation));
+  }
+}
+
 /**
  * Runs `task` while no other process or caller holds the lease `name`, waiting for it if needed.
- * `durationMs` must exceed the task's longest run, and be the same for every use of a name.
+ * Another caller can take over after `durationMs`, which must be the same for every use of a name.
  */
 export async function withLease<Result>(
   services: LeaseServices,
@@ -54,14 +70,14 @@ export async function withLease<Result>(
   durationMs: number,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  let fileName = await tryAcquireLease(services, name, durationMs);
-  while (fileName === null) {
+  let generation = await tryAcquireLease(services, name, durationMs);
+  while (generation === null) {
     await services.clock.sleep(POLL_INTERVAL_MS);
-    fileName = await tryAcquireLease(services, name, durationMs);
+    generation = await tryAcquireLease(services, name, durationMs);
   }
   try {
     return await task();
   } finally {
-    await services.fileStorage.deleteFile(fileName);
+    await releaseLease(services, name, generation);
   }
 }

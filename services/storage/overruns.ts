@@ -1,7 +1,7 @@
 import { type FileServices, getProjectFileName } from '@/services/storage/project-files';
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
 
-export interface BackgroundTask {
+export interface ProjectTask {
   readonly projectId: string;
   readonly name: 'refresh' | 'write';
 }
@@ -13,25 +13,25 @@ export interface Overrun {
   readonly consecutiveCount: number;
 }
 
-function getOverrunFile({ projectId, name }: BackgroundTask): StoredFile {
+function getOverrunFile({ projectId, name }: ProjectTask): StoredFile {
   return { name: getProjectFileName(projectId, `${name}-overrun.json`), version: 1 };
 }
 
 export function readOverrun(
   { fileStorage }: FileServices,
-  task: BackgroundTask,
+  task: ProjectTask,
 ): Promise<Overrun | null> {
   return readStoredFile(fileStorage, getOverrunFile(task));
 }
 
 export function writeOverrun(
   { fileStorage }: FileServices,
-  task: BackgroundTask,
+  task: ProjectTask,
   overrun: Overrun,
 ): Promise<void> {
   return writeStoredFile(fileStorage, getOverrunFile(task), overrun);
 }
 
-export function deleteOverrun({ fileStorage }: FileServices, task: BackgroundTask): Promise<void> {
+export function deleteOverrun({ fileStorage }: FileServices, task: ProjectTask): Promise<void> {
   return fileStorage.deleteFile(getOverrunFile(task).name);
 }

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { replaceCell } from '@/engine/table/cell-values';
-import type { Row, Table } from '@/engine/table/table';
+import { getCalendarDay, replaceCell } from '@/engine/table/cell-values';
+import { findColumn } from '@/engine/table/columns';
+import type { CellValue, Row, Table } from '@/engine/table/table';
 import { type CellWrite, isRefused } from '@/services/storage/cell-writes';
 import type { Snapshot } from '@/services/storage/snapshots';
 import { isSameLocation } from '@/services/storage/source-location';
@@ -18,6 +19,16 @@ function isMissingFromSnapshot({ location, outcome }: CellWrite, snapshot: Snaps
   return outcome.status === 'pending' || outcome.settledAt >= snapshot.fetchedAt;
 }
 
+/** As in a fetched table, other text in a date column is only display text. */
+function applyValue(table: Table, row: Row, column: string, value: CellValue): Row {
+  const isText = typeof value === 'string' && getCalendarDay(value) === null;
+  if (isText && findColumn(table.columns, column)?.type === 'date') {
+    const displayText = { ...row.displayText, [column]: value };
+    return { ...replaceCell(row, column, null), displayText };
+  }
+  return replaceCell(row, column, value);
+}
+
 /**
  * Returns the snapshot's table as the user's toggles left it. Toggles are never written into a
  * snapshot file, so no refresh can overwrite one and a refusal needs no rollback.
@@ -32,7 +43,7 @@ export function applyCellWrites(snapshot: Snapshot, writes: readonly CellWrite[]
   for (const { rowId, column, value } of missingWrites) {
     const rowIndex = rows.findIndex((row) => row.id === rowId);
     if (rowIndex !== -1) {
-      rows[rowIndex] = replaceCell(rows[rowIndex], column, value);
+      rows[rowIndex] = applyValue(table, rows[rowIndex], column, value);
     }
   }
   return { ...table, rows };
@@ -53,7 +64,7 @@ export function getRowsBeforeToggle(
   for (const { rowId, column, previousValue } of recentWrites.reverse()) {
     const row = rowsById.get(rowId) ?? table.rows.find(({ id }) => id === rowId);
     if (row !== undefined) {
-      rowsById.set(rowId, replaceCell(row, column, previousValue));
+      rowsById.set(rowId, applyValue(table, row, column, previousValue));
     }
   }
   return rowsById;

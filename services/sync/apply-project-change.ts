@@ -1,11 +1,13 @@
 import { loadProject } from '@/services/projects/load-projects';
+import { isSignedUrl, SIGNED_URL_LIFETIME_MS } from '@/services/sync/image-identity';
 import { loadWidgetSnapshot } from '@/services/sync/load-snapshot';
 import { deleteProjectData, syncProjectAssets } from '@/services/sync/project-assets';
-import { withRefreshLock } from '@/services/sync/refresh-lock';
-import { refreshProjectIfDue } from '@/services/sync/refresh-project';
+import { withProjectLock } from '@/services/sync/project-lock';
+import { refreshProject, refreshProjectIfDue } from '@/services/sync/refresh-project';
 import { bindToSession } from '@/services/sync/session-guard';
+import { isSharedByUser } from '@/services/sync/share-snapshot';
 import { deriveWidgetSnapshot } from '@/services/sync/store-snapshot';
-import { startRun } from '@/services/sync/sync-run';
+import { getNowMs, startRun } from '@/services/sync/sync-run';
 import type { WidgetServices } from '@/services/widget-services';
 
 /** Brings a project's files in line with a save, pull or delete. It makes no request. */
@@ -21,6 +23,21 @@ export async function applyProjectChange(
   }
 }
 
+/** Collaborators download images from the URLs in the owner's upload. */
+async function hasExpiredSharedUrls(services: WidgetServices, projectId: string): Promise<boolean> {
+  const entry = await loadProject(services, projectId);
+  if (entry.status !== 'available' || !isSharedByUser(entry.project)) {
+    return false;
+  }
+  const snapshot = await loadWidgetSnapshot(services, entry.project);
+  if (snapshot === null || getNowMs(services) - snapshot.fetchedAt < SIGNED_URL_LIFETIME_MS) {
+    return false;
+  }
+  return snapshot.table.rows.some(({ cells }) =>
+    Object.values(cells).some((value) => typeof value === 'string' && isSignedUrl(value)),
+  );
+}
+
 /** Follows `applyProjectChange`: fetches the rows and images that are missing, and uploads. */
 export async function syncProjectChange(
   widgetServices: WidgetServices,
@@ -28,16 +45,15 @@ export async function syncProjectChange(
 ): Promise<void> {
   const services = await bindToSession(widgetServices);
   await refreshProjectIfDue(services, projectId, { mode: 'app' });
-  await withRefreshLock(services, projectId, 'app', async () => {
+  if (await hasExpiredSharedUrls(services, projectId)) {
+    await refreshProject(services, projectId, { mode: 'app' });
+  }
+  const run = startRun(services, { mode: 'app' });
+  await withProjectLock(services, { projectId, name: 'refresh' }, run, async () => {
     const entry = await loadProject(services, projectId);
     if (entry.status === 'available') {
       const snapshot = await loadWidgetSnapshot(services, entry.project);
-      await syncProjectAssets(
-        services,
-        entry.project,
-        snapshot,
-        startRun(services, { mode: 'app' }),
-      );
+      await syncProjectAssets(services, entry.project, snapshot, run);
     }
   });
 }

@@ -1,12 +1,10 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
 import type { Project, Widget, WidgetReference } from '@/engine/configuration';
 import { getImageNeeds } from '@/engine/scene/image-needs';
 import type { WidgetAction } from '@/engine/scene/scene';
 import { getActiveView, reduceWidgetState } from '@/engine/scene/widget-state';
 import { loadProject } from '@/services/projects/load-projects';
 import { readWidgetState, writeWidgetState } from '@/services/storage/widget-states';
-import { isSignedUrl } from '@/services/sync/image-identity';
+import { isSignedUrl, SIGNED_URL_LIFETIME_MS } from '@/services/sync/image-identity';
 import { hasImageCells } from '@/services/sync/project-images';
 import { refreshProject } from '@/services/sync/refresh-project';
 import { sendCellWrites } from '@/services/sync/send-cell-writes';
@@ -17,9 +15,6 @@ import { loadWidgetData, runWidgetPipeline } from '@/services/sync/widget-data';
 import { downloadImages, selectMissingImages } from '@/services/sync/widget-images';
 import { loadWidgetLocale } from '@/services/sync/widget-locale';
 import type { WidgetServices } from '@/services/widget-services';
-
-/** Notion's image URLs last one hour, and Airtable's two. */
-const SIGNED_URL_LIFETIME_MS = millisecondsInHour;
 
 export interface WidgetActionOptions extends Pick<SyncOptions, 'mode' | 'maxCellCount'> {
   /** Called once the action is stored, before any request, and again after its requests. */

@@ -1,3 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+/** Notion's image URLs last one hour, and Airtable's two. */
+export const SIGNED_URL_LIFETIME_MS = millisecondsInHour;
+
 /** Airtable signs the whole path, so its adapter appends the attachment's id as a fragment. */
 const ATTACHMENT_URL_PATTERN = /^(https?:\/\/[^/]+)\/.*(#attachment=\w+)$/;
 /** The query parameters of Amazon S3's and Notion's signed URLs. */

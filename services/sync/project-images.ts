@@ -70,6 +70,14 @@ export async function cacheProjectImages(
   await downloadImages(services, project.id, await selectMissingImages(services, needs), run);
 }
 
+export async function hasMissingImages(
+  services: PlatformServices,
+  projectId: string,
+): Promise<boolean> {
+  const cachedKeys = new Set(await services.imageCache.listImageKeys());
+  return (await readUsedImageKeys(services, projectId)).some((key) => !cachedKeys.has(key));
+}
+
 /** Deletes the images that no project uses. Those in `releasedKeys` go whatever their age. */
 export async function deleteUnusedImages(
   services: PlatformServices,

@@ -3,7 +3,7 @@ import { loadProject, loadProjects } from '@/services/projects/load-projects';
 import { readRefreshAttempt } from '@/services/storage/refresh-attempts';
 import { StorageError } from '@/services/storage/stored-file';
 import { guardAgainstOverrun } from '@/services/sync/overrun-guard';
-import { withRefreshLock } from '@/services/sync/refresh-lock';
+import { withProjectLock } from '@/services/sync/project-lock';
 import { selectDueProjects } from '@/services/sync/refresh-schedule';
 import { loadRefreshStatus, type RefreshStatus } from '@/services/sync/refresh-status';
 import { runRefresh } from '@/services/sync/run-refresh';
@@ -41,27 +41,27 @@ async function isDue(services: WidgetServices, projectId: string, run: SyncRun):
  * `isNeeded` is evaluated once the lock is held, so callers that arrive together share one fetch,
  * in one process or in several.
  */
-function refreshExclusively(
+async function refreshExclusively(
   services: WidgetServices,
   projectId: string,
   run: SyncRun,
   isNeeded: () => Promise<boolean>,
 ): Promise<void> {
-  return withRefreshLock(services, projectId, run.mode, async () => {
-    if (isRunOver(services, run) || !(await isNeeded())) {
+  const task = { projectId, name: 'refresh' } as const;
+  await withProjectLock(services, task, run, async () => {
+    if (!(await isNeeded())) {
       return;
     }
     if (run.mode === 'app') {
       await runRefresh(services, projectId, run);
     } else {
-      const task = { projectId, name: 'refresh' } as const;
       await guardAgainstOverrun(services, task, () => runRefresh(services, projectId, run));
     }
   });
 }
 
 /** Resolves to false when a full disk stopped `task`, which then cannot record that either. */
-async function tolerateFullDisk(task: () => Promise<void>): Promise<boolean> {
+async function catchStorageError(task: () => Promise<void>): Promise<boolean> {
   try {
     await task();
     return true;
@@ -99,7 +99,7 @@ export async function refreshProject(
 ): Promise<RefreshStatus> {
   const run = startRun(widgetServices, options);
   const services = await bindToSession(widgetServices);
-  const isStored = await tolerateFullDisk(() => forceRefresh(services, projectId, run));
+  const isStored = await catchStorageError(() => forceRefresh(services, projectId, run));
   const status = await loadRefreshStatus(services, projectId);
   return isStored ? status : { ...status, status: 'error', cause: 'storage' };
 }
@@ -130,7 +130,7 @@ export async function refreshProjectIfDue(
   const project = await findProject(services, projectId);
   const wasDue = await isDue(services, projectId, run);
   let hadWrites = false;
-  await tolerateFullDisk(async () => {
+  await catchStorageError(async () => {
     hadWrites = project !== null && (await sendCellWrites(services, project, run));
     if (wasDue) {
       await refreshExclusively(services, projectId, run, () => isDue(services, projectId, run));
@@ -155,7 +155,7 @@ export async function refreshDueProjects(
   // A defect in one project must not keep the others out of date.
   async function runIsolated(task: () => Promise<void>): Promise<void> {
     if (!isRunOver(services, run)) {
-      await tolerateFullDisk(task).catch((error: unknown) => defects.push(error));
+      await catchStorageError(task).catch((error: unknown) => defects.push(error));
     }
   }
 

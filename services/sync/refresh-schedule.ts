@@ -10,7 +10,9 @@ import {
 } from '@/services/storage/refresh-attempts';
 import { readSnapshotSummary, type SnapshotSummary } from '@/services/storage/snapshots';
 import { UNDO_WINDOW_MS } from '@/services/sync/apply-cell-writes';
+import { SIGNED_URL_LIFETIME_MS } from '@/services/sync/image-identity';
 import { getPauseEnd } from '@/services/sync/overrun-guard';
+import { hasMissingImages } from '@/services/sync/project-images';
 import { coversWidgets, hasStableRowIds } from '@/services/sync/snapshot-coverage';
 import { getDelayEnd, getNowMs, type SyncMode } from '@/services/sync/sync-run';
 import type { PlatformServices } from '@/services/widget-services';
@@ -55,7 +57,12 @@ async function getUnpausedDueTime(
   const nowMs = getNowMs(services);
   const intervalMs = project.reloadMinutes * millisecondsInMinute;
   if (attempt?.cause) {
-    return getDelayEnd(attempt.finishedAt, getRetryDelayMs(attempt, intervalMs, mode), nowMs);
+    // The owner's next upload must be downloaded before its image URLs expire.
+    const needsImageUrls =
+      summary?.origin === 'owner' && (await hasMissingImages(services, project.id));
+    const maxDelayMs = needsImageUrls ? SIGNED_URL_LIFETIME_MS : Infinity;
+    const delayMs = Math.min(getRetryDelayMs(attempt, intervalMs, mode), maxDelayMs);
+    return getDelayEnd(attempt.finishedAt, delayMs, nowMs);
   }
   if (summary === null || !isSnapshotSufficient(summary, project, mode)) {
     return 0;

@@ -2,13 +2,14 @@ import type { Project } from '@/engine/configuration';
 import { loadProject } from '@/services/projects/load-projects';
 import { pullProject } from '@/services/projects/pull-projects';
 import { loadWidgetSnapshot } from '@/services/sync/load-snapshot';
-import type { TaskOutcome } from '@/services/sync/overrun-guard';
 import { deleteProjectData, syncProjectAssets } from '@/services/sync/project-assets';
 import { downloadOwnerSnapshot } from '@/services/sync/share-snapshot';
 import { deriveWidgetSnapshot } from '@/services/sync/store-snapshot';
 import { deferToNextRefresh, getRequestTimeoutMs, type SyncRun } from '@/services/sync/sync-run';
 import { type SnapshotUpdate, updateSnapshot } from '@/services/sync/update-snapshot';
 import type { WidgetServices } from '@/services/widget-services';
+
+type RefreshOutcome = 'completed' | 'overran';
 
 /** A slow API must leave most of a background run to the source. */
 const BACKGROUND_PULL_TIMEOUT_MS = 5000;
@@ -21,7 +22,7 @@ async function refreshData(
   services: WidgetServices,
   project: Project,
   run: SyncRun,
-): Promise<TaskOutcome> {
+): Promise<RefreshOutcome> {
   if (run.mode === 'app') {
     // The pulled views work from the cache, even when the fetch fails.
     await deriveWidgetSnapshot(services, project);
@@ -45,12 +46,12 @@ async function refreshData(
   return 'completed';
 }
 
-/** The steps of one refresh: configuration, rows, sharing and images. The caller holds the lease. */
+/** The steps of one refresh: configuration, rows, sharing and images. The caller holds the lock. */
 export async function runRefresh(
   services: WidgetServices,
   projectId: string,
   run: SyncRun,
-): Promise<TaskOutcome> {
+): Promise<RefreshOutcome> {
   const maxTimeoutMs = run.mode === 'background' ? BACKGROUND_PULL_TIMEOUT_MS : undefined;
   const timeoutMs = getRequestTimeoutMs(services, run, maxTimeoutMs);
   await pullProject(services, projectId, timeoutMs).catch(deferToNextRefresh);

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Project } from '@/engine/configuration';
 import {
@@ -11,19 +11,14 @@ import {
   type CellWriteOutcome,
   deleteCellWrites,
   isPending,
+  isSameCell,
   readCellWrites,
   storeCellWrite,
 } from '@/services/storage/cell-writes';
-import { withLease } from '@/services/storage/lease';
 import type { Snapshot } from '@/services/storage/snapshots';
 import { getPauseEnd, guardAgainstOverrun } from '@/services/sync/overrun-guard';
-import {
-  getDelayEnd,
-  getNowMs,
-  isRunOver,
-  NETWORK_LEASE_MS,
-  type SyncRun,
-} from '@/services/sync/sync-run';
+import { withProjectLock } from '@/services/sync/project-lock';
+import { getDelayEnd, getNowMs, type SyncRun } from '@/services/sync/sync-run';
 import type { WidgetServices } from '@/services/widget-services';
 
 /** `updateCell` is idempotent, so a write with an unknown result is sent again. */
@@ -35,6 +30,9 @@ const TRANSIENT_CODES: readonly SourceErrorCode[] = [
 ];
 
 const INVALID_REQUEST_STATUSES = [400, 422];
+
+/** An app that the system suspended after it located a row must locate that row again. */
+const MAX_WRITE_DURATION_MS = 3 * millisecondsInMinute;
 
 /** Returns null when a later attempt can succeed. */
 function getRefusalCode(error: SourceError): SourceErrorCode | null {
@@ -55,8 +53,9 @@ async function sendWrite(
   services: WidgetServices,
   project: Project,
   { location, rowId, toggleColumns, column, value }: CellWrite,
-  { deadline }: SyncRun,
+  run: SyncRun,
 ): Promise<CellWriteOutcome> {
+  const deadline = Math.min(run.deadline, getNowMs(services) + MAX_WRITE_DURATION_MS);
   try {
     const update = { rowId, toggleColumns, column, value };
     await services.sources[project.provider].updateCell(location, update, { deadline });
@@ -72,58 +71,55 @@ async function sendWrite(
   }
 }
 
-/** Sends cell by cell, oldest first, and stops at the first transient failure. */
-async function drainQueue(services: WidgetServices, project: Project, run: SyncRun): Promise<void> {
-  let pendingWrites = await readPendingWrites(services, project);
-  while (pendingWrites.length > 0 && !isRunOver(services, run)) {
-    const { rowId, column } = pendingWrites[0];
-    const cellWrites = pendingWrites.filter(
-      (write) => write.rowId === rowId && write.column === column,
-    );
-    // Only a cell's last value matters. Its earlier writes share that outcome.
-    const outcome = await sendWrite(services, project, cellWrites[cellWrites.length - 1], run);
-    if (outcome.status === 'pending') {
-      return;
-    }
-    for (const write of cellWrites) {
-      await storeCellWrite(services, { ...write, outcome });
-    }
-    pendingWrites = await readPendingWrites(services, project);
-  }
-}
-
-/** A write re-reads the sheet to find its row, which can exceed the extension's memory. */
-async function drainQueueInBackground(
+/** Sends the cell of the oldest pending write, and resolves to whether that settled a write. */
+async function sendOldestCell(
   services: WidgetServices,
   project: Project,
   run: SyncRun,
-): Promise<void> {
-  const task = { projectId: project.id, name: 'write' } as const;
-  if ((await getPauseEnd(services, task)) <= getNowMs(services)) {
-    await guardAgainstOverrun(services, task, async () => {
-      await drainQueue(services, project, run);
-      return 'completed';
-    });
+): Promise<boolean> {
+  const pendingWrites = await readPendingWrites(services, project);
+  const cellWrites = pendingWrites.filter((write) => isSameCell(write, pendingWrites[0]));
+  // Only a cell's last value matters. Its earlier writes share that outcome.
+  const lastWrite = cellWrites.at(-1);
+  const outcome = lastWrite && (await sendWrite(services, project, lastWrite, run));
+  if (outcome === undefined || outcome.status === 'pending') {
+    return false;
   }
+  for (const write of cellWrites) {
+    await storeCellWrite(services, { ...write, outcome });
+  }
+  return true;
 }
 
 /**
- * Sends a project's pending toggles, and resolves to whether it had any. One process sends at a
- * time, so an undo cannot overtake its toggle.
+ * Sends a project's pending toggles until the first transient failure, and resolves to whether it
+ * had any. One caller sends at a time, so an undo cannot overtake its toggle.
  */
 export async function sendCellWrites(
   services: WidgetServices,
   project: Project,
   run: SyncRun,
 ): Promise<boolean> {
-  if ((await readPendingWrites(services, project)).length === 0) {
-    return false;
+  const task = { projectId: project.id, name: 'write' } as const;
+
+  async function sendNextCell(): Promise<boolean> {
+    if (run.mode === 'app') {
+      return sendOldestCell(services, project, run);
+    }
+    // A write re-reads the sheet to find its row, which can exceed the extension's memory.
+    if ((await getPauseEnd(services, task)) > getNowMs(services)) {
+      return false;
+    }
+    return guardAgainstOverrun(services, task, () => sendOldestCell(services, project, run));
   }
-  const drain = run.mode === 'app' ? drainQueue : drainQueueInBackground;
-  await withLease(services, `write.${project.id}`, NETWORK_LEASE_MS, () =>
-    drain(services, project, run),
-  );
-  return true;
+
+  const hadWrites = (await readPendingWrites(services, project)).length > 0;
+  let shouldContinue = hadWrites;
+  // The lock is taken for each cell, because a long queue would outlast one lease.
+  while (shouldContinue) {
+    shouldContinue = (await withProjectLock(services, task, run, sendNextCell)) ?? false;
+  }
+  return hadWrites;
 }
 
 /**

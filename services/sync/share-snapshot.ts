@@ -12,7 +12,6 @@ import {
 import { readSnapshotUpload, writeSnapshotUpload } from '@/services/storage/snapshot-uploads';
 import { readSnapshotSummary, type Snapshot } from '@/services/storage/snapshots';
 import { getSourceLocation } from '@/services/storage/source-location';
-import { getImageIdentity } from '@/services/sync/image-identity';
 import { coversWidgets } from '@/services/sync/snapshot-coverage';
 import { storeSnapshot } from '@/services/sync/store-snapshot';
 import { getNowMs, getRequestTimeoutMs, type SyncRun } from '@/services/sync/sync-run';
@@ -33,18 +32,23 @@ function createSharedSnapshot(
 ): SharedSnapshot {
   const table = getSharedTable(snapshot.table, project.widgets, { now: clock.getNow(), locale });
   return {
-    columns: table.columns.map(({ name, type, isComputed, numberFormat }) => ({
-      name,
-      type,
-      isComputed,
-      numberFormat,
-    })),
+    columns: table.columns.map(
+      ({ name, type, isComputed, numberFormat, hasMixedCurrencies, isYearless }) => ({
+        name,
+        type,
+        isComputed,
+        numberFormat,
+        hasMixedCurrencies,
+        isYearless,
+      }),
+    ),
     // A spreadsheet row's id is a hash of its cells, from which an unused cell could be guessed.
-    rows: table.rows.map(({ cells, displayText, isTotal }, index) => ({
+    rows: table.rows.map(({ cells, displayText, isTotal, isPossibleTotal }, index) => ({
       id: String(index),
       cells,
       displayText,
       isTotal,
+      isPossibleTotal,
     })),
     fetchedAt: new Date(snapshot.fetchedAt).toISOString(),
     sourceRef: snapshot.location.sourceRef,
@@ -53,14 +57,12 @@ function createSharedSnapshot(
 }
 
 /**
- * The revision is part of the hash because it advances when sharing restarts, after which the
- * server has no snapshot. Hashing row by row keeps a second copy of the table out of memory.
+ * The revision is part of the hash because it advances whenever the server deletes its snapshot.
+ * Hashing row by row keeps a second copy of the table out of memory.
  */
 function hashContent({ columns, rows }: SharedSnapshot, revision: number): string {
-  const removeSignature = (_key: string, value: unknown): unknown =>
-    typeof value === 'string' ? getImageIdentity(value) : value;
   return rows.reduce(
-    (hash, row) => hashText(hash + JSON.stringify(row, removeSignature)),
+    (hash, row) => hashText(hash + JSON.stringify(row)),
     hashText(JSON.stringify([revision, columns])),
   );
 }

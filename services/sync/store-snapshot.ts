@@ -39,9 +39,11 @@ export function storeSnapshot(
   snapshot: Snapshot,
 ): Promise<WidgetSnapshot | null> {
   return withSnapshotLease(services, project, async () => {
-    const storedAt = (await readSnapshotSummary(services, project))?.fetchedAt ?? 0;
+    const summary = await readSnapshotSummary(services, project);
+    // The owner's current upload can hide rows of an earlier one that had a later fetch time.
+    const lastFetchedAt = summary?.origin === 'source' ? summary.fetchedAt : 0;
     // A time in the future means that the clock was set back.
-    if (storedAt > snapshot.fetchedAt && storedAt <= getNowMs(services)) {
+    if (lastFetchedAt > snapshot.fetchedAt && lastFetchedAt <= getNowMs(services)) {
       return null;
     }
     const isFullSnapshotCurrent = snapshot.keptColumns === null;

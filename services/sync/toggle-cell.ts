@@ -1,7 +1,8 @@
 import type { Project } from '@/engine/configuration';
 import type { WidgetAction } from '@/engine/scene/scene';
 import { getLocalDay } from '@/engine/table/calendar-days';
-import { getCalendarDay, getCell, isChecked } from '@/engine/table/cell-values';
+import { getCell, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
+import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import { findColumn } from '@/engine/table/columns';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 import { getToggleColumn } from '@/engine/views/used-columns';
@@ -9,7 +10,9 @@ import type { SourceErrorCode } from '@/services/sources/source-error';
 import {
   type CellWrite,
   deleteCellWrites,
+  isPending,
   isRefused,
+  isSameCell,
   readCellWrites,
   storeCellWrite,
 } from '@/services/storage/cell-writes';
@@ -23,16 +26,31 @@ import type { PlatformServices } from '@/services/widget-services';
 
 type ToggleAction = Extract<WidgetAction, { type: 'toggleCell' }>;
 
-/** Completing a recurring task writes `today`. A second tap restores the date that it replaced. */
+/** Text that does not fit its column's type is only display text, which an undo must restore. */
+function getRestorableValue(row: Row | undefined, columnName: string): CellValue {
+  if (row === undefined || isEmptyCell(row, columnName)) {
+    return null;
+  }
+  return getCell(row, columnName) ?? getDisplayText(row, columnName);
+}
+
+/** Completing a recurring task writes `today`. A second tap restores what that replaced. */
 function getToggledDate(
   value: CellValue,
   lastWrite: CellWrite | undefined,
   today: string,
-): string | null {
-  if (value !== today || lastWrite?.value !== today) {
-    return today;
+): CellValue {
+  return value === today && lastWrite?.value === today ? lastWrite.previousValue : today;
+}
+
+/** A second tap restores a value that is neither checked nor unchecked, such as "In progress". */
+function getToggledState(value: CellValue, lastWrite: CellWrite | undefined): CellValue {
+  if (!isChecked(value)) {
+    return true;
   }
-  return getCalendarDay(lastWrite.previousValue) === null ? null : String(lastWrite.previousValue);
+  const replacedValue = lastWrite?.value === true ? lastWrite.previousValue : null;
+  const isCheckboxValue = replacedValue === null || parseCheckboxText(`${replacedValue}`) !== null;
+  return isCheckboxValue ? false : replacedValue;
 }
 
 /** Resolves to the refusal that is certain without asking the source, or to null. */
@@ -70,31 +88,31 @@ async function storeToggle(
   const row = table.rows.find(({ id }) => id === rowId);
   const refusal = await findRefusal(services, project, { snapshot, column, row });
   const now = services.clock.getNow();
-  const previousValue = row === undefined ? null : getCell(row, column.name);
-  const lastWrite = writes.findLast(
-    (write) => write.rowId === rowId && write.column === column.name && !isRefused(write),
-  );
+  const previousValue = getRestorableValue(row, column.name);
+  const cell = { location: snapshot.location, rowId, column: column.name };
+  const lastWrite = writes.findLast((write) => isSameCell(write, cell) && !isRefused(write));
   await storeCellWrite(services, {
+    ...cell,
     projectId: project.id,
     // The clock keeps numbers unique after earlier files were deleted.
     sequenceNumber: Math.max(now.getTime(), (writes.at(-1)?.sequenceNumber ?? 0) + 1),
     toggledAt: now.getTime(),
-    location: snapshot.location,
     toggleColumns: snapshot.toggleColumns,
     viewId,
-    rowId,
-    column: column.name,
     previousValue,
     value:
       view.recurrence?.kind === 'interval'
         ? getToggledDate(previousValue, lastWrite, getLocalDay(now))
-        : !isChecked(previousValue),
+        : getToggledState(previousValue, lastWrite),
     outcome: refusal
       ? { status: 'refused', settledAt: now.getTime(), code: refusal }
       : { status: 'pending' },
   });
-  // The warning about an earlier toggle would be read as the result of this one.
-  await deleteCellWrites(services, writes.filter(isRefused));
+  // The warning about an earlier toggle would be read as the result of this one. While the queue is
+  // still being sent, the user may not have seen that warning yet.
+  if (!writes.some(isPending)) {
+    await deleteCellWrites(services, writes.filter(isRefused));
+  }
 }
 
 /** Queues the write for a tap on a checkbox. The lease makes a double tap a toggle and its undo. */

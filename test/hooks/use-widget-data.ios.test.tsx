@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_STYLE } from '@/engine/configuration';
+import { usePendingWriteCount } from '@/hooks/use-pending-write-count';
 import { useFullSnapshot } from '@/hooks/use-snapshot';
 import { useWidgetData } from '@/hooks/use-widget-data';
 import { useWidgetImages } from '@/hooks/use-widget-images';
@@ -15,7 +16,7 @@ import {
   createView,
   createWidget,
 } from '@/test/factories/configuration';
-import { createTable, getColumnNames } from '@/test/factories/table';
+import { createTable, getColumnNames, getColumnValues } from '@/test/factories/table';
 import { renderSyncHook } from '@/test/support/render-sync-hook';
 import { createRefreshedDevice } from '@/test/support/sync-devices';
 
@@ -51,6 +52,44 @@ test('a refused toggle says why', async () => {
 
   await waitFor(() =>
     expect(showToast).toHaveBeenCalledWith(expect.stringContaining('formula'), 'error'),
+  );
+});
+
+test('a toggle that was refused in the app reverts and leaves no warning on the widget', async () => {
+  const { device, project, widget } = await createWidgetDevice();
+  device.source.failWith('rowAmbiguous');
+  const showToast = jest.spyOn(toastStore, 'showToast').mockClear().mockImplementation();
+  const { result } = renderSyncHook(device, () => useWidgetData(project, widget));
+
+  act(() => result.current.onAction(TOGGLE));
+
+  await waitFor(() => expect(showToast).toHaveBeenCalled());
+  await waitFor(() => expect(result.current.warning).toBeNull());
+  expect(result.current.table?.rows[0].cells.Done).toBe(false);
+});
+
+test('an unsent toggle is counted for the sign-out warning', async () => {
+  const { device } = await createWidgetDevice();
+  device.source.failWith('timeout');
+  await device.tapWidget(TOGGLE);
+
+  const { result } = renderSyncHook(device, () => usePendingWriteCount(true));
+
+  await waitFor(() => expect(result.current).toBe(1));
+});
+
+test('a column named __proto__ keeps its cells after a refresh', async () => {
+  const { device, project, widget } = await createWidgetDevice();
+  device.source.setTable(createTable({ Task: ['Mop'], ['__proto__']: ['Hall'] }));
+  await device.refreshInApp();
+  const { result } = renderSyncHook(device, () => useWidgetData(project, widget));
+  await waitFor(() => expect(result.current.isPending).toBe(false));
+  device.source.setTable(createTable({ Task: ['Mop'], ['__proto__']: ['Attic'] }));
+
+  act(() => result.current.onAction({ type: 'refresh' }));
+
+  await waitFor(() =>
+    expect(getColumnValues(result.current.table?.rows ?? [], '__proto__')).toEqual(['Attic']),
   );
 });
 

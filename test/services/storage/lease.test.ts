@@ -26,6 +26,25 @@ test('two tasks that take over from a killed holder do not overlap', async () =>
   expect(await recordTwoTasks(services)).toEqual(['start', 'end', 'start', 'end']);
 });
 
+test("a holder that ends after a takeover does not release its successor's lease", async () => {
+  const services = createFakePlatformServices();
+  const events: string[] = [];
+  let reportTakeover = () => {};
+  const takeover = new Promise<void>((resolve) => (reportTakeover = resolve));
+  const expiredTask = withLease(services, 'refresh', DURATION_MS, () => takeover);
+  const successorTask = withLease(services, 'refresh', DURATION_MS, async () => {
+    reportTakeover();
+    await services.clock.sleep(300);
+    events.push('successor');
+  });
+  await expiredTask;
+
+  await withLease(services, 'refresh', DURATION_MS, async () => events.push('third caller'));
+  await successorTask;
+
+  expect(events).toEqual(['successor', 'third caller']);
+});
+
 test('a failed task releases its lease', async () => {
   const services = createFakePlatformServices();
   const failTask = () => Promise.reject(new Error('Task failed'));

@@ -5,12 +5,16 @@ import { handleWidgetAction } from '@/services/sync/handle-widget-action';
 import { loadWidgetScene } from '@/services/sync/load-widget-scene';
 import { refreshProject } from '@/services/sync/refresh-project';
 import { loadRefreshStatus } from '@/services/sync/refresh-status';
+import type { SyncMode } from '@/services/sync/sync-run';
 import { createMapping, createView } from '@/test/factories/configuration';
 import { createWidgetFixture, type WidgetFixture } from '@/test/support/widget-fixture';
 
 const PROVIDERS = ['gsheets', 'excel', 'notion', 'airtable'] as const;
 const TASK_VIEW = createView({
   mappings: [createMapping('title', 'Task'), createMapping('checkbox', 'Done', 'checkbox')],
+});
+const RECURRING_VIEW = createView({
+  recurrence: { kind: 'interval', dateColumn: 'Last', intervalColumn: 'Every' },
 });
 
 function loadScene({ services, widget }: WidgetFixture) {
@@ -21,13 +25,13 @@ function refreshInBackground({ services, widget }: WidgetFixture) {
   return refreshProject(services, widget.projectId, { mode: 'background' });
 }
 
-async function tapButton(fixture: WidgetFixture, label: string) {
+async function tapButton(fixture: WidgetFixture, label: string, mode: SyncMode = 'background') {
   const { nodes } = await loadScene(fixture);
   const [{ action }] = nodes
     .filter((node) => node.type === 'tapTarget')
     .filter((node) => node.accessibilityLabel === label);
   await handleWidgetAction(fixture.services, fixture.widget, action, {
-    mode: 'background',
+    mode,
     redraw: async () => undefined,
   });
 }
@@ -73,12 +77,7 @@ describe.each(PROVIDERS)('%s', (provider) => {
       ['Task', 'Every', 'Last'],
       ['Water', 3, '2027-01-05'],
     ];
-    const recurrence = { kind: 'interval', dateColumn: 'Last', intervalColumn: 'Every' } as const;
-    const fixture = await createWidgetFixture({
-      provider,
-      rows,
-      views: [createView({ recurrence })],
-    });
+    const fixture = await createWidgetFixture({ provider, rows, views: [RECURRING_VIEW] });
     const readDate = async () => (await fixture.controlSource('readCells', fixture.sheet))[1][2];
     await tapButton(fixture, 'Tick Water');
     const completedDate = await readDate();
@@ -122,6 +121,45 @@ describe.each(PROVIDERS)('%s', (provider) => {
     expect(apiTraffic).toContain('Milk');
     expect(secrets.filter((secret) => secret && apiTraffic.includes(secret))).toEqual([]);
   });
+});
+
+test.each(['gsheets', 'excel'] as const)(
+  '%s: the undo of a recurring task restores text that is not a date',
+  async (provider) => {
+    const rows = [
+      ['Task', 'Every', 'Last'],
+      ['Water', 3, 'never'],
+      ['Dust', 7, '2027-01-05'],
+      ['Mop', 7, '2027-01-06'],
+    ];
+    const fixture = await createWidgetFixture({ provider, rows, views: [RECURRING_VIEW] });
+    await tapButton(fixture, 'Tick Water');
+
+    await tapButton(fixture, 'Untick Water');
+
+    expect(await fixture.controlSource('readCells', fixture.sheet)).toEqual(rows);
+  },
+);
+
+test('an app that was suspended after it located a row does not write to that position', async () => {
+  const rows = [
+    ['Task', 'Done'],
+    ['Milk', false],
+    ['Eggs', false],
+    ['Rice', false],
+  ];
+  const fixture = await createWidgetFixture({ rows, views: [TASK_VIEW] });
+  const { response: interceptors } = fixture.services.http.interceptors;
+  const interceptorId = interceptors.use(async (response) => {
+    interceptors.eject(interceptorId);
+    fixture.advanceMinutes(10);
+    await fixture.controlSource('deleteRow', { ...fixture.sheet, rowIndex: 1 });
+    return response;
+  });
+
+  await tapButton(fixture, 'Tick Eggs', 'app');
+
+  expect(await readCheckedStates(fixture)).toEqual([false, false]);
 });
 
 test('an unchanged sheet of 200 rows costs one 304, one provider request and no image', async () => {

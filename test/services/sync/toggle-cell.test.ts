@@ -1,38 +1,18 @@
-import type { View } from '@/engine/configuration';
-import { SourceResponseError } from '@/services/sources/source-error';
+import { SourceError, SourceResponseError } from '@/services/sources/source-error';
 import { readCellWrites } from '@/services/storage/cell-writes';
 import { refreshDueProjects } from '@/services/sync/refresh-project';
 import { getNextRefreshTime } from '@/services/sync/refresh-schedule';
 import { dismissWriteRefusals } from '@/services/sync/toggle-cell';
-import { createFilter, createMapping, createView } from '@/test/factories/configuration';
-import { createTable, getColumnValues } from '@/test/factories/table';
-import { createRefreshedDevice, killDuring, type SyncDevice } from '@/test/support/sync-devices';
-
-const TABLE = createTable({ Task: ['Milk', 'Eggs'], Done: [false, false] });
-const MAPPINGS = [createMapping('title', 'Task'), createMapping('checkbox', 'Done', 'checkbox')];
-const VIEW = createView({ mappings: MAPPINGS });
-const TOGGLE_MILK = {
-  type: 'toggleCell',
-  viewId: VIEW.id,
-  rowId: 'row-1',
-  slot: 'checkbox',
-} as const;
-
-function createListDevice(rules: Partial<View> = {}, table = TABLE) {
-  return createRefreshedDevice({ table, views: [{ ...VIEW, ...rules }], reloadMinutes: 1440 });
-}
-
-/** Resolves to each checkbox's label: `Tick <title>` when it is unchecked, else `Untick <title>`. */
-async function loadCheckboxLabels(device: SyncDevice) {
-  const { nodes } = await device.loadScene();
-  return nodes.flatMap((node) =>
-    node.type === 'tapTarget' && node.action.type === 'toggleCell' ? node.accessibilityLabel : [],
-  );
-}
-
-function listWrittenValues(device: SyncDevice) {
-  return device.updateCell.mock.calls.map(([, update]) => update.value);
-}
+import { getColumnValues } from '@/test/factories/table';
+import {
+  createListDevice,
+  listWrittenValues,
+  loadCheckboxLabels,
+  MAPPINGS,
+  TABLE,
+  TOGGLE_MILK,
+} from '@/test/support/checklist-device';
+import { killDuring, type SyncDevice } from '@/test/support/sync-devices';
 
 async function toggleOffline(device: SyncDevice) {
   device.source.failWith('timeout');
@@ -149,6 +129,19 @@ describe('an offline toggle', () => {
     expect(listWrittenValues(device)).toEqual([false]);
   });
 
+  test('reaches its own sheet when an equal row of another sheet is toggled too', async () => {
+    const device = await createListDevice();
+    device.updateCell.mockRejectedValue(new SourceError('unavailable', 'No response'));
+    await device.tapWidget(TOGGLE_MILK);
+    await device.saveOffline({ type: 'updateSettings', settings: { sheetId: '1' } });
+    await device.refreshInApp();
+    device.updateCell.mockClear().mockResolvedValue();
+
+    await device.tapWidget(TOGGLE_MILK);
+
+    expect(device.updateCell.mock.calls.map(([{ sheetId }]) => sheetId)).toEqual(['0', '1']);
+  });
+
   test('is sent by the app after the widget process was killed while sending it', async () => {
     const device = await createListDevice();
     await killDuring(device.updateCell, () => device.tapWidget(TOGGLE_MILK));
@@ -157,86 +150,6 @@ describe('an offline toggle', () => {
 
     expect(getColumnValues(device.source.getTable().rows, 'Done')).toEqual([true, false]);
   });
-});
-
-describe('undo', () => {
-  const OPEN_ITEMS = { filters: [createFilter('Done', 'unchecked')] };
-
-  test('a second tap writes the previous value', async () => {
-    const device = await createListDevice();
-    await device.tapWidget(TOGGLE_MILK);
-
-    await device.tapWidget(TOGGLE_MILK);
-
-    expect(listWrittenValues(device)).toEqual([true, false]);
-  });
-
-  test('two simultaneous taps cancel out', async () => {
-    const device = await createListDevice();
-
-    await Promise.all([device.tapWidget(TOGGLE_MILK), device.tapWidget(TOGGLE_MILK)]);
-
-    expect(getColumnValues(device.source.getTable().rows, 'Done')).toEqual([false, false]);
-  });
-
-  test.each([
-    [1, ['Untick Milk', 'Tick Eggs']],
-    [6, ['Tick Eggs']],
-  ])(
-    '%i minutes after a row left the filter, a reload shows %j',
-    async (minuteCount, expectedLabels) => {
-      const device = await createListDevice(OPEN_ITEMS);
-      await device.tapWidget(TOGGLE_MILK);
-      device.advanceMinutes(minuteCount);
-
-      await device.refreshInBackground();
-
-      expect(await loadCheckboxLabels(device)).toEqual(expectedLabels);
-    },
-  );
-
-  test('the widget wakes up when the undo window ends', async () => {
-    const device = await createListDevice(OPEN_ITEMS);
-
-    await device.tapWidget(TOGGLE_MILK);
-
-    expect(await getNextRefreshTime(device.services, device.projectId)).toEqual(
-      new Date(2027, 0, 9, 9, 47),
-    );
-  });
-
-  test('another view shows the toggled row at once', async () => {
-    const doneView = createView({ mappings: MAPPINGS, filters: [createFilter('Done', 'checked')] });
-    const device = await createRefreshedDevice({
-      table: TABLE,
-      views: [{ ...VIEW, ...OPEN_ITEMS }, doneView],
-    });
-    await device.tapWidget(TOGGLE_MILK);
-
-    await device.tapWidget({ type: 'selectView', viewId: doneView.id });
-
-    expect(await loadCheckboxLabels(device)).toEqual(['Untick Milk']);
-  });
-
-  test.each(['2027-01-05', null])(
-    'a task last done on %s gets today, then that value again',
-    async (lastDone) => {
-      const table = createTable({
-        Task: ['Water', 'Dust'],
-        Last: [lastDone, '2027-01-01'],
-        Every: [3, 7],
-      });
-      const recurrence = { kind: 'interval', dateColumn: 'Last', intervalColumn: 'Every' } as const;
-      const device = await createListDevice({ mappings: [MAPPINGS[0]], recurrence }, table);
-      await device.tapWidget(TOGGLE_MILK);
-      device.advanceMinutes(60);
-      await device.refreshInBackground();
-
-      await device.tapWidget(TOGGLE_MILK);
-
-      expect(listWrittenValues(device)).toEqual(['2027-01-09', lastDone]);
-    },
-  );
 });
 
 describe('a refused toggle', () => {
@@ -277,6 +190,18 @@ describe('a refused toggle', () => {
     await device.tapWidget(TOGGLE_MILK);
 
     expect((await device.loadStatus()).pendingWriteCount).toBe(expectedCount);
+  });
+
+  test('is still reported when the user goes on toggling while the queue is sent', async () => {
+    const device = await createListDevice();
+    await toggleOffline(device);
+    const toggleEggs = { ...TOGGLE_MILK, rowId: 'row-2' };
+    device.updateCell.mockRejectedValueOnce(new SourceError('rowAmbiguous', 'Two rows match'));
+    await killDuring(device.updateCell, () => device.tapWidget(toggleEggs));
+
+    await device.tapWidget(toggleEggs);
+
+    expect((await device.loadStatus()).writeRefusal).toBe('rowAmbiguous');
   });
 
   test('on a computed column makes no request', async () => {
