@@ -5,6 +5,7 @@ import type { Provider } from '@/engine/configuration';
 import { useConnectSource } from '@/hooks/use-connections';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import type { ConnectResult } from '@/services/sources/oauth/connect-source';
+import type { ScopeOptions } from '@/services/sources/oauth/oauth-scopes';
 import { showToast, type Toast } from '@/stores/toast-store';
 
 const TOAST_TONES: Record<ConnectResult['status'], Toast['tone']> = {
@@ -24,10 +25,10 @@ interface SourceSignIn {
 }
 
 /** Opens a provider's sign-in and reports the outcome in a toast. */
-export function useSourceSignIn(): SourceSignIn {
+export function useSourceSignIn(options?: ScopeOptions): SourceSignIn {
   const { t } = useTranslation('sources');
   const getErrorMessage = useErrorMessage();
-  const connectSource = useConnectSource();
+  const connectSource = useConnectSource(options);
 
   async function signIn(provider: Provider): Promise<boolean> {
     try {

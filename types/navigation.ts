@@ -26,6 +26,7 @@ export type RootStackParamList = {
     widgetId?: string;
     viewId?: string;
     newProject?: ProjectConfiguration;
+    opensSheetPicker?: boolean;
   };
   WidgetDetail: {
     projectId: string;

@@ -25,7 +25,7 @@ function ScreenBody(params: RootStackParamList['WidgetEditor']): ReactElement {
   const { t } = useTranslation('editor');
   const result = useEditorTarget(params);
   if (result.status === 'ready') {
-    return <WidgetEditor target={result.target} />;
+    return <WidgetEditor target={result.target} opensSheetPicker={params.opensSheetPicker} />;
   }
   return (
     <>

@@ -6,7 +6,7 @@ import { DataTab } from '@/components/editor/data-tab';
 import { EditorPreview } from '@/components/editor/editor-preview';
 import { LayoutTab } from '@/components/editor/layout-tab';
 import { SheetChangeProgress } from '@/components/editor/sheet-change-progress';
-import type { SourceProps } from '@/components/editor/source-sheet-picker';
+import { type SourceProps, SourceSheetPicker } from '@/components/editor/source-sheet-picker';
 import { StyleTab } from '@/components/editor/style-tab';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
@@ -27,7 +27,15 @@ const TABS = [
 
 type TabName = (typeof TABS)[number]['value'];
 
-export function EditorWorkspace({ project, source }: SourceProps): ReactElement {
+interface EditorWorkspaceProps extends SourceProps {
+  readonly opensSheetPicker: boolean;
+}
+
+export function EditorWorkspace({
+  project,
+  source,
+  opensSheetPicker,
+}: EditorWorkspaceProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
@@ -36,6 +44,7 @@ export function EditorWorkspace({ project, source }: SourceProps): ReactElement 
   const save = useEditorSave(project);
   const { discardSheet, allowNavigation } = useDiscardGuard(useHasUnsavedEdits(project));
   const [tab, setTab] = useState<TabName>('layout');
+  const [isPickerOpen, setIsPickerOpen] = useState(opensSheetPicker && project.role === 'owner');
 
   function saveDraft(): void {
     save.mutate(undefined, {
@@ -80,6 +89,12 @@ export function EditorWorkspace({ project, source }: SourceProps): ReactElement 
       {tab === 'layout' && <LayoutTab project={project} />}
       {tab === 'data' && <DataTab project={project} source={source} result={preview.result} />}
       {tab === 'style' && <StyleTab project={project} />}
+      <SourceSheetPicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        project={project}
+        source={source}
+      />
       <SheetChangeProgress project={project} source={source} />
       {discardSheet}
     </>

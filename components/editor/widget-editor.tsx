@@ -8,7 +8,15 @@ import { EditorContext } from '@/hooks/use-editor';
 import { type EditorTarget, useEditorDraft } from '@/hooks/use-editor-draft';
 import { hasSourceFailed, useEditorSource } from '@/hooks/use-editor-source';
 
-export function WidgetEditor({ target }: { readonly target: EditorTarget }): ReactElement {
+interface WidgetEditorProps {
+  readonly target: EditorTarget;
+  readonly opensSheetPicker?: boolean;
+}
+
+export function WidgetEditor({
+  target,
+  opensSheetPicker = false,
+}: WidgetEditorProps): ReactElement {
   const { t } = useTranslation('editor');
   const { project } = target;
   const source = useEditorSource(project);
@@ -28,7 +36,7 @@ export function WidgetEditor({ target }: { readonly target: EditorTarget }): Rea
   }
   return (
     <EditorContext value={store}>
-      <EditorWorkspace project={project} source={source} />
+      <EditorWorkspace project={project} source={source} opensSheetPicker={opensSheetPicker} />
     </EditorContext>
   );
 }

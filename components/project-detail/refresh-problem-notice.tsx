@@ -9,10 +9,12 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useOpenInSource } from '@/hooks/use-open-url';
 import { useSourceSignIn } from '@/hooks/use-source-sign-in';
+import { hasSharedFileScope } from '@/services/sources/oauth/oauth-scopes';
 import type { RefreshFailureCause } from '@/services/storage/refresh-attempts';
 import { createFailureError } from '@/services/sync/refresh-status';
 
-type ActionName = 'signIn' | 'switchAccount' | 'chooseSheet' | 'openSource' | 'retry';
+type ActionName =
+  'signIn' | 'allowSharedFiles' | 'switchAccount' | 'chooseSheet' | 'openSource' | 'retry';
 
 interface Problem {
   /** Null when the error's general message is enough. */
@@ -22,13 +24,16 @@ interface Problem {
 
 function describeProblem(cause: RefreshFailureCause, { role, provider }: Project): Problem {
   const isOwner = role === 'owner';
+  const accountActions: ActionName[] = hasSharedFileScope(provider)
+    ? ['allowSharedFiles', 'switchAccount']
+    : ['switchAccount'];
   switch (cause) {
     case 'signInNeeded':
       return { textKey: cause, actionNames: ['signIn'] };
     case 'noAccess':
       return isOwner
-        ? { textKey: cause, actionNames: ['switchAccount', 'retry'] }
-        : { textKey: 'askOwner', actionNames: ['retry', 'switchAccount'] };
+        ? { textKey: cause, actionNames: [...accountActions, 'retry'] }
+        : { textKey: 'askOwner', actionNames: ['retry', ...accountActions] };
     case 'notFound':
       return {
         textKey: cause,
@@ -59,25 +64,35 @@ export function RefreshProblemNotice({
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { mutate: openInSource } = useOpenInSource(project);
-  const { signIn, pendingProvider } = useSourceSignIn();
+  const defaultSignIn = useSourceSignIn();
+  const sharedFileSignIn = useSourceSignIn({ includesSharedFiles: true });
 
-  async function signInAndRefresh(): Promise<void> {
+  async function signInAndRefresh({ signIn }: typeof defaultSignIn): Promise<void> {
     // This joins the refresh that a sign-in starts, so that the source card shows it.
     if (await signIn(project.provider)) {
       refresh.refresh();
     }
   }
 
-  const signInAction = { isLoading: pendingProvider !== null, onPress: signInAndRefresh };
+  const signInAction = {
+    isLoading: defaultSignIn.pendingProvider !== null,
+    onPress: () => signInAndRefresh(defaultSignIn),
+  };
   const actions = {
     signIn: { ...signInAction, label: t('problems.signIn') },
     switchAccount: { ...signInAction, label: t('problems.switchAccount') },
+    allowSharedFiles: {
+      label: t('problems.allowSharedFiles'),
+      isLoading: sharedFileSignIn.pendingProvider !== null,
+      onPress: () => signInAndRefresh(sharedFileSignIn),
+    },
     chooseSheet: {
       label: t('problems.chooseSheet'),
       onPress: () =>
         navigation.navigate('WidgetEditor', {
           projectId: project.id,
           widgetId: project.widgets.at(0)?.id,
+          opensSheetPicker: true,
         }),
     },
     openSource: {

@@ -66,6 +66,18 @@ test.each([
   expect(screen.getByRole('button', { name: actionName })).toBeOnTheScreen();
 });
 
+test('a missing sheet leads to the sheet picker', async () => {
+  const source = await openLoadedProject();
+  jest
+    .spyOn(source, 'fetchRows')
+    .mockRejectedValue(new SourceError('notFound', 'No sheet has sheetId 0'));
+  await pressButton('Refresh data');
+
+  await pressButton('Choose another sheet');
+
+  expect(await screen.findByRole('radio', { name: 'Tasks' })).toBeOnTheScreen();
+});
+
 test('a collaborator whom the provider refuses is told to ask the owner', async () => {
   const editor = addAppServices(await createCollaborator(await createProjectOwner(), 'editor'));
   editor.services.source.failWith('noAccess');
@@ -73,6 +85,15 @@ test('a collaborator whom the provider refuses is told to ask the owner', async 
   await renderProjectDetail(editor);
 
   expect(await screen.findByText('Ask owner for source access')).toBeOnTheScreen();
+});
+
+test('a refused Excel workbook offers the shared-file scope', async () => {
+  const owner = await createProjectOwner({ provider: 'excel' });
+  owner.services.source.failWith('noAccess');
+
+  await renderProjectDetail(owner);
+
+  expect(await screen.findByRole('button', { name: 'Allow shared files' })).toBeOnTheScreen();
 });
 
 test('a source beyond the background limit says that it reloads when the app opens', async () => {
