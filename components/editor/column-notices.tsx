@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ColumnSheet } from '@/components/editor/column-sheet';
 import { Notice } from '@/components/ui/notice';
+import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
 import { findColumn } from '@/engine/table/columns';
 import { replaceColumn } from '@/engine/views/replace-column';
 import { getMissingColumns, getViewColumns } from '@/engine/views/used-columns';
@@ -42,7 +43,7 @@ export function MissingColumnNotices(): ReactElement[] {
   ));
 }
 
-/** Says how each used column is read when only the locale decided between two readings. */
+/** Says how each used column is read when its text leaves that open. */
 export function ReadingNotices(): ReactElement[] {
   const { t } = useTranslation('editor', { keyPrefix: 'notes' });
   const view = useEditorView();
@@ -50,11 +51,33 @@ export function ReadingNotices(): ReactElement[] {
   const usedColumns = getViewColumns(view).map((name) => findColumn(columns, name));
   return columns
     .filter((column) => usedColumns.includes(column))
-    .flatMap(({ name, assumedReading }) =>
-      assumedReading ? (
-        <Notice key={name} message={t(`readings.${assumedReading}`, { name })} className="mt-3" />
-      ) : (
-        []
-      ),
-    );
+    .flatMap(({ name, assumedReading, isYearless }) => [
+      ...(assumedReading ? [t(`readings.${assumedReading}`, { name })] : []),
+      ...(isYearless && view.recurrence?.kind !== 'yearly' ? [t('yearless', { name })] : []),
+    ])
+    .map((message) => <Notice key={message} message={message} className="mt-3" />);
+}
+
+/** Names what makes the view's result doubtful or impossible to show. */
+export function DataProblemNotices({
+  result,
+}: {
+  readonly result: PipelineResult;
+}): ReactElement[] {
+  const { t } = useTranslation('editor', { keyPrefix: 'notes' });
+  const { datelessColumn, mixedCurrencies, possibleTotalRowCount } = result;
+  const messages: string[] = [];
+  if (datelessColumn !== null) {
+    messages.push(t('noDates', { name: datelessColumn }));
+  }
+  if (mixedCurrencies) {
+    const currencies = mixedCurrencies.currencies.join(', ');
+    messages.push(t('mixedCurrencies', { name: mixedCurrencies.column, currencies }));
+  }
+  if (possibleTotalRowCount > 0) {
+    messages.push(t('possibleTotalRows', { count: possibleTotalRowCount }));
+  }
+  return messages.map((message) => (
+    <Notice key={message} tone="warning" message={message} className="mt-3" />
+  ));
 }

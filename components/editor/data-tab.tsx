@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingColumnNotices, ReadingNotices } from '@/components/editor/column-notices';
+import {
+  DataProblemNotices,
+  MissingColumnNotices,
+  ReadingNotices,
+} from '@/components/editor/column-notices';
 import { ColumnRow } from '@/components/editor/column-row';
 import { RecurrenceSection } from '@/components/editor/recurrence-section';
 import { FiltersSection, FormatsSection, SortsSection } from '@/components/editor/rule-sections';
@@ -50,6 +54,7 @@ export function DataTab({ project, source, result }: DataTabProps): ReactElement
     <ScreenScrollView>
       {!hasAllColumns && <Notice message={t('notes.partial')} className="mt-3" />}
       <MissingColumnNotices />
+      <DataProblemNotices result={result} />
       <SlotsSection />
       <ReadingNotices />
       <FiltersSection />

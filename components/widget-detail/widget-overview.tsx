@@ -68,7 +68,7 @@ export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps):
           </View>
         </ScrollView>
       )}
-      {rows && result && (
+      {rows && result && !result.mixedCurrencies && (
         <View key={view.id} className="px-4">
           {view.layout === 'chart' && (
             <ChartCard rows={rows} result={result} width={contentWidth} />

@@ -40,10 +40,19 @@ const LAYOUTS: Record<Layout, (context: LayoutContext) => LayoutOutput> = {
 
 /** Returns what the user must change in the editor before the view can be drawn. */
 function findConfigurationProblem({ view, result, labels }: LayoutContext): Message | null {
-  const { missingColumn, unmapped, noTarget } = labels.messages;
+  const { missingColumn, noDates, mixedCurrencies, unmapped, noTarget } = labels.messages;
   if (result.missingFilterColumn !== null) {
     const title = fillLabel(missingColumn.title, { column: result.missingFilterColumn });
     return { icon: 'warning', title, hint: missingColumn.hint };
+  }
+  if (result.datelessColumn !== null) {
+    const title = fillLabel(noDates.title, { column: result.datelessColumn });
+    return { icon: 'warning', title, hint: noDates.hint };
+  }
+  if (result.mixedCurrencies) {
+    const { column, currencies } = result.mixedCurrencies;
+    const title = fillLabel(mixedCurrencies.title, { column, currencies: currencies.join(', ') });
+    return { icon: 'warning', title, hint: mixedCurrencies.hint };
   }
   // A chart of counts reads no y column.
   const isNeeded = ({ name, isRequired }: Slot): boolean =>
@@ -75,5 +84,5 @@ export function drawBody({ result, ...rest }: BodyContext): LayoutOutput {
   if (result.filteredRowCount === 0 && !result.totals && view.layout !== 'calendar') {
     return drawBodyMessage(context, { icon: 'allDone', ...labels.messages.noRows });
   }
-  return LAYOUTS[view.layout](context);
+  return { ...LAYOUTS[view.layout](context), hasPossibleTotal: result.possibleTotalRowCount > 0 };
 }

@@ -82,18 +82,18 @@ export function computeChartData(
   table: Table,
   view: ResolvedView,
   locale: string,
-): { chart: ChartData; excludedTotalRowCount: number } {
+): { chart: ChartData; excludedTotalRowCount: number; possibleTotalRowCount: number } {
   const aggregation = view.aggregation ?? PLAIN_SUM;
   const isCount = aggregation.function === 'count';
   const xColumn = view.slots.x?.column;
   const yColumn = isCount ? null : (view.slots.y?.column ?? null);
   if (!xColumn || (!yColumn && !isCount)) {
-    return { chart: EMPTY_CHART, excludedTotalRowCount: 0 };
+    return { chart: EMPTY_CHART, excludedTotalRowCount: 0, possibleTotalRowCount: 0 };
   }
   const aggregatedColumn = view.aggregation ? yColumn : null;
   const addRow = yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
   const summarizeRows = view.aggregation ? summarizeByValue : summarizeByRow;
-  const groups = summarizeRows(table, { view, xColumn, addRow, locale });
+  const { groups, possibleTotalRowCount } = summarizeRows(table, { view, xColumn, addRow, locale });
 
   const points: ChartPoint[] = [];
   let chartSummary = createSummary();
@@ -122,5 +122,6 @@ export function computeChartData(
       total: getTotal(chartSummary, aggregation),
     },
     excludedTotalRowCount: table.rows.length - groupedRowCount,
+    possibleTotalRowCount,
   };
 }

@@ -1,13 +1,18 @@
 import { createSummary, type RowAccumulator, type Summary } from '@/engine/pipeline/aggregate';
 import { createRowComparator } from '@/engine/pipeline/compare-rows';
-import { createGroup, createGroupLookup, type Group } from '@/engine/pipeline/group-rows';
+import { createGroup, getGroupKey, type Group } from '@/engine/pipeline/group-rows';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
-import type { Column, Row, Table } from '@/engine/table/table';
+import type { CellValue, Column, Row, Table } from '@/engine/table/table';
 
 /** The rows behind one point of a chart. The user's Total rows belong to no group. */
 export interface ChartGroup extends Group {
   readonly summary: Summary;
+}
+
+export interface ChartGroups {
+  readonly groups: readonly ChartGroup[];
+  readonly possibleTotalRowCount: number;
 }
 
 interface ChartGroupOptions {
@@ -17,40 +22,63 @@ interface ChartGroupOptions {
   readonly locale: string;
 }
 
-/** Returns one group for each x value, reading each row once. */
+interface GroupEntry {
+  readonly rows: Row[];
+  readonly summary: Summary;
+}
+
+/** Returns one group for each x value. A second pass over a large table would double the time. */
 export function summarizeByValue(
   table: Table,
   { view, xColumn, addRow, locale }: ChartGroupOptions,
-): ChartGroup[] {
-  const entries: { rows: Row[]; summary: Summary }[] = [];
-  const getEntry = createGroupLookup(xColumn, view.aggregation?.dateBucket ?? null, () => {
-    entries.push({ rows: [], summary: createSummary() });
-    return entries[entries.length - 1];
-  });
+): ChartGroups {
+  const entriesByKey = new Map<string | null, GroupEntry>();
+  const entriesByValue = new Map<CellValue, GroupEntry>();
+
+  function assignEntry(value: CellValue): GroupEntry {
+    const key = getGroupKey(value, xColumn, view.aggregation?.dateBucket ?? null);
+    const entry = entriesByKey.get(key) ?? { rows: [], summary: createSummary() };
+    entriesByKey.set(key, entry);
+    entriesByValue.set(value, entry);
+    return entry;
+  }
+
   const { name } = xColumn;
-  table.rows.forEach((row) => {
-    if (!row.isTotal) {
-      const entry = getEntry(row.cells[name]);
-      entry.rows.push(row);
-      addRow(entry.summary, row);
+  const { rows } = table;
+  let possibleTotalRowCount = 0;
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
+    if (row.isTotal) {
+      continue;
     }
-  });
-  const groups = entries.map(({ rows, summary }) => ({ ...createGroup(rows, name), summary }));
-  return sortGroups(groups, createRowComparator(table, view.sorts, locale));
+    if (row.isPossibleTotal) {
+      possibleTotalRowCount++;
+    }
+    const value = row.cells[name];
+    const entry = entriesByValue.get(value) ?? assignEntry(value);
+    entry.rows.push(row);
+    addRow(entry.summary, row);
+  }
+  const groups = Array.from(entriesByKey.values(), (entry) => ({
+    ...createGroup(entry.rows, name),
+    summary: entry.summary,
+  }));
+  const compare = createRowComparator(table, view.sorts, locale);
+  return { groups: sortGroups(groups, compare), possibleTotalRowCount };
 }
 
 /** Returns one group for each row. Dates are chronological unless the view sorts. */
 export function summarizeByRow(
   table: Table,
   { view, xColumn, addRow, locale }: ChartGroupOptions,
-): ChartGroup[] {
+): ChartGroups {
   const isChronological = xColumn.type === 'date' && view.sorts.length === 0;
   const sorts = isChronological ? [{ column: xColumn.name, dir: 'asc' as const }] : view.sorts;
-  return sortRows(table, sorts, locale)
-    .filter((row) => !row.isTotal)
-    .map((row) => {
-      const summary = createSummary();
-      addRow(summary, row);
-      return { ...createGroup([row], xColumn.name), summary };
-    });
+  const rows = sortRows(table, sorts, locale).filter((row) => !row.isTotal);
+  const groups = rows.map((row) => {
+    const summary = createSummary();
+    addRow(summary, row);
+    return { ...createGroup([row], xColumn.name), summary };
+  });
+  return { groups, possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length };
 }

@@ -31,30 +31,24 @@ export function createGroup(rows: readonly Row[], columnName: string): Group {
   return { value, label: value === null ? '' : getDisplayText(rows[0], columnName), rows };
 }
 
-/**
- * Returns a function from a cell of `column` to its group's entry. It calls `createEntry` once for
- * each group, and folds each distinct cell once. Dates group by `dateBucket`.
- */
-export function createGroupLookup<Entry>(
+/** Cells with equal keys form a group. Dates group by `dateBucket`. */
+export function getGroupKey(
+  value: CellValue,
   column: Column,
   dateBucket: Aggregation['dateBucket'],
-  createEntry: () => Entry,
-): (value: CellValue) => Entry {
-  const getEntry = memoize<string | null, Entry>(createEntry);
-  return memoize((value) => {
-    const day = column.type === 'date' ? getBucketDay(value, dateBucket) : null;
-    return getEntry(day ?? getTextKey(value));
-  });
+): string | null {
+  return (column.type === 'date' ? getBucketDay(value, dateBucket) : null) ?? getTextKey(value);
 }
 
 /** Returns the groups in order of first appearance. Dates group by day. */
 export function groupRows(rows: readonly Row[], column: Column): Group[] {
-  const partitions: Row[][] = [];
-  const getPartition = createGroupLookup(column, 'day', () => {
-    const partition: Row[] = [];
-    partitions.push(partition);
+  const partitions = new Map<string | null, Row[]>();
+  const getPartition = memoize((value: CellValue) => {
+    const key = getGroupKey(value, column, 'day');
+    const partition = partitions.get(key) ?? [];
+    partitions.set(key, partition);
     return partition;
   });
   rows.forEach((row) => getPartition(row.cells[column.name]).push(row));
-  return partitions.map((partition) => createGroup(partition, column.name));
+  return Array.from(partitions.values(), (partition) => createGroup(partition, column.name));
 }

@@ -64,6 +64,11 @@ export interface ChartData {
   readonly total: Total;
 }
 
+export interface MixedCurrencies {
+  readonly column: string;
+  readonly currencies: readonly string[];
+}
+
 export interface PipelineResult {
   /** The view's mappings, by slot name. */
   readonly slots: Readonly<Partial<Record<string, ResolvedMapping>>>;
@@ -81,6 +86,12 @@ export interface PipelineResult {
   readonly totals: Readonly<Partial<Record<string, Total>>> | null;
   /** The user's Total and Subtotal rows that the chart or the totals left out. */
   readonly excludedTotalRowCount: number;
+  /** The rows that the chart or the totals count, although they may be the user's own totals. */
+  readonly possibleTotalRowCount: number;
+  /** Set when the chart or the totals combine currencies, in which case they must not be shown. */
+  readonly mixedCurrencies: MixedCurrencies | null;
+  /** The first column that a rule or a calendar reads as dates, and that holds none. */
+  readonly datelessColumn: string | null;
   /** The first filter column that the table lacks. No row matches while it is set. */
   readonly missingFilterColumn: string | null;
 }

@@ -2,22 +2,17 @@ import type { Recurrence } from '@/engine/configuration';
 import { readNumber } from '@/engine/pipeline/conditions';
 import { MAX_DAY_COUNT } from '@/engine/pipeline/date-ranges';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
+import { addDays, getAnniversary, getLocalDay, splitDay } from '@/engine/table/calendar-days';
 import {
-  addDays,
-  formatDay,
-  getLocalDay,
-  getMonthDayCount,
-  splitDay,
-} from '@/engine/table/calendar-days';
-import { getCalendarDay, getCell, isEmptyCell, replaceCell } from '@/engine/table/cell-values';
+  getCalendarDay,
+  getCell,
+  getDisplayText,
+  isEmptyCell,
+  replaceCell,
+} from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
 import type { Row, Table } from '@/engine/table/table';
-
-/** 29 February falls on 28 February in other years. */
-function getAnniversary(day: string, year: number): string {
-  const { month, dayOfMonth } = splitDay(day);
-  return formatDay(year, month, Math.min(dayOfMonth, getMonthDayCount(year, month)));
-}
+import { parseYearlessDay } from '@/engine/table/yearless-dates';
 
 function getNextAnniversary(day: string, today: string): string {
   if (day >= today) {
@@ -52,7 +47,9 @@ export function applyRecurrence(
   const getNextDay = (row: Row): string | null => {
     const day = getCalendarDay(getCell(row, dateName));
     if (recurrence.kind === 'yearly') {
-      return day && getNextAnniversary(day, today);
+      // Among full dates, one without a year is only display text.
+      const firstDay = day ?? parseYearlessDay(getDisplayText(row, dateName));
+      return firstDay && getNextAnniversary(firstDay, today);
     }
     if (isEmptyCell(row, dateName)) {
       return today;

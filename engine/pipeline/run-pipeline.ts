@@ -1,5 +1,7 @@
 import { computeTotals } from '@/engine/pipeline/aggregate';
+import { assumeYears } from '@/engine/pipeline/assume-years';
 import { computeChartData } from '@/engine/pipeline/chart-data';
+import { findDatelessColumn, findMixedCurrencies } from '@/engine/pipeline/data-problems';
 import { filterRows } from '@/engine/pipeline/filter-rows';
 import { formatRow } from '@/engine/pipeline/format-rules';
 import type {
@@ -17,7 +19,18 @@ import { findColumn } from '@/engine/table/columns';
 import type { Row, Table } from '@/engine/table/table';
 import { canAggregate } from '@/engine/views/layout-features';
 
-type Aggregates = Pick<PipelineResult, 'chart' | 'totals' | 'excludedTotalRowCount'>;
+type Aggregates = Pick<
+  PipelineResult,
+  'chart' | 'totals' | 'excludedTotalRowCount' | 'possibleTotalRowCount' | 'mixedCurrencies'
+>;
+
+const NO_AGGREGATES: Aggregates = {
+  chart: null,
+  totals: null,
+  excludedTotalRowCount: 0,
+  possibleTotalRowCount: 0,
+  mixedCurrencies: null,
+};
 
 function hasAggregates(view: ViewRules): boolean {
   return view.layout === 'chart' || (view.aggregation !== null && canAggregate(view.layout));
@@ -31,33 +44,36 @@ function computeAggregates(
 ): Aggregates {
   const { layout, aggregation } = view;
   const { locale } = context;
-  const undatedRowCount = hasAggregates(view) ? countUndatedRows(table, view, context) : 0;
+  const undatedRowCount = countUndatedRows(table, view, context);
   const addUndatedRows = (total: Total): Total => ({
     ...total,
     skippedCellCount: total.skippedCellCount + undatedRowCount,
   });
-  if (layout === 'chart') {
-    const { chart, excludedTotalRowCount } = computeChartData(
-      { ...table, rows: filteredRows },
-      view,
-      locale,
-    );
+  const mixedCurrencies = findMixedCurrencies(filteredRows, view);
+  if (layout === 'chart' || !aggregation) {
+    const { chart, ...counts } = computeChartData({ ...table, rows: filteredRows }, view, locale);
     return {
       chart: { ...chart, total: addUndatedRows(chart.total) },
       totals: null,
-      excludedTotalRowCount,
+      mixedCurrencies,
+      ...counts,
     };
-  }
-  if (!aggregation || !canAggregate(layout)) {
-    return { chart: null, totals: null, excludedTotalRowCount: 0 };
   }
   const rows = filteredRows.filter((row) => !row.isTotal);
   const totals = Object.entries(computeTotals(rows, view.slots, { layout, aggregation }, locale));
   return {
     chart: null,
     totals: Object.fromEntries(totals.map(([slot, total]) => [slot, addUndatedRows(total)])),
+    mixedCurrencies,
     excludedTotalRowCount: filteredRows.length - rows.length,
+    possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length,
   };
+}
+
+/** Returns the rows with the dates that the view's rules read. */
+function resolveDates(table: Table, view: ViewRules, context: PipelineContext): Row[] {
+  const rows = assumeYears(table, view, context);
+  return applyRecurrence({ columns: table.columns, rows }, view.recurrence, context);
 }
 
 /** Returns the rows that the rules read, and the current version of each toggled row by id. */
@@ -72,7 +88,7 @@ function separateToggledRows(
     return { ruleRows: rows, toggledRows: new Map() };
   }
   const toggledTable = { columns, rows: rows.filter((row) => rowsBeforeToggle.has(row.id)) };
-  const toggledRows = applyRecurrence(toggledTable, view.recurrence, context);
+  const toggledRows = resolveDates(toggledTable, view, context);
   return {
     ruleRows: rows.map((row) => rowsBeforeToggle.get(row.id) ?? row),
     toggledRows: new Map(toggledRows.map((row) => [row.id, row])),
@@ -88,7 +104,7 @@ export function runPipeline(
   const { columns } = table;
   const view = resolveView(rules, columns, context);
   const { ruleRows, toggledRows } = separateToggledRows(table, view, context);
-  const recurringRows = applyRecurrence({ columns, rows: ruleRows }, view.recurrence, context);
+  const recurringRows = resolveDates({ columns, rows: ruleRows }, view, context);
   const rows = filterRows({ columns, rows: recurringRows }, view.filters, context);
   const rowWindow = selectRowWindow({ columns, rows }, view, context);
 
@@ -96,13 +112,17 @@ export function runPipeline(
     windowRows.map((row) => formatRow(toggledRows.get(row.id) ?? row, view.compiledFormats));
   const groups = rowWindow.groups?.map((group) => ({ ...group, rows: formatRows(group.rows) }));
   const missingFilter = view.filters.find((filter) => !findColumn(columns, filter.column));
+  const aggregates = hasAggregates(view)
+    ? computeAggregates({ columns, rows: recurringRows }, rows, view, context)
+    : NO_AGGREGATES;
 
   return {
     ...rowWindow,
-    ...computeAggregates({ columns, rows: recurringRows }, rows, view, context),
+    ...aggregates,
     slots: view.slots,
     rows: groups ? groups.flatMap((group) => group.rows) : formatRows(rowWindow.rows),
     groups: groups ?? null,
     missingFilterColumn: missingFilter?.column ?? null,
+    datelessColumn: findDatelessColumn({ columns, rows: recurringRows }, view),
   };
 }

@@ -3,13 +3,14 @@ import { fillLabel } from '@/engine/scene/labels';
 import { formatNumber } from '@/engine/scene/number-format';
 import type { FormatContext } from '@/engine/scene/scene-input';
 
-/** What a layout leaves out. */
+/** What a layout leaves out, or may count twice. */
 export interface Omissions {
   readonly hiddenItemCount?: number;
   /** Mapped columns that do not fit a Table or a Form. */
   readonly hiddenColumnCount?: number;
   /** Filled cells that a total left out. */
   readonly skippedCellCount?: number;
+  readonly hasPossibleTotal?: boolean;
 }
 
 /** Returns the wordings of the note at the right of the status line, longest first. */
@@ -24,11 +25,13 @@ export function getFooterNotes({ labels, locale }: FormatContext, omissions: Omi
   const columnsLabel = hiddenColumnCount === 1 ? labels.moreColumn : labels.moreColumns;
   const columns = formatCount(columnsLabel, hiddenColumnCount);
   const shortColumns = formatCount(labels.moreColumnsShort, hiddenColumnCount);
+  const total = omissions.hasPossibleTotal ? labels.possibleTotal : '';
+  const shortTotal = omissions.hasPossibleTotal ? labels.possibleTotalShort : '';
   const wordings = [
-    [skipped, items, columns],
-    [skipped, items, shortColumns],
-    [skipped, shortItems, shortColumns],
-    [skipped || shortItems, shortColumns],
+    [total, skipped, items, columns],
+    [total, skipped, items, shortColumns],
+    [shortTotal, skipped, shortItems, shortColumns],
+    [shortTotal || skipped || shortItems, shortColumns],
   ];
   return wordings.map((parts) => parts.filter(Boolean).join(' · '));
 }

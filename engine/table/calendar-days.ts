@@ -36,6 +36,12 @@ export function splitDay(day: string): { year: number; month: number; dayOfMonth
   };
 }
 
+/** 29 February falls on 28 February in other years. */
+export function getAnniversary(day: string, year: number): string {
+  const { month, dayOfMonth } = splitDay(day);
+  return formatDay(year, month, Math.min(dayOfMonth, getMonthDayCount(year, month)));
+}
+
 /** Returns the day of `date` in the device's time zone. */
 export function getLocalDay(date: Date): string {
   return formatDay(date.getFullYear(), date.getMonth() + 1, date.getDate());

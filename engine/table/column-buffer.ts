@@ -2,6 +2,8 @@ import { formatCellValue } from '@/engine/table/cell-values';
 import type { GridCell } from '@/engine/table/grid';
 import type { CellValue, ColumnType } from '@/engine/table/table';
 
+const NUMBER_START = /^-?\d/;
+
 /** One column's cells before its type is known. Flat arrays need far less memory than cells. */
 export interface ColumnBuffer {
   /** By row index. A blank cell has no entry. */
@@ -25,6 +27,12 @@ export function createColumnBuffer(): ColumnBuffer {
     hasFormula: false,
     hasLiteral: false,
   };
+}
+
+/** Printing a fraction is slow, so a text that starts with a symbol is ruled out first. */
+function isValueText(text: string, value: CellValue): boolean {
+  const hasSymbol = typeof value === 'number' && !NUMBER_START.test(text);
+  return !hasSymbol && text === formatCellValue(value);
 }
 
 export function bufferCell(buffer: ColumnBuffer, rowIndex: number, cell: GridCell): void {
@@ -51,7 +59,7 @@ export function bufferCell(buffer: ColumnBuffer, rowIndex: number, cell: GridCel
   buffer.values[rowIndex] = value;
   if (text !== undefined && text !== value) {
     const displayText = text.trim();
-    if (displayText !== '' && displayText !== formatCellValue(value)) {
+    if (displayText !== '' && !isValueText(displayText, value)) {
       buffer.displayTexts[rowIndex] = displayText;
     }
   }

@@ -39,3 +39,25 @@ export function getHeaderNames(headerRow: GridRow): string[] {
   });
   return names;
 }
+
+/** Returns the label of `groupRow` above each column. A merged cell fills only its first column. */
+export function getGroupLabels(groupRow: GridRow, columnCount: number): string[] {
+  let label = '';
+  return Array.from({ length: columnCount }, (_, index) => {
+    label = getGridCellText(groupRow[index]) || label;
+    return label;
+  });
+}
+
+/** A blank header takes the cell above it, and a repeated one gets its group's label: `Q1 Plan`. */
+export function mergeHeaderRows(groupRow: GridRow, headerRow: GridRow): GridRow {
+  const groupLabels = getGroupLabels(groupRow, Math.max(groupRow.length, headerRow.length));
+  const texts = groupLabels.map((_, index) => getGridCellText(headerRow[index]));
+  return texts.map((text, index) => {
+    if (text === '') {
+      return groupRow[index] ?? null;
+    }
+    const isRepeated = texts.indexOf(text) !== texts.lastIndexOf(text);
+    return { value: isRepeated ? `${groupLabels[index]} ${text}` : text };
+  });
+}

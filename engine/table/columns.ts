@@ -31,6 +31,9 @@ function selectCells(row: Row, columnNames: readonly string[]): Row {
   if (row.isTotal) {
     selection.isTotal = true;
   }
+  if (row.isPossibleTotal) {
+    selection.isPossibleTotal = true;
+  }
   return selection;
 }
 
@@ -38,6 +41,9 @@ function selectCells(row: Row, columnNames: readonly string[]): Row {
 export function selectColumns(table: Table, names: readonly string[]): Table {
   const selectedColumns = new Set(names.map((name) => findColumn(table.columns, name)));
   const columns = table.columns.filter((column) => selectedColumns.has(column));
+  if (columns.length === table.columns.length) {
+    return table;
+  }
   const columnNames = columns.map((column) => column.name);
   return { ...table, columns, rows: table.rows.map((row) => selectCells(row, columnNames)) };
 }

@@ -1,4 +1,5 @@
-import type { GridRow } from '@/engine/table/grid';
+import { getGroupLabels } from '@/engine/table/column-names';
+import type { GridCell, GridRow } from '@/engine/table/grid';
 import {
   getContentCells,
   getGridCellText,
@@ -6,6 +7,7 @@ import {
   hasContent,
   isFilledCell,
 } from '@/engine/table/grid-cells';
+import { isPlaceholder } from '@/engine/table/text-types';
 import { isUnitLabel } from '@/engine/table/units';
 
 export interface IndexedRow {
@@ -36,14 +38,55 @@ function hasOnlyText(row: IndexedRow): boolean {
   });
 }
 
-/** Tests whether a text cell of `candidate` stands above mostly numbers, dates or checkboxes. */
+function isTextCell(cell: GridCell | null): boolean {
+  return hasContent(cell) && getGridCellType(cell) === 'text';
+}
+
+/** Tests for a column of mostly numbers, dates or checkboxes. */
+function isTypedColumn(rows: readonly IndexedRow[], columnIndex: number): boolean {
+  const cells = rows.map((row) => row.cells[columnIndex]).filter(isFilledCell);
+  const typedCells = cells.filter((cell) => cell && getGridCellType(cell) !== 'text');
+  return typedCells.length > cells.length / 2;
+}
+
+/** Tests whether a text cell of `candidate` stands above a typed column. */
 function hasTypedColumn(candidate: IndexedRow, rowsBelow: readonly IndexedRow[]): boolean {
-  return candidate.cells.some((headerCell, columnIndex) => {
-    const cells = rowsBelow.map((row) => row.cells[columnIndex]).filter(isFilledCell);
-    const typedCells = cells.filter((cell) => cell && getGridCellType(cell) !== 'text');
-    const isText = hasContent(headerCell) && getGridCellType(headerCell) === 'text';
-    return isText && typedCells.length > cells.length / 2;
+  return candidate.cells.some((cell, index) => isTextCell(cell) && isTypedColumn(rowsBelow, index));
+}
+
+/**
+ * Tests whether the first two of `rows` form one header: group labels that span columns, as merged
+ * or repeated cells, directly above the columns' own labels.
+ */
+export function startsWithTwoRowHeader(rows: readonly IndexedRow[]): boolean {
+  const [upper, lower, ...rowsBelow] = rows;
+  const isCandidate =
+    rowsBelow.length > 0 &&
+    lower.rowIndex === upper.rowIndex + 1 &&
+    Math.min(countFilledCells(upper), countFilledCells(lower)) > 1 &&
+    hasOnlyText(lower) &&
+    !lower.cells.some((cell) => isPlaceholder(getGridCellText(cell)));
+  if (!isCandidate) {
+    return false;
+  }
+  const groupLabels = getGroupLabels(upper.cells, lower.cells.length);
+  const spannedIndexes = groupLabels.flatMap((label, index) => {
+    const continuesGroup = label !== '' && label === groupLabels[index - 1];
+    return continuesGroup && lower.cells.slice(index - 1, index + 1).every(isTextCell) ? index : [];
   });
+  if (spannedIndexes.some((index) => isTypedColumn(rowsBelow, index))) {
+    return true;
+  }
+  // A single column without a header is common above text, so it needs further evidence.
+  const isFullColumn = (index: number): boolean =>
+    rowsBelow.filter((row) => isFilledCell(row.cells[index])).length > rowsBelow.length / 2;
+  const groups = new Set(spannedIndexes.filter(isFullColumn).map((index) => groupLabels[index]));
+  const startIndex = upper.cells.findIndex(isFilledCell);
+  const isMergedDown = !isFilledCell(lower.cells[startIndex]) && isFullColumn(startIndex);
+  const typedColumnCount = lower.cells.filter(
+    (cell, index) => isTextCell(cell) && isTypedColumn(rowsBelow, index),
+  ).length;
+  return groups.size > 1 || (groups.size === 1 && (isMergedDown || typedColumnCount > 1));
 }
 
 /** Rules out a candidate that is only an annotated item in a narrower list. */
@@ -83,15 +126,14 @@ function isHeaderBelowTitles(sample: readonly IndexedRow[], index: number): bool
 
 /**
  * Returns the sheet index of the header row. `sample` holds the sheet's first non-blank rows. The
- * first of them is the header unless it is clearly a title or a note.
+ * first of them is the header unless it is clearly a title, a note or a row of group labels.
  */
 export function detectHeaderRowIndex(sample: readonly IndexedRow[]): number {
-  for (let index = Math.min(MAX_TITLE_ROW_COUNT, sample.length - 1); index > 0; index--) {
-    if (isHeaderBelowTitles(sample, index)) {
-      return sample[index].rowIndex;
-    }
+  let index = Math.max(0, Math.min(MAX_TITLE_ROW_COUNT, sample.length - 1));
+  while (index > 0 && !isHeaderBelowTitles(sample, index)) {
+    index--;
   }
-  return sample[0]?.rowIndex ?? 0;
+  return sample[startsWithTwoRowHeader(sample.slice(index)) ? index + 1 : index]?.rowIndex ?? 0;
 }
 
 /** Tests whether the first of `rows`, which follow the header, holds only the columns' units. */

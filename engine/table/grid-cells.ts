@@ -5,18 +5,21 @@ import { getTextType } from '@/engine/table/text-types';
 
 const DASHES = /^[\s–—-]+$/;
 
-/** A cell of spaces, or a formula with an empty result, is not filled. An error cell is. */
-export function isFilledCell(cell: GridCell | null | undefined): boolean {
+/** Excludes unchecked checkboxes, which sheets often have in every unused row. */
+export function hasContent(cell: GridCell | null | undefined): cell is GridCell {
   if (!cell) {
     return false;
   }
   const { value } = cell;
-  return typeof value === 'string' ? value.trim() !== '' : value !== null || cell.kind === 'error';
+  if (typeof value === 'string') {
+    return value.trim() !== '';
+  }
+  return value === null ? cell.kind === 'error' : value !== false;
 }
 
-/** Excludes unchecked checkboxes, which sheets often have in every unused row. */
-export function hasContent(cell: GridCell | null | undefined): cell is GridCell {
-  return isFilledCell(cell) && cell?.value !== false;
+/** A cell of spaces, or a formula with an empty result, is not filled. An error cell is. */
+export function isFilledCell(cell: GridCell | null | undefined): boolean {
+  return cell?.value === false || hasContent(cell);
 }
 
 export function isBlankRow(row: GridRow): boolean {

@@ -16,14 +16,15 @@ const wordView = new Int32Array(floatView.buffer);
 export function addTextHash(sum: HashSum, text: string, seed: number): void {
   const { imul } = Math;
   const { length } = text;
-  let low = seed;
-  let high = length;
-  for (let index = 0; index < length; index += 2) {
-    // Past the end, charCodeAt returns NaN, which shifts to 0.
-    low = imul(low ^ text.charCodeAt(index) ^ (text.charCodeAt(index + 1) << 16), LOW_MULTIPLIER);
-    low ^= low >>> 15;
-    // `high` accumulates every state of `low`, so a collision in `low` alone does not carry over.
-    high = (((high << 5) | (high >>> 27)) + low) | 0;
+  // The loop reads pairs of characters, so the first character of an odd length joins the seed.
+  let low = length % 2 === 0 ? seed : imul(seed ^ text.charCodeAt(0), HIGH_MULTIPLIER);
+  let high = imul(length, HIGH_MULTIPLIER);
+  for (let index = length % 2; index < length; index += 2) {
+    const pair = text.charCodeAt(index) | (text.charCodeAt(index + 1) << 16);
+    const mixed = imul(low ^ pair, LOW_MULTIPLIER);
+    // The lanes feed each other, so a collision in one of them does not carry over.
+    low = high ^ mixed ^ (mixed >>> 15);
+    high = mixed;
   }
   sum.low = (sum.low + imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
   sum.high = (sum.high + high) | 0;

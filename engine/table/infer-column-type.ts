@@ -2,14 +2,12 @@ import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { memoize } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { ColumnType } from '@/engine/table/table';
-import { getTextType } from '@/engine/table/text-types';
+import { getTextType, isPlaceholder } from '@/engine/table/text-types';
 
 /** A prime, so that a sheet's repeating row pattern is unlikely to align with the probe. */
 const PROBE_SIZE = 13;
 /** The first of these wins a tie. */
 const TYPE_PRECEDENCE: readonly ColumnType[] = ['number', 'date', 'image', 'text', 'boolean'];
-const PLACEHOLDER =
-  /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
 /** `4.1.27` is a date among dates, and a version number otherwise. */
 const DATE_OR_VERSION = /^(?:\d\.\d\d?|\d\d\.\d)\.\d\d$/;
 const LEADING_ZERO_CODE = /^0\d+$/;
@@ -21,7 +19,7 @@ function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (Co
   // One postcode with a leading zero shows that the other digit strings are codes too.
   const hasCodes = texts.some((text) => LEADING_ZERO_CODE.test(text));
   const classifyText = memoize((text: string) => {
-    if (PLACEHOLDER.test(text) || DATE_OR_VERSION.test(text)) {
+    if (isPlaceholder(text) || DATE_OR_VERSION.test(text)) {
       return null;
     }
     return hasCodes && DIGITS.test(text) ? 'text' : getTextType(text);

@@ -24,12 +24,12 @@ export function normalizeRecords(
   const rows = records.map(({ id }): Row => ({ id, cells: {} }));
   const columns = definitions.map((definition, columnIndex) => {
     const buffer = createColumnBuffer();
-    records.forEach((record, rowIndex) => {
-      const cell = record.cells[columnIndex];
+    for (let rowIndex = 0; rowIndex < records.length; rowIndex++) {
+      const cell = records[rowIndex].cells[columnIndex];
       if (cell) {
         bufferCell(buffer, rowIndex, cell);
       }
-    });
+    }
     return buildColumn(definition, buffer, rows, locale);
   });
   return { columns, rows };

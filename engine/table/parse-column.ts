@@ -6,6 +6,14 @@ import { parseDateWithOrder } from '@/engine/table/parse-date';
 import { parseNumberWithReading } from '@/engine/table/parse-number';
 import type { AssumedReading, CellValue, ColumnType } from '@/engine/table/table';
 import { splitQuantity } from '@/engine/table/units';
+import { parseYearlessDay } from '@/engine/table/yearless-dates';
+
+export interface ColumnReading {
+  readonly type: ColumnType;
+  /** Follows each number. */
+  readonly unit?: string;
+  readonly isYearless?: boolean;
+}
 
 interface ParsedTexts {
   /** In the order of the texts; null where a text has no value of the column's type. */
@@ -61,7 +69,7 @@ function removeUnit(text: string, unit: string): string {
  */
 export function parseColumnTexts(
   buffer: ColumnBuffer,
-  { type, unit }: { readonly type: ColumnType; readonly unit: string | null },
+  { type, unit, isYearless }: ColumnReading,
   locale: string,
 ): AssumedReading | undefined {
   if (type === 'text' || type === 'image' || buffer.textRowIndexes.length === 0) {
@@ -71,7 +79,12 @@ export function parseColumnTexts(
   const distinctTexts = Array.from(new Set(texts));
   const unitlessTexts = unit ? distinctTexts.map((text) => removeUnit(text, unit)) : distinctTexts;
   const { values, assumedReading } = parseTexts(unitlessTexts, type, locale);
-  const valuesByText = new Map(distinctTexts.map((text, index) => [text, values[index]]));
+  const valuesByText = new Map(
+    distinctTexts.map((text, index) => [
+      text,
+      values[index] ?? (isYearless ? parseYearlessDay(text) : null),
+    ]),
+  );
   // Every string in a date column is a valid ISO date, so rules compare dates without parsing them.
   const keepsOtherText = type !== 'date';
 

@@ -1,10 +1,16 @@
-import { getColumnLetters, getHeaderNames, getUniqueName } from '@/engine/table/column-names';
+import {
+  getColumnLetters,
+  getHeaderNames,
+  getUniqueName,
+  mergeHeaderRows,
+} from '@/engine/table/column-names';
 import { isSameColumnName } from '@/engine/table/columns';
 import {
   createHeaderMatcher,
   detectHeaderRowIndex,
   HEADER_SAMPLE_ROW_COUNT,
   type IndexedRow,
+  startsWithTwoRowHeader,
   startsWithUnitsRow,
 } from '@/engine/table/detect-header';
 import type { Grid, GridOptions, GridRow } from '@/engine/table/grid';
@@ -46,7 +52,10 @@ function splitSample(
 ): { headerRowIndex: number; headerRow: GridRow; columns: SheetColumn[]; dataRows: IndexedRow[] } {
   const headerRowIndex = options.headerRowIndex ?? detectHeaderRowIndex(sample);
   const headerRow = sample.find((row) => row.rowIndex === headerRowIndex)?.cells ?? [];
-  const columns = getHeaderNames(headerRow).flatMap((name, columnIndex) =>
+  const upperIndex = sample.findIndex((row) => row.rowIndex === headerRowIndex - 1);
+  const hasGroupRow = upperIndex >= 0 && startsWithTwoRowHeader(sample.slice(upperIndex));
+  const nameRow = hasGroupRow ? mergeHeaderRows(sample[upperIndex].cells, headerRow) : headerRow;
+  const columns = getHeaderNames(nameRow).flatMap((name, columnIndex) =>
     name === '' ? [] : createColumn(name, columnIndex, options),
   );
   const rowsBelow = sample.filter((row) => row.rowIndex > headerRowIndex);
@@ -69,6 +78,8 @@ function getFilledWidth(row: GridRow): number {
 export function createSheetReader(options: GridOptions, visitRow: RowVisitor): SheetReader {
   /** Null once the header row is decided. */
   let sample: IndexedRow[] | null = [];
+  // The row above a chosen header can hold its group labels.
+  const firstSampledRowIndex = (options.headerRowIndex ?? 0) - 1;
   let headerRowIndex = 0;
   let isRepeatedHeader = createHeaderMatcher([]);
   let nextRowIndex = 0;
@@ -120,7 +131,7 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
     }
     if (!sample) {
       readDataRow(row, rowIndex);
-    } else if (rowIndex >= (options.headerRowIndex ?? 0)) {
+    } else if (rowIndex >= firstSampledRowIndex) {
       assertWithinLimit('columns', getFilledWidth(row));
       sample.push({ rowIndex, cells: row });
       if (sample.length === HEADER_SAMPLE_ROW_COUNT) {

@@ -1,11 +1,12 @@
 import { buildColumn } from '@/engine/table/build-column';
+import { createRowClassifier } from '@/engine/table/classify-rows';
 import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
+import { isCurrencyHeader } from '@/engine/table/currencies';
 import type { Grid, GridOptions } from '@/engine/table/grid';
-import { getContentCells, hasContent } from '@/engine/table/grid-cells';
+import { getGridCellText } from '@/engine/table/grid-cells';
 import { hashRow, suffixRepeatedIds } from '@/engine/table/row-ids';
 import { createSheetReader } from '@/engine/table/sheet-reader';
 import type { Row, Table } from '@/engine/table/table';
-import { isTotalRow, isUnlabelledFormulaRow } from '@/engine/table/total-rows';
 
 export interface TableBuilder {
   /** Pages arrive in order, blank rows included. Throws `TableTooLargeError` past a limit. */
@@ -23,21 +24,25 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
   const rows: Row[] = [];
   /** By sheet column index. */
   const buffers: (ColumnBuffer | undefined)[] = [];
-  /** The column at which the latest data row starts. */
-  let labelColumnIndex: number | null = null;
+  const { classifyRow, endsWithPossibleTotal } = createRowClassifier(options.locale);
+  /** By row index. A Currency column qualifies the amounts even when it is not kept. */
+  const rowCurrencies: string[] = [];
+  let currencyColumnIndex: number | undefined;
 
   const reader = createSheetReader(options, (gridRow, _, columns) => {
-    const isUnlabelled =
-      labelColumnIndex !== null && isUnlabelledFormulaRow(gridRow, labelColumnIndex);
-    // A formula that is filled down over unused rows gives 0 or an error there.
-    if (isUnlabelled && getContentCells(gridRow).every((cell) => !cell.value)) {
+    const kind = classifyRow(gridRow);
+    if (kind === 'unused') {
       return;
     }
     const row: Row = { id: hashRow(gridRow, columns), cells: {} };
-    if (isUnlabelled || isTotalRow(gridRow)) {
+    if (kind === 'total') {
       row.isTotal = true;
-    } else {
-      labelColumnIndex = gridRow.findIndex(hasContent);
+    } else if (kind === 'possibleTotal') {
+      row.isPossibleTotal = true;
+    }
+    currencyColumnIndex ??= columns.find(({ name }) => isCurrencyHeader(name))?.columnIndex ?? -1;
+    if (currencyColumnIndex >= 0) {
+      rowCurrencies.push(getGridCellText(gridRow[currencyColumnIndex]));
     }
     for (let index = 0; index < columns.length; index++) {
       const { columnIndex, isKept } = columns[index];
@@ -63,6 +68,9 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     build: () => {
       const { headerRowIndex, columns: sheetColumns } = reader.finish();
       suffixRepeatedIds(rows);
+      if (endsWithPossibleTotal()) {
+        rows[rows.length - 1].isPossibleTotal = true;
+      }
       const columns = sheetColumns
         .filter((column) => column.isKept)
         .map(({ name, columnIndex }) => {
@@ -70,7 +78,7 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
           // Releasing each buffer as it is copied lowers the peak memory.
           buffers[columnIndex] = undefined;
           const isComputed = buffer.hasFormula && !buffer.hasLiteral;
-          return buildColumn({ name, isComputed }, buffer, rows, options.locale);
+          return buildColumn({ name, isComputed, rowCurrencies }, buffer, rows, options.locale);
         });
       return { columns, rows, headerRowIndex };
     },

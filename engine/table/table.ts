@@ -27,6 +27,10 @@ export interface Column {
   numberFormat?: NumberFormat;
   /** Present when the column's text fits two readings and only the locale decided. */
   assumedReading?: AssumedReading;
+  /** The displayed amounts name more than one currency. */
+  hasMixedCurrencies?: boolean;
+  /** Most dates were typed without a year, and are stored in `PLACEHOLDER_YEAR`. */
+  isYearless?: boolean;
   /** The values that a Notion or Airtable select column accepts. */
   options?: string[];
 }
@@ -38,6 +42,8 @@ export interface Row {
   displayText?: Record<string, string>;
   /** The user's own Total or Subtotal row, which charts and aggregation leave out. */
   isTotal?: boolean;
+  /** The row can be a total or data. It is counted, and the widget says so. */
+  isPossibleTotal?: boolean;
 }
 
 export interface Table {

@@ -9,6 +9,13 @@ const EARLY_DIGIT = /^\D{0,24}[\d０-９]/;
 const MAX_CHECKBOX_WORD_LENGTH = 'verdadero'.length;
 /** A locale changes which value a text has, but not whether it has one. */
 const ANY_LOCALE = 'en';
+const PLACEHOLDER =
+  /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
+
+/** Tests for text such as `n/a` or `TBD`, which stands for a missing value of any type. */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER.test(text);
+}
 
 /** Returns the type of value that the trimmed `text` spells. */
 export function getTextType(text: string): ColumnType {

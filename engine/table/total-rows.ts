@@ -1,11 +1,12 @@
 import { foldAccents } from '@/engine/table/fold-text';
 import type { GridCell, GridRow } from '@/engine/table/grid';
-import { getContentCells, getGridCellType, hasContent } from '@/engine/table/grid-cells';
+import { getContentCells, getGridCellType } from '@/engine/table/grid-cells';
 import { isUnitLabel } from '@/engine/table/units';
 
 const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_CELL_COUNT = 3;
 /** A cheap test that rejects nearly every row before any text is folded. */
-const TOTAL_STEM = /tota|s[uo]m|gesamt|av(?:g|erage)|promedio|moyenne|durchschnitt/i;
+const TOTAL_STEM = /tota|s[uo]m|samt/i;
 const TOTAL_WORD =
   '(?:total(?:s|es|e|i)?|totaux|sum|suma|somme|somma|summe|gesamt(?:summe|betrag)?)';
 const QUALIFIER =
@@ -14,57 +15,85 @@ const TOTAL_LABEL = new RegExp(
   `^(?:${QUALIFIER} )?${TOTAL_WORD}(?: ${QUALIFIER})?(?: ?\\(.*\\))?[ :=.]*$`,
 );
 const SUBTOTAL_LABEL = new RegExp(`\\b(?:(?:sub|sous)[ -]?${TOTAL_WORD}|zwischensumme)\\b`);
-const AVERAGE_LABEL = /^(?:average|avg|promedio|moyenne|durchschnitt)[ :.]*$/;
+const AVERAGE_LABEL = /^(?:average|avg|promedio|moyenne|durchschnitt)[ :.]*$/i;
 const POSSIBLE_LABEL = new RegExp(`^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}[ :]*$`);
 
-function isAmountCell(cell: GridCell): boolean {
+/** Less than conclusive evidence needs an amount that equals the sum of the rows above. */
+export type TotalEvidence = 'conclusive' | 'strong' | 'moderate' | 'weak' | 'none';
+
+export function isAmountCell(cell: GridCell): boolean {
   const type = getGridCellType(cell);
   return type === 'number' || type === 'error';
 }
 
-function hasTotalStem(cell: GridCell | null | undefined): cell is GridCell {
-  const value = cell?.value;
-  return typeof value === 'string' && value.length <= MAX_LABEL_LENGTH && TOTAL_STEM.test(value);
+/** Tests for content other than an amount, a unit or a dash. */
+export function isLabelCell(cell: GridCell | null): boolean {
+  return getContentCells([cell]).some(
+    (contentCell) => !isAmountCell(contentCell) && !isUnitLabel(String(contentCell.value)),
+  );
+}
+
+/** The label can follow the name of its group, as in `January, Total`. */
+function findLabelIndex(row: GridRow): number {
+  let textCount = 0;
+  for (let index = 0; index < row.length && textCount < MAX_LABEL_CELL_COUNT; index++) {
+    const cell = row[index];
+    const value = cell?.value;
+    if (typeof value === 'string' && value !== '' && !cell?.kind) {
+      const isLabel =
+        value.length <= MAX_LABEL_LENGTH &&
+        (TOTAL_STEM.test(value) || (textCount === 0 && AVERAGE_LABEL.test(value)));
+      if (isLabel) {
+        return index;
+      }
+      textCount++;
+    }
+  }
+  return -1;
 }
 
 /**
- * Tests for a Total, Subtotal or Average label with amounts. `Total Recall` is a film and `Total`
- * is a petrol station, so with other words in the row, every amount must be a formula.
+ * Looks for a Total, Subtotal or Average label with amounts. `Total Recall` is a film and `Total`
+ * is a petrol station, so with other words in the row, only formulas are conclusive.
  */
-export function isTotalRow(row: GridRow): boolean {
-  // The label can follow the name of its group, as in `January, Total`.
-  const startIndex = row.findIndex(hasContent);
-  const labelCell = hasTotalStem(row[startIndex]) ? row[startIndex] : row[startIndex + 1];
-  if (!hasTotalStem(labelCell)) {
-    return false;
-  }
+export function getTotalEvidence(row: GridRow): TotalEvidence {
+  const labelIndex = findLabelIndex(row);
+  return labelIndex < 0 ? 'none' : getLabelEvidence(row, labelIndex);
+}
+
+function getLabelEvidence(row: GridRow, labelIndex: number): TotalEvidence {
+  const labelCell = row[labelIndex];
   const otherCells = getContentCells(row).filter(
     (cell) => cell !== labelCell && !isUnitLabel(String(cell.value)),
   );
-  const amounts = getContentCells(row.slice(row.indexOf(labelCell))).filter(isAmountCell);
+  const amounts = getContentCells(row.slice(labelIndex)).filter(isAmountCell);
+  const label = foldAccents(String(labelCell?.value));
   if (amounts.length === 0) {
-    return false;
+    // The amounts can precede the label.
+    return TOTAL_LABEL.test(label) || SUBTOTAL_LABEL.test(label) ? 'weak' : 'none';
   }
-  const label = foldAccents(String(labelCell.value));
   if (SUBTOTAL_LABEL.test(label)) {
-    return true;
+    return 'conclusive';
   }
   const hasOnlyAmounts = amounts.length === otherCells.length;
   const isComputed = amounts.every((cell) => cell.isFormula);
   if (TOTAL_LABEL.test(label)) {
-    const isDated = otherCells.some((cell) => getGridCellType(cell) === 'date');
-    return hasOnlyAmounts || (isComputed && !isDated);
+    if (otherCells.some((cell) => getGridCellType(cell) === 'date')) {
+      return 'weak';
+    }
+    return hasOnlyAmounts || isComputed ? 'conclusive' : 'strong';
   }
-  return hasOnlyAmounts && isComputed && (POSSIBLE_LABEL.test(label) || AVERAGE_LABEL.test(label));
+  const isPossibleLabel = POSSIBLE_LABEL.test(label);
+  if (hasOnlyAmounts && isComputed && (isPossibleLabel || AVERAGE_LABEL.test(label))) {
+    return 'conclusive';
+  }
+  if (!isPossibleLabel) {
+    return 'none';
+  }
+  return hasOnlyAmounts ? 'moderate' : 'weak';
 }
 
-/**
- * Tests for a row of computed amounts alone, blank in the column at which data rows start. It is a
- * sum without a label, or a formula that is filled down over an unused row.
- */
-export function isUnlabelledFormulaRow(row: GridRow, labelColumnIndex: number): boolean {
-  return (
-    !hasContent(row[labelColumnIndex]) &&
-    getContentCells(row).every((cell) => cell.isFormula && isAmountCell(cell))
-  );
+/** Tests for a row that is a total whatever the rows above it hold. */
+export function isTotalRow(row: GridRow): boolean {
+  return getTotalEvidence(row) === 'conclusive';
 }

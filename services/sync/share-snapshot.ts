@@ -4,6 +4,7 @@ import type { Project } from '@/engine/configuration';
 import { hashText } from '@/engine/table/hash-text';
 import { getSharedTable } from '@/engine/views/shared-table';
 import { getUsedColumns } from '@/engine/views/used-columns';
+import { fetchProject } from '@/services/api/projects';
 import {
   fetchSharedSnapshot,
   type SharedSnapshot,
@@ -81,6 +82,12 @@ export async function uploadOwnerSnapshot(
     upload?.contentHash === contentHash &&
     snapshot.fetchedAt - upload.fetchedAt < MAX_UPLOAD_AGE_MS
   ) {
+    return;
+  }
+  // An editor may have hidden data since this device last pulled the views.
+  const timeoutMs = getRequestTimeoutMs(services, run);
+  const serverProject = await fetchProject(services, project.id, project, timeoutMs);
+  if (serverProject.revision !== project.revision) {
     return;
   }
   await uploadSharedSnapshot(

@@ -36,6 +36,8 @@ class Column(TypedDict):
     type: ColumnType
     is_computed: NotRequired[StrictBool]
     number_format: NotRequired[NumberFormat]
+    has_mixed_currencies: NotRequired[StrictBool]
+    is_yearless: NotRequired[StrictBool]
 
 
 class Row(TypedDict):
@@ -45,6 +47,7 @@ class Row(TypedDict):
         Annotated[dict[CellText, CellText], Field(max_length=MAX_COLUMN_COUNT)]
     ]
     is_total: NotRequired[StrictBool]
+    is_possible_total: NotRequired[StrictBool]
 
 
 class SharedSnapshot(ApiModel):

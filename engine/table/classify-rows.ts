@@ -1,0 +1,71 @@
+import { createColumnSums } from '@/engine/table/column-sums';
+import type { GridRow } from '@/engine/table/grid';
+import { getContentCells, hasContent } from '@/engine/table/grid-cells';
+import { getTotalEvidence, isAmountCell, isLabelCell } from '@/engine/table/total-rows';
+
+/** An `unused` row holds only formulas that were filled down beyond the data. */
+export type RowKind = 'data' | 'total' | 'possibleTotal' | 'unused';
+
+export interface RowClassifier {
+  /** Takes the non-blank rows below the header, in order. */
+  classifyRow(row: GridRow): RowKind;
+  /** Tests whether a sheet of amounts alone ends with their sum, which no label can confirm. */
+  endsWithPossibleTotal(): boolean;
+}
+
+export function createRowClassifier(locale: string): RowClassifier {
+  const sums = createColumnSums(locale);
+  let lastDataRow: GridRow = [];
+  /** A column in which `lastDataRow` has a label, or else its first filled column. */
+  let labelColumnIndex = -1;
+
+  function classifyUnlabelledRow(row: GridRow): RowKind {
+    const cells = getContentCells(row);
+    if (cells.every((cell) => cell.isFormula && isAmountCell(cell))) {
+      return cells.some((cell) => cell.value) ? 'total' : 'unused';
+    }
+    const match = sums.compareRow(row);
+    // Below another row without a label, a blank label can mean "the same as above".
+    if (!lastDataRow.some(isLabelCell)) {
+      return match === 'equal' ? 'possibleTotal' : 'data';
+    }
+    if (match === 'none') {
+      return 'data';
+    }
+    return match === 'equal' ? 'total' : 'possibleTotal';
+  }
+
+  function classifyLabelledRow(row: GridRow): RowKind {
+    const evidence = getTotalEvidence(row);
+    if (evidence === 'none') {
+      return 'data';
+    }
+    const match = sums.compareRow(row);
+    if (evidence === 'conclusive' || match === 'equal') {
+      return 'total';
+    }
+    const isPossible = evidence === 'strong' || (evidence === 'moderate' && match === 'near');
+    return isPossible ? 'possibleTotal' : 'data';
+  }
+
+  function classifyRow(row: GridRow): RowKind {
+    const hasUsualLabel = hasContent(row[labelColumnIndex]);
+    const isUnlabelled = !hasUsualLabel && labelColumnIndex >= 0 && !row.some(isLabelCell);
+    const kind = isUnlabelled ? classifyUnlabelledRow(row) : classifyLabelledRow(row);
+    if (kind === 'data') {
+      sums.addRow(row);
+      lastDataRow = row;
+      if (!hasUsualLabel && !isUnlabelled) {
+        labelColumnIndex = row.findIndex(row.some(isLabelCell) ? isLabelCell : hasContent);
+      }
+    } else if (kind !== 'unused') {
+      sums.endSection();
+    }
+    return kind;
+  }
+
+  return {
+    classifyRow,
+    endsWithPossibleTotal: () => !lastDataRow.some(isLabelCell) && sums.endsWithSum(lastDataRow),
+  };
+}
