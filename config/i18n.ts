@@ -5,9 +5,10 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from '@/locales/en';
+import { fr } from '@/locales/fr';
 import { DEFAULT_LANGUAGE, type Language } from '@/locales/languages';
 
-const resources: Record<Language, typeof en> = { en };
+const resources: Record<Language, typeof en> = { en, fr };
 
 export const i18n = createInstance();
 

@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en'] as const;
+export const LANGUAGES = ['en', 'fr'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type LanguagePreference = Language | 'system';
@@ -8,6 +8,7 @@ export const DEFAULT_LANGUAGE: Language = 'en';
 /** Each language's name for itself. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
+  fr: 'Français',
 };
 
 const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
