@@ -110,6 +110,15 @@ describe("the owner's upload", () => {
     },
   );
 
+  test('is skipped when an editor tightened a filter during the fetch', async () => {
+    const { owner, collaborator } = await createSharedProject();
+    owner.advanceMinutes(360);
+    await collaborator.saveViewsOffline([PUBLIC_VIEW]);
+    owner.interruptNextFetch(collaborator.replayQueue);
+
+    expect(await countUploads(owner, owner.refreshInBackground)).toBe(0);
+  });
+
   test('is repeated at the next refresh after it failed', async () => {
     const { owner } = await createSharedProject();
     owner.source.setTable(createTable({ Task: ['Dust'] }));
