@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { readAccount } from '@/services/account/session';
 import { loadProjects } from '@/services/projects/load-projects';
+import { createAirtableApi } from '@/services/sources/airtable/airtable-api';
+import { runWithFields } from '@/services/sources/airtable/airtable-schema';
 import { readImageMetadata, readUsedImageKeys } from '@/services/storage/cached-images';
 import { isRedrawRequested, readExtensionSettings } from '@/services/storage/extension-files';
 import { readPendingBackground } from '@/services/storage/pending-backgrounds';
@@ -49,6 +51,12 @@ async function placeRequestedWidget(services: PlatformServices) {
   const placement = { widgetName: 'Medium', widgetId: 8 };
   await applyPlacementRequest(services, placement);
   return readPlacedWidget(services, placement);
+}
+
+function loadAirtableFields(services: PlatformServices) {
+  const location = { sourceRef: 'appHome', sheetId: 'tblTasks' };
+  const request = { location, columnNames: ['Task'] };
+  return runWithFields(services, createAirtableApi(services), request, async (fields) => fields);
 }
 
 test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
@@ -109,6 +117,7 @@ test.each<[string, (services: PlatformServices) => Promise<unknown>, object]>([
     { widgetId: WIDGET.id },
   ],
   ['a placement request', placeRequestedWidget, { widgetId: WIDGET.id }],
+  ['an Airtable schema', loadAirtableFields, [{ name: 'Task' }]],
 ])('opens version 1 of %s', async (_name, readData, expected) => {
   const services = await createServicesWithFixtures();
 
