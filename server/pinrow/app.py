@@ -16,6 +16,7 @@ from pinrow.accounts import routes as account_routes
 from pinrow.billing import routes as billing_routes
 from pinrow.billing.receipts import ReceiptVerifier
 from pinrow.body_limit import BodyLimitMiddleware
+from pinrow.cache_control import NoStoreMiddleware
 from pinrow.context import AppContext
 from pinrow.database import create_database_engine
 from pinrow.error_handlers import register_error_handlers
@@ -43,6 +44,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(NoStoreMiddleware)
     register_error_handlers(api)
     api.include_router(health.router)
     api.include_router(project_routes.router)

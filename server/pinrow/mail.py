@@ -2,7 +2,7 @@ import smtplib
 import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
-from email.utils import formatdate
+from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 from pydantic import SecretStr
@@ -44,6 +44,8 @@ class SmtpMailer:
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
+        # Gmail refuses a message without this header, and not every relay adds it.
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.body)
 
         with smtplib.SMTP(settings.host, settings.port, timeout=SMTP_TIMEOUT_SECONDS) as smtp:

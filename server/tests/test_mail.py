@@ -4,7 +4,7 @@ from smtplib import SMTPNotSupportedError
 import pytest
 from aiosmtpd.controller import Controller
 
-from dev.processes import find_free_port
+from dev.processes import LOOPBACK_HOST, STARTUP_TIMEOUT_SECONDS, find_free_port
 from pinrow.mail import Mail, SmtpMailer, SmtpSettings
 
 MAIL = Mail(recipient="user@example.com", subject="Contraseña", body="Código 123456")
@@ -21,7 +21,12 @@ class RecordingHandler:
 
 @pytest.fixture
 def smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
+    controller = Controller(
+        RecordingHandler(),
+        hostname=LOOPBACK_HOST,
+        port=find_free_port(),
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
+    )
     controller.start()
     yield controller
     controller.stop()
@@ -44,6 +49,13 @@ def test_mailer_delivers_non_ascii_text(smtp_server):
 
     [message] = smtp_server.handler.messages
     assert Mail(message["To"], message["Subject"], message.get_content().strip()) == MAIL
+
+
+def test_mail_has_message_id_in_sender_domain(smtp_server):
+    create_mailer(smtp_server, starttls=False).send_mail(MAIL)
+
+    [message] = smtp_server.handler.messages
+    assert message["Message-ID"].endswith("@pinrow.example>")
 
 
 def test_mailer_requires_tls_by_default(smtp_server):

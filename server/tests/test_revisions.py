@@ -85,3 +85,7 @@ def test_expiry_advances_revision_once(owner, project_path, expire_rows):
     revalidate_project = cache_project(owner, project_path)
 
     assert revalidate_project().status_code == 304
+
+
+def test_project_response_forbids_http_caching(owner, project_path):
+    assert owner.get(project_path).headers["Cache-Control"] == "no-store"

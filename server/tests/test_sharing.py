@@ -130,6 +130,20 @@ def test_removal_revokes_open_invites(owner, viewer, project_path, invite_path):
     assert get_error(viewer.post(f"{invite_path}/join")) == (410, "invite_revoked")
 
 
+def test_demoted_editor_cannot_rejoin_as_editor(owner, editor, project_path):
+    editor_invite_path = owner.create_invite(project_path, "editor")
+    owner.request("PATCH", f"{project_path}/members/{editor.id}", {"role": "viewer"})
+    editor.delete(f"{project_path}/members/{editor.id}")
+
+    assert get_error(editor.post(f"{editor_invite_path}/join")) == (410, "invite_revoked")
+
+
+def test_demotion_keeps_viewer_invites_open(owner, editor, user, project_path, invite_path):
+    owner.request("PATCH", f"{project_path}/members/{editor.id}", {"role": "viewer"})
+
+    assert user.get(invite_path).status_code == 200
+
+
 def test_member_can_leave(viewer, project_path):
     viewer.delete(f"{project_path}/members/{viewer.id}")
 

@@ -5,7 +5,7 @@ import pytest
 from pinrow.sharing.models import InviteRecord
 from pinrow.snapshots.models import SnapshotRecord
 from tests.api_user import get_error
-from tests.factories import build_snapshot
+from tests.factories import build_rule, build_snapshot, build_style
 
 SOURCE_CHANGES = [{"sourceRef": "salaries"}, {"sheetId": "1"}]
 
@@ -88,6 +88,26 @@ def test_sheet_rename_keeps_snapshot(owner, project_path, snapshot_path):
     owner.update_project(project_path, sheetName="Renamed")
 
     assert owner.get(snapshot_path).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_status"),
+    [
+        ({"filters": [build_rule(op="eq", value="Public")]}, 404),
+        ({"mappings": []}, 404),
+        ({"style": build_style(fontSize=20)}, 200),
+        ({"name": "Renamed"}, 200),
+    ],
+)
+def test_view_change_deletes_snapshot_only_if_it_can_hide_data(
+    editor, project_path, snapshot_path, change, expected_status
+):
+    widgets = editor.get(project_path).json()["widgets"]
+    widgets[0]["views"][0] |= change
+
+    editor.update_project(project_path, widgets=widgets).raise_for_status()
+
+    assert editor.get(snapshot_path).status_code == expected_status
 
 
 def test_removal_of_last_collaborator_deletes_snapshot(

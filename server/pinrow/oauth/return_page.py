@@ -10,7 +10,6 @@ from pinrow.translations import Translation
 
 PAGE_TEMPLATE = Template(files("pinrow.oauth").joinpath("return_page.html").read_text("utf-8"))
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
     "Referrer-Policy": "no-referrer",
     "X-Frame-Options": "DENY",

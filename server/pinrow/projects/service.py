@@ -21,6 +21,9 @@ from pinrow.snapshots.service import delete_snapshot
 
 SOURCE_ID_FIELDS = {"provider", "source_ref", "sheet_id"}
 OWNER_ONLY_FIELDS = SOURCE_ID_FIELDS | {"source_name", "sheet_name", "table_name"}
+SNAPSHOT_SOURCE_FIELDS = SOURCE_ID_FIELDS | {"header_row_index"}
+# These fields of a view affect neither the columns nor the rows that it uses.
+PRESENTATION_FIELDS = {"id", "name", "style", "chart_type", "gauge_max"}
 
 
 def load_projects(session: Session, accesses: list[ProjectAccess]) -> list[Project]:
@@ -88,7 +91,9 @@ def update_project(
     if changed_fields & OWNER_ONLY_FIELDS:
         # An editor could otherwise make the owner's phone upload another private file.
         access.require_role(Role.OWNER)
-    if changed_fields & SOURCE_ID_FIELDS:
+    removed_rules = collect_data_rules(stored.widgets) - collect_data_rules(configuration.widgets)
+    if removed_rules or changed_fields & SNAPSHOT_SOURCE_FIELDS:
+        # It may hold data that the views now hide. The owner's phone uploads its replacement.
         delete_snapshot(session, project)
     check_plan_limits(stored.limits, configuration, stored)
 
@@ -99,6 +104,11 @@ def update_project(
     update_image_expiry(session, project.id)
     advance_revision(session, project)
     return serialize_project(access, configuration.widgets)
+
+
+def collect_data_rules(widgets: list[Widget]) -> set[str]:
+    views = (view for widget in widgets for view in widget.views)
+    return {view.model_dump_json(exclude=PRESENTATION_FIELDS) for view in views}
 
 
 def serialize_project(access: ProjectAccess, widgets: list[Widget]) -> Project:

@@ -12,6 +12,7 @@ from pinrow.sharing.models import InviteRecord, MembershipRecord
 from pinrow.sharing.schemas import InviteRole, Member
 
 MEMBERS_QUERY = select(MembershipRecord).options(joinedload(MembershipRecord.user))
+INVITE_REVOCATION = update(InviteRecord).values(revoked=True)
 
 
 def list_members(session: Session, project: ProjectRecord) -> list[Member]:
@@ -23,6 +24,9 @@ def change_role(
     session: Session, project: ProjectRecord, user_id: UUID, role: InviteRole
 ) -> Member:
     membership = get_collaborator(session, project, user_id)
+    if membership.role == Role.EDITOR and role == InviteRole.VIEWER:
+        # The member could otherwise leave, and regain the role with the code that they hold.
+        session.execute(INVITE_REVOCATION.filter_by(project_id=project.id, role=Role.EDITOR))
     membership.role = Role(role)
     advance_revision(session, project)
     return serialize_member(membership)
@@ -34,7 +38,7 @@ def remove_member(session: Session, access: ProjectAccess, user_id: UUID) -> Non
     if user_id != access.user_id:
         access.require_role(Role.OWNER)
         # The removed member may still hold a code.
-        session.execute(update(InviteRecord).filter_by(project_id=project.id).values(revoked=True))
+        session.execute(INVITE_REVOCATION.filter_by(project_id=project.id))
     session.delete(get_collaborator(session, project, user_id))
     advance_revision(session, project)
 
