@@ -64,8 +64,10 @@ export function listNewRowFields(table: Table, today: string): NewRowField[] {
     const kind = getFieldKind(column, profile);
     const emptyCellCount = table.rows.filter((row) => isEmptyCell(row, column.name)).length;
     const isUsuallyFilled = emptyCellCount <= table.rows.length / 2;
+    // A new regular task was never done, which makes it due today.
+    const isPastEvent = profile.hasRole('birthday') || profile.hasRole('lastDone');
     const defaultTexts: Partial<Record<FieldKind, string>> = {
-      date: isUsuallyFilled && !profile.hasRole('birthday') ? today : '',
+      date: isUsuallyFilled && !isPastEvent ? today : '',
       // A bank export records spending as negative amounts.
       number: profile.isMostlyNegative ? '-' : '',
     };

@@ -12,6 +12,7 @@ import {
 } from '@/engine/table/cell-values';
 import { findColumn, isSameColumnName } from '@/engine/table/columns';
 import type { Column, Row, Table } from '@/engine/table/table';
+import { PLACEHOLDER_YEAR } from '@/engine/table/yearless-dates';
 import { getActiveMappings } from '@/engine/views/layout-features';
 import { getToggleColumn } from '@/engine/views/used-columns';
 
@@ -39,7 +40,8 @@ function formatFullCell(row: Row, column: Column, context: FormatContext): strin
   if (day === null || timestamp === null) {
     return formatCell(row, column, context);
   }
-  const dayText = formatCalendarDay(day, 'dayMonthYear', context.locale);
+  const dateStyle = day.startsWith(PLACEHOLDER_YEAR) ? 'dayMonth' : 'dayMonthYear';
+  const dayText = formatCalendarDay(day, dateStyle, context.locale);
   return value === day ? dayText : `${dayText}, ${formatTime(new Date(timestamp), context.locale)}`;
 }
 

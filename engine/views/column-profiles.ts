@@ -20,6 +20,8 @@ export interface ColumnProfile {
   /** Numbers that make sense to add up, unlike ids and years. */
   readonly isQuantity: boolean;
   readonly isMoney: boolean;
+  /** Money that rows add up to, unlike a unit price or a running balance. */
+  readonly isAdditive: boolean;
   readonly isMostlyNegative: boolean;
   readonly isLink: boolean;
 }
@@ -63,6 +65,7 @@ function createProfile(column: Column, values: readonly CellValue[]): ColumnProf
   const distinctCount = new Set(values.map(getTextKey)).size;
   const hasFewValues = distinctCount <= Math.min(MAX_CATEGORY_COUNT, values.length / 2);
   const isQuantity = type === 'number' && !hasRole(name, 'identifier');
+  const isMoney = isQuantity && (hasRole(name, 'amount') || Boolean(column.numberFormat?.prefix));
   return {
     name,
     type,
@@ -72,7 +75,8 @@ function createProfile(column: Column, values: readonly CellValue[]): ColumnProf
     hasRepeats: distinctCount < values.length,
     isCategory: type === 'text' && distinctCount > 1 && hasFewValues,
     isQuantity,
-    isMoney: isQuantity && (hasRole(name, 'amount') || Boolean(column.numberFormat?.prefix)),
+    isMoney,
+    isAdditive: isMoney && !hasRole(name, 'unitPrice') && !hasRole(name, 'balance'),
     isMostlyNegative: numbers.filter((value) => value < 0).length > numbers.length / 2,
     isLink: values.length > 0 && values.every(getImageUrl),
   };

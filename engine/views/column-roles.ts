@@ -8,8 +8,9 @@ const ROLE_WORDS = {
   status: 'status|stage|state|phase|estado|etapa|fase|statut|etat|etape|stato',
   category: 'category|categories|type|group|tag|categoria|tipo|grupo|categorie|groupe|gruppo',
   amount:
-    'amount|cost|price|total|spent|value|balance|saved|importe|monto|coste|precio|gasto|valor|montant|cout|prix|depense|valeur|importo|costo|prezzo|spesa|valore|totale',
+    'amount|cost|price|total|spent|spend|spending|debit|withdrawal|(?:money|paid) out|value|balance|saved|importe|monto|coste|precio|gasto|valor|montant|cout|prix|depense|valeur|importo|costo|prezzo|spesa|valore|totale',
   unitPrice: 'price|precio|prix|prezzo',
+  balance: 'balance|running|cumulative|saldo|solde',
   maximum:
     'max|maximum|goal|target|budget|limit|meta|objetivo|presupuesto|limite|objectif|obiettivo',
   rating: 'rating|stars|valoracion|estrellas|evaluation|etoiles|valutazione|stelle|voto',

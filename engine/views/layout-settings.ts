@@ -17,12 +17,17 @@ function suggestChartType(xProfile: ColumnProfile): ChartType {
   return xProfile.isCategory || xProfile.hasRole('category') ? 'doughnut' : 'bar';
 }
 
-function suggestChartAggregation(x: ColumnProfile, y: ColumnProfile | null): Aggregation | null {
+export function suggestChartAggregation(
+  x: ColumnProfile,
+  y: ColumnProfile | null,
+): Aggregation | null {
   const dateBucket = x.type === 'date' ? 'day' : null;
   if (y?.type !== 'number') {
     return { ...COUNT, dateBucket };
   }
-  const isSummed = x.hasRepeats || x.hasRole('category');
+  // Two readings on one day, such as weights or balances, must not be added up.
+  const isReading = x.type === 'date' && !y.isAdditive;
+  const isSummed = (x.hasRepeats || x.hasRole('category')) && !isReading;
   // A bank export lists spending as negative amounts, which a doughnut cannot show.
   const invertSign = y.isMoney && y.isMostlyNegative;
   return isSummed ? { function: 'sum', dateBucket, invertSign } : null;

@@ -3,8 +3,8 @@ import type { Slot } from '@/engine/slots';
 import { findColumn } from '@/engine/table/columns';
 import type { Table } from '@/engine/table/table';
 import { type ColumnProfile, getColumnProfiles } from '@/engine/views/column-profiles';
-import { type CreateId, createSlotMapping } from '@/engine/views/fill-slots';
-import { completeLayoutSettings } from '@/engine/views/layout-settings';
+import { type CreateId, createSlotMapping, getMappedProfile } from '@/engine/views/fill-slots';
+import { completeLayoutSettings, suggestChartAggregation } from '@/engine/views/layout-settings';
 
 /** The slots that decide what a Chart or Gauge computes. */
 const QUANTITY_SLOTS = ['y', 'value', 'max'];
@@ -40,6 +40,11 @@ export function mapSlot(
     mappings.push(keepSpeech(createSlotMapping(slot, profile, createId), previous));
   }
   const mappedView = replaceCountWithSum({ ...view, mappings }, slot, profile);
+  if (slot.name === 'x' && profile && view.aggregation === null) {
+    // Without an aggregation, a label that repeats would get one slice or bar for each row.
+    const valueProfile = getMappedProfile(view, 'y', profiles);
+    return { ...mappedView, aggregation: suggestChartAggregation(profile, valueProfile) };
+  }
   return QUANTITY_SLOTS.includes(slot.name)
     ? completeLayoutSettings(mappedView, table, profiles, createId)
     : mappedView;

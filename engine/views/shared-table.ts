@@ -1,4 +1,5 @@
 import type { FilterRule } from '@/engine/configuration';
+import { assumeYears } from '@/engine/pipeline/assume-years';
 import { RELATIVE_DAY_RANGES } from '@/engine/pipeline/date-ranges';
 import { filterRows } from '@/engine/pipeline/filter-rows';
 import type { PipelineContext, ViewRules } from '@/engine/pipeline/pipeline-result';
@@ -20,7 +21,8 @@ function getSharedRows(table: Table, view: ViewRules, context: PipelineContext):
   const filters = view.filters.filter(
     (filter) => !dependsOnToday(filter, view) || !findColumn(table.columns, filter.column),
   );
-  const rows = applyRecurrence(table, view.recurrence, context);
+  const datedTable = { ...table, rows: assumeYears(table, view, context) };
+  const rows = applyRecurrence(datedTable, view.recurrence, context);
   return filterRows({ columns: table.columns, rows }, filters, context);
 }
 

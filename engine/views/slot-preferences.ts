@@ -29,7 +29,7 @@ const TITLE: readonly ProfilePredicate[] = [
 const DATE = [requireRole('dueDate', isDate), isDate];
 const isMoney: ProfilePredicate = (profile) => profile.isMoney && !profile.hasRole('maximum');
 const QUANTITY: readonly ProfilePredicate[] = [
-  (profile) => isMoney(profile) && !profile.hasRole('unitPrice'),
+  (profile) => isMoney(profile) && profile.isAdditive,
   isMoney,
   (profile) => profile.isQuantity && !profile.hasRole('maximum') && !profile.hasRole('rating'),
   (profile) => profile.isQuantity && !profile.hasRole('rating'),

@@ -58,6 +58,7 @@ test('omits a computed column', () => {
 test.each([
   ['Date', ['2026-12-01'], TODAY],
   ['Birthday', ['1990-05-01'], ''],
+  ['Last done', ['2026-12-01'], ''],
   ['Refunded', ['2026-12-01', null, null], ''],
   ['Amount', [-5, -20, 900], '-'],
 ])('column %s holding %j defaults to %p', (name, values, expectedText) => {

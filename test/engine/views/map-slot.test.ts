@@ -6,7 +6,13 @@ import { mapSlot } from '@/engine/views/map-slot';
 import { createMapping, createView } from '@/test/factories/configuration';
 import { createTable } from '@/test/factories/table';
 
-const TABLE = createTable({ Word: ['sol'], Meaning: ['sun'], Done: [true], Amount: [1340] });
+const TABLE = createTable({
+  Word: ['sol', 'mar'],
+  Meaning: ['sun', 'sea'],
+  Level: ['Easy', 'Easy'],
+  Done: [true, false],
+  Amount: [1340, 20],
+});
 
 function mapColumn(view: Partial<View>, slotName: string, columnName: string | null) {
   const slot = getSlots(createView(view)).find(({ name }) => name === slotName)!;
@@ -38,6 +44,14 @@ test('sums a number column that is chosen for a counting chart', () => {
     'y',
     'Amount',
   );
+
+  expect(view.aggregation?.function).toBe('sum');
+});
+
+test("sums a chart's values when the chosen labels repeat", () => {
+  const mappings = [createMapping('x', 'Word'), createMapping('y', 'Amount')];
+
+  const view = mapColumn({ layout: 'chart', chartType: 'pie', mappings }, 'x', 'Level');
 
   expect(view.aggregation?.function).toBe('sum');
 });

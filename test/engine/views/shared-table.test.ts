@@ -53,6 +53,14 @@ test('shares a recurring row that passes a fixed date only later', () => {
   expect(getColumnValues(rows, 'Task')).toContain('Mop');
 });
 
+test('does not share a row whose date without a year fails a filter', () => {
+  const table = createTable({ Task: ['Mop', 'Gift'], Date: ['4 Jan', '20 Jun'] });
+
+  const { rows } = shareViews([{ filters: [createFilter('Date', 'lt', '2027-03-01')] }], table);
+
+  expect(getColumnValues(rows, 'Task')).toEqual(['Mop']);
+});
+
 test('omits the select options of rows that are not shared', () => {
   const columns = [{ ...TABLE.columns[0], options: ['Mop', 'Gift', 'Tax'] }];
 

@@ -117,6 +117,25 @@ test('sums the value of holdings, not their unit price', () => {
   expect(getMappedColumns(view).y).toBe('Value');
 });
 
+test.each(['Amount', 'Debit', 'Money out'])(
+  "sums a bank export's %s column, not its running balance",
+  (amountName) => {
+    const view = suggestFor({ Category: ['Food'], Balance: [950], [amountName]: [50] });
+
+    expect(getMappedColumns(view).y).toBe(amountName);
+  },
+);
+
+test.each([
+  ['Weight', undefined],
+  ['Balance', undefined],
+  ['Spent', 'sum'],
+])('aggregates two %s values of one day with %p', (name, expectedFunction) => {
+  const view = suggestFor({ Date: repeatValue('2027-01-09', 2), [name]: [70, 71] });
+
+  expect(view.aggregation?.function).toBe(expectedFunction);
+});
+
 test('renders a rating column as stars', () => {
   const { mappings } = suggestFor({ Title: ['Emma'], Rating: [4] });
 

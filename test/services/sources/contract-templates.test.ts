@@ -142,3 +142,14 @@ describe.each([
     expect(await countNewTables()).toBe(1);
   });
 });
+
+test.each(['notion', 'airtable'] as const)(
+  '%s gives a select column its options',
+  async (provider) => {
+    const { request, source } = await prepareTemplate(provider, 'expenseTracker');
+
+    const table = await source.fetchRows(getLocation(await source.createTemplateTable(request)));
+
+    expect(table.columns.find(({ name }) => name === 'Category')?.options).toContain('Leisure');
+  },
+);
