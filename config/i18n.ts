@@ -5,10 +5,12 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from '@/locales/en';
+import { es } from '@/locales/es';
 import { fr } from '@/locales/fr';
+import { it } from '@/locales/it';
 import { DEFAULT_LANGUAGE, type Language } from '@/locales/languages';
 
-const resources: Record<Language, typeof en> = { en, fr };
+export const resources: Record<Language, typeof en> = { en, es, fr, it };
 
 export const i18n = createInstance();
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/config/fonts';
 import { i18n } from '@/config/i18n';
-import { resolveLanguage } from '@/locales/languages';
+import { getFormatLocale, resolveLanguage } from '@/locales/languages';
 import type { AppServices } from '@/services/app-services';
 import { usePreferencesStore } from '@/stores/preferences-store';
 
@@ -24,8 +24,9 @@ export function useStartup({ crashReporter, locale }: AppServices): { isReady: b
   }, []);
 
   useEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
+    // i18next finds the strings by the tag's language and formats numbers with the whole tag.
+    void i18n.changeLanguage(getFormatLocale(language, locale));
+  }, [language, locale]);
 
   useEffect(() => {
     if (fontError) {

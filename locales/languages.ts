@@ -1,4 +1,6 @@
-export const LANGUAGES = ['en', 'fr'] as const;
+import { memoize } from '@/engine/table/memoize';
+
+export const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type LanguagePreference = Language | 'system';
@@ -8,7 +10,9 @@ export const DEFAULT_LANGUAGE: Language = 'en';
 /** Each language's name for itself. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
+  es: 'Español',
   fr: 'Français',
+  it: 'Italiano',
 };
 
 const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
@@ -22,12 +26,18 @@ export function resolveLanguage(preference: string | null, deviceLocale: string)
   return findLanguage(preference) ?? findLanguage(deviceLocale) ?? DEFAULT_LANGUAGE;
 }
 
-/** The BCP 47 tag for dates and numbers: the words of `language` with the device's region. */
+// Intl ignores a region that it has no data for in a language (fr-US), and its hour cycle with it.
+const getHourCycleExtension = memoize((locale: string): string => {
+  const { hourCycle } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
+  return hourCycle ? `-u-hc-${hourCycle}` : '';
+});
+
+/** The BCP 47 tag for dates and numbers: `language` with the device's region and hour cycle. */
 export function getFormatLocale(language: Language, deviceLocale: string): string {
   const [deviceLanguage, ...subtags] = deviceLocale.split('-');
   if (deviceLanguage === language) {
     return deviceLocale;
   }
   const region = subtags.find((subtag) => REGION_SUBTAG_PATTERN.test(subtag));
-  return region ? `${language}-${region}` : language;
+  return (region ? `${language}-${region}` : language) + getHourCycleExtension(deviceLocale);
 }

@@ -124,7 +124,7 @@ test('warns about an unsent toggle before signing out', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText(/1 checkbox change hasn't reached/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 tick hasn't reached/)).toBeOnTheScreen();
 });
 
 test('deletes the account after a confirmation', async () => {
