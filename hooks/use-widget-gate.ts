@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Project, Widget } from '@/engine/configuration';
 import { MAX_WIDGET_COUNT } from '@/engine/configuration-limits';
 import { findExceededWidgetLimit } from '@/engine/plan-limits';
-import { useProjectGate } from '@/hooks/use-editor-gate';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { showToast } from '@/stores/toast-store';
 
 /** Returns a function that runs an action which adds a widget, once the project has room for it. */
@@ -11,7 +11,7 @@ export function useWidgetGate(
   project: Project,
 ): (action: () => void, addedWidget?: Widget) => void {
   const { t } = useTranslation('projects');
-  const runGatedAction = useProjectGate(project.role);
+  const runGatedAction = usePremiumGate(project.role);
   return (action, addedWidget) => {
     if (project.widgets.length >= MAX_WIDGET_COUNT) {
       showToast(t('widgets.limit', { max: MAX_WIDGET_COUNT }));

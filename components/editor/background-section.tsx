@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
 import { type EditorProject, useEditorActions, useEditorView } from '@/hooks/use-editor';
-import { useProjectGate } from '@/hooks/use-editor-gate';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { usePickBackground } from '@/hooks/use-editor-photo';
 import { StorageError } from '@/services/storage/stored-file';
 
@@ -15,7 +15,7 @@ export function BackgroundSection({ project }: { readonly project: EditorProject
   const { t } = useTranslation(['editor', 'common', 'errors']);
   const hasImage = useEditorView().style.bgImageUri !== null;
   const { updateStyle } = useEditorActions();
-  const runGatedAction = useProjectGate(project.role);
+  const runGatedAction = usePremiumGate(project.role);
   const { mutate: pickBackground, isPending, error } = usePickBackground();
   const isAllowed = project.limits.canUseBackgroundImage;
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
 import type { Project, ReloadMinutes } from '@/engine/configuration';
-import { useProjectGate } from '@/hooks/use-editor-gate';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
 
 const RELOAD_INTERVALS: readonly ReloadMinutes[] = [15, 30, 60, 360, 1440];
 const AIRTABLE_PAGE_SIZE = 100;
@@ -38,7 +38,7 @@ export function ReloadIntervalSheet({
   ...sheetProps
 }: ReloadIntervalSheetProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const runGatedAction = useProjectGate(project.role);
+  const runGatedAction = usePremiumGate(project.role);
   const isAirtable = project.provider === 'airtable';
   const isAllowed = (minutes: ReloadMinutes): boolean =>
     minutes >= project.limits.minReloadMinutes || minutes === project.reloadMinutes;

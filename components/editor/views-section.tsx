@@ -9,7 +9,7 @@ import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { MAX_VIEW_COUNT, MAX_VIEW_NAME_LENGTH } from '@/engine/configuration-limits';
 import { getUniqueName } from '@/engine/table/column-names';
 import { type EditorProject, useEditor, useEditorActions, useEditorView } from '@/hooks/use-editor';
-import { useProjectGate } from '@/hooks/use-editor-gate';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
 
 type MenuCommand = 'rename' | 'moveEarlier' | 'moveLater' | 'delete';
 
@@ -18,7 +18,7 @@ export function ViewsSection({ project }: { readonly project: EditorProject }): 
   const views = useEditor((state) => state.widget.views);
   const activeView = useEditorView();
   const actions = useEditorActions();
-  const runGatedAction = useProjectGate(project.role);
+  const runGatedAction = usePremiumGate(project.role);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
