@@ -11,21 +11,6 @@ import {
 import type { FileStorage } from '@/services/widget-services';
 
 /**
- * Replaces `file` with one rename. `File.write` writes in place and `File.move` first deletes its
- * target, so neither is atomic. In the legacy API, iOS's write and Android's move are.
- */
-async function writeAtomically(file: File, content: string): Promise<void> {
-  if (Platform.OS === 'ios') {
-    await writeAsStringAsync(file.uri, content);
-    return;
-  }
-  await withTemporaryFile(async (temporaryFile) => {
-    await writeAsStringAsync(temporaryFile.uri, content);
-    await moveAsync({ from: temporaryFile.uri, to: file.uri });
-  });
-}
-
-/**
  * On iOS a copy is an APFS clone, which appears whole and fails if the target exists. On Android
  * the app and its widgets share one JavaScript thread, so a synchronous copy cannot be interleaved.
  */
@@ -42,6 +27,25 @@ function createExclusively(file: File, content: string): Promise<boolean> {
       throw error;
     }
   });
+}
+
+/**
+ * `File.write` writes in place and `File.move` first deletes its target, so neither is atomic. In
+ * the legacy API, Android's move and iOS's write are each one rename.
+ */
+async function writeAtomically(file: File, content: string): Promise<void> {
+  if (Platform.OS === 'android') {
+    return withTemporaryFile(async (temporaryFile) => {
+      await writeAsStringAsync(temporaryFile.uri, content);
+      await moveAsync({ from: temporaryFile.uri, to: file.uri });
+    });
+  }
+  // The legacy API knows the App Group as /private/var/..., and `Paths` gives /var/... on a device.
+  // It therefore treats the path as external, where it writes only to a file that exists.
+  const isCreated = !file.exists && (await createExclusively(file, content));
+  if (!isCreated) {
+    await writeAsStringAsync(file.uri, content);
+  }
 }
 
 async function readIfPresent(file: File): Promise<string | null> {
