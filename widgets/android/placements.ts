@@ -68,7 +68,9 @@ export async function applyPlacementRequest(
   if (request?.widgetName !== placement.widgetName) {
     return;
   }
-  if (request.expiresAt > clock.getNow().getTime()) {
+  // The system can deliver the event after the user has finished the configuration screen.
+  const isConfigured = (await readPlacedWidget(services, placement)) !== null;
+  if (!isConfigured && request.expiresAt > clock.getNow().getTime()) {
     await writePlacedWidget(services, placement, request.widget);
   }
   await fileStorage.deleteFile(REQUEST_FILE.name);

@@ -9,11 +9,12 @@ import {
 
 import { registerWidgetTaskHandler, type WidgetInfo } from 'react-native-android-widget';
 
+import { createView } from '@/test/factories/configuration';
 import { createWidgetFixture, type WidgetFixture } from '@/test/support/widget-fixture';
 import { testHomeScreenBehaviour } from '@/test/widgets/home-screen-behaviour';
 import { handleWidgetTask } from '@/widgets/android/handle-widget-task';
 import { createAndroidHomeScreen } from '@/widgets/android/home-screen';
-import { readPlacedWidget } from '@/widgets/android/placements';
+import { readPlacedWidget, writePlacedWidget } from '@/widgets/android/placements';
 
 /** Adds a widget from the launcher's own picker. */
 async function addFromLauncher({ services }: WidgetFixture, overrides?: Partial<WidgetInfo>) {
@@ -76,6 +77,21 @@ test('ignores an "Add to home" request that was cancelled long before', async ()
   const placement = await addFromLauncher(fixture);
 
   expect(getDrawnText(placement)).toContain('Choose a widget');
+});
+
+test('prefers the choice on the configuration screen to an "Add to home" request', async () => {
+  const fixture = await createWidgetFixture();
+  const { widget } = await fixture.addProject({
+    rows: [['Task'], ['Pack']],
+    views: [createView()],
+  });
+  await requestPlacement(fixture);
+  const placement = setPlacement();
+  await writePlacedWidget(fixture.services, placement, widget);
+
+  await addFromLauncher(fixture, placement);
+
+  expect(getDrawnText(placement)).toContain('Pack');
 });
 
 test('draws the cache before its first request', async () => {
