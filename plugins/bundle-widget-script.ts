@@ -2,15 +2,9 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
-const PROJECT_ROOT = path.join(__dirname, '..');
+import { escapeNonAscii } from '../services/storage/escape-non-ascii';
 
-/** esbuild leaves regular expressions unescaped, and one such character doubles the source's memory. */
-function escapeNonAscii(source: string): string {
-  return source.replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
+const PROJECT_ROOT = path.join(__dirname, '..');
 
 /** Bundles `widgets/ios` into the one script that the extension evaluates in JavaScriptCore. */
 export async function bundleWidgetScript(): Promise<string> {
@@ -25,5 +19,6 @@ export async function bundleWidgetScript(): Promise<string> {
     platform: 'browser',
     target: 'ios17',
   });
+  // esbuild escapes strings, but not regular expressions.
   return escapeNonAscii(outputFiles[0].text);
 }

@@ -1,3 +1,4 @@
+import { escapeNonAscii } from '@/services/storage/escape-non-ascii';
 import type { FileStorage } from '@/services/widget-services';
 
 /** A JSON file on the device. A change to its data's shape needs a new version and a migration. */
@@ -43,7 +44,7 @@ export async function writeStoredFile<Data>(
 ): Promise<void> {
   const envelope: Envelope<Data> = { version: file.version, data };
   try {
-    await fileStorage.writeFile(file.name, JSON.stringify(envelope));
+    await fileStorage.writeFile(file.name, escapeNonAscii(JSON.stringify(envelope)));
   } catch (error) {
     throw new StorageError(file.name, error);
   }
