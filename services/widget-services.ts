@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import type { Provider } from '@/engine/configuration';
 import type { Size } from '@/engine/scene/scene';
@@ -22,6 +22,21 @@ export interface Endpoints {
   readonly airtable: OAuthEndpoints & { readonly apiUrl: string };
   /** The server holds Notion's OAuth client. */
   readonly notion: { readonly isEnabled: boolean; readonly apiUrl: string };
+}
+
+export interface HttpRequest extends Pick<
+  AxiosRequestConfig<unknown>,
+  'baseURL' | 'url' | 'method' | 'data' | 'timeout' | 'signal' | 'validateStatus'
+> {
+  readonly headers?: Readonly<Record<string, string>>;
+}
+
+export type HttpResponse<Data> = Pick<AxiosResponse<Data>, 'status' | 'headers' | 'data'>;
+
+/** The part of axios that the iOS extension also implements. */
+export interface HttpClient {
+  /** For a status that `validateStatus` refuses, the error has a `response` property. */
+  request<Data>(request: HttpRequest): Promise<HttpResponse<Data>>;
 }
 
 /** Keys hold only letters, digits, `.`, `-` and `_`. Every method rejects while it is locked. */
@@ -74,7 +89,7 @@ export interface Clock {
 
 /** What each process supplies: the app, Android's headless task and the iOS extension. */
 export interface PlatformServices {
-  readonly http: AxiosInstance;
+  readonly http: HttpClient;
   readonly endpoints: Endpoints;
   readonly secureStorage: SecureStorage;
   readonly fileStorage: FileStorage;

@@ -1,16 +1,17 @@
-import { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
-
 import { readAccount, SESSION_TOKEN_KEY, writeAccount } from '@/services/account/session';
 import { ApiError, hasErrorCode } from '@/services/api/api-error';
-import type { PlatformServices } from '@/services/widget-services';
+import type { HttpRequest, HttpResponse, PlatformServices } from '@/services/widget-services';
 import type { components } from '@/types/api';
 
 type ErrorResponse = components['schemas']['ErrorResponse'];
 
+interface RequestError {
+  readonly response?: HttpResponse<Partial<ErrorResponse> | null>;
+}
+
 export const API_TIMEOUT_MS = 15_000;
 
-function convertToApiError(error: unknown): ApiError {
-  const response = isAxiosError<Partial<ErrorResponse> | null>(error) ? error.response : undefined;
+function convertToApiError({ response }: RequestError): ApiError {
   // A proxy or a captive portal can answer with any status, so only a body with a code counts.
   if (typeof response?.data?.code !== 'string') {
     return new ApiError({ code: 'unreachable' });
@@ -22,11 +23,11 @@ function convertToApiError(error: unknown): ApiError {
 /** Sends a request that needs no session. Rejects with an `ApiError`. */
 export async function requestPublicApi<Data>(
   { http, endpoints }: PlatformServices,
-  request: AxiosRequestConfig,
-): Promise<AxiosResponse<Data>> {
+  request: HttpRequest,
+): Promise<HttpResponse<Data>> {
   const response = await http
     .request<Data>({ baseURL: endpoints.apiUrl, timeout: API_TIMEOUT_MS, ...request })
-    .catch((error: unknown) => Promise.reject(convertToApiError(error)));
+    .catch((error: RequestError) => Promise.reject(convertToApiError(error)));
   // The API answers with JSON or with nothing. Other text is a captive portal's page.
   if (typeof response.data === 'string' && response.data !== '') {
     throw new ApiError({ code: 'unreachable' });
@@ -44,8 +45,8 @@ export async function getAuthorizationHeader(services: PlatformServices): Promis
  */
 export async function requestApi<Data>(
   services: PlatformServices,
-  request: AxiosRequestConfig,
-): Promise<AxiosResponse<Data>> {
+  request: HttpRequest,
+): Promise<HttpResponse<Data>> {
   const account = await readAccount(services);
   if (account === null || account.isSessionExpired) {
     throw new ApiError({ code: 'unauthenticated' });

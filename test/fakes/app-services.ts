@@ -4,7 +4,7 @@ import { createWidgetServices } from '@/services/create-widget-services';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
 
 export function createFakeAppServices(overrides: Partial<AppServices> = {}): AppServices {
-  const platform = createFakePlatformServices(overrides);
+  const platform = { ...createFakePlatformServices(), ...overrides };
   return {
     ...createWidgetServices(platform),
     billing: createFakeBilling(platform.fileStorage),

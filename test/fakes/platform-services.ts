@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 
 import { createDevEndpoints } from '@/dev/endpoints';
 import type {
@@ -7,6 +7,11 @@ import type {
   PlatformServices,
   SecureStorage,
 } from '@/services/widget-services';
+
+/** Tests use more of axios than `HttpClient` declares, such as interceptors. */
+export interface FakePlatformServices extends PlatformServices {
+  readonly http: AxiosInstance;
+}
 
 export function createFakeFileStorage(): FileStorage {
   const files = new Map<string, string>();
@@ -61,8 +66,8 @@ export function createFakeClock(start = new Date(2027, 0, 9, 9, 41)) {
 }
 
 export function createFakePlatformServices(
-  overrides: Partial<PlatformServices> = {},
-): PlatformServices {
+  overrides: Partial<FakePlatformServices> = {},
+): FakePlatformServices {
   return {
     http: axios.create({
       adapter: (config) =>

@@ -1,4 +1,4 @@
-import type { PlatformServices } from '@/services/widget-services';
+import type { FakePlatformServices } from '@/test/fakes/platform-services';
 import type { HostCalls, HostErrorCode } from '@/widgets/ios/call-host';
 
 export interface HostReply {
@@ -14,7 +14,7 @@ type HostHandlers = {
   ) => Promise<{ result?: HostCalls[Name]['result']; body?: string | null } | void>;
 };
 
-function createHandlers(platform: PlatformServices): HostHandlers {
+function createHandlers(platform: FakePlatformServices): HostHandlers {
   const { http, fileStorage, secureStorage, imageCache, clock, locale } = platform;
   return {
     getLocale: async () => ({ result: locale }),
@@ -45,7 +45,7 @@ function createHandlers(platform: PlatformServices): HostHandlers {
 }
 
 /** Answers the script's host calls from `platform`, as ScriptHost.swift does on a phone. */
-export function createFakeScriptHost(platform: PlatformServices) {
+export function createFakeScriptHost(platform: FakePlatformServices) {
   const handlers = createHandlers(platform);
   return async (callJson: string, body: string | null): Promise<HostReply> => {
     const [[name, input]] = Object.entries<never>(JSON.parse(callJson));

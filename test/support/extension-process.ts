@@ -1,18 +1,18 @@
 import { createContext, runInContext } from 'node:vm';
 
 import { writeExtensionSettings } from '@/services/storage/extension-files';
-import type { PlatformServices } from '@/services/widget-services';
+import type { FakePlatformServices } from '@/test/fakes/platform-services';
 import { createFakeScriptHost } from '@/test/fakes/script-host';
 import type * as ScriptExports from '@/widgets/ios';
 import type { HostFunction } from '@/widgets/ios/call-host';
 
 /** Writes the file that the app writes at launch. */
-export function shareSettings({ fileStorage, endpoints }: PlatformServices) {
+export function shareSettings({ fileStorage, endpoints }: FakePlatformServices) {
   return writeExtensionSettings(fileStorage, { endpoints, fontScale: 1 });
 }
 
 /** Evaluates the bundled script in a context that has only the language's own globals. */
-export function startExtensionProcess(script: string, platform: PlatformServices) {
+export function startExtensionProcess(script: string, platform: FakePlatformServices) {
   const handleCall = createFakeScriptHost(platform);
   const hostCalls: unknown[] = [];
   const pinrowHost: HostFunction = async (callJson, body, callback) => {

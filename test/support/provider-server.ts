@@ -13,9 +13,11 @@ import { createStore, type ProviderStore } from '@/dev/provider-servers/store';
 import type { Provider } from '@/engine/configuration';
 import { type User, writeAccount } from '@/services/account/session';
 import { writeConnection } from '@/services/sources/connections';
-import type { PlatformServices } from '@/services/widget-services';
 import { FREE_LIMITS } from '@/test/factories/configuration';
-import { createFakePlatformServices } from '@/test/fakes/platform-services';
+import {
+  createFakePlatformServices,
+  type FakePlatformServices,
+} from '@/test/fakes/platform-services';
 import { createNotionRelay } from '@/test/support/provider-server-relay';
 
 const USER: User = {
@@ -30,7 +32,7 @@ const USER: User = {
 export interface ConnectedAccount {
   readonly provider: Provider;
   readonly email: string;
-  readonly platform: PlatformServices;
+  readonly platform: FakePlatformServices;
 }
 
 export interface ProviderServer {
@@ -38,11 +40,11 @@ export interface ProviderServer {
   readonly store: ProviderStore;
   readonly control: ControlClient;
   /** A device with empty storage, whose endpoints point at this server. */
-  createPlatform(overrides?: Partial<PlatformServices>): PlatformServices;
+  createPlatform(overrides?: Partial<FakePlatformServices>): FakePlatformServices;
   /** A device that is signed in to a new account, so that tests can share the server. */
   connectAccount(
     provider: Provider,
-    overrides?: Partial<PlatformServices>,
+    overrides?: Partial<FakePlatformServices>,
   ): Promise<ConnectedAccount>;
   close(): Promise<void>;
 }
@@ -56,7 +58,7 @@ export async function startProviderServer(): Promise<ProviderServer> {
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const control = createControlClient(url);
 
-  function createPlatform(overrides?: Partial<PlatformServices>) {
+  function createPlatform(overrides?: Partial<FakePlatformServices>) {
     const addresses = { apiUrl: `${url}/api`, providersUrl: url, returnUrl: 'pinrow://oauth' };
     const http = axios.create({ proxy: false });
     return createFakePlatformServices({

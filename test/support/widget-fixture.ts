@@ -81,7 +81,7 @@ export async function createWidgetFixture({
 }: ProjectOptions & { provider?: Provider } = {}) {
   const { network, http, controlSource } = createFakeNetwork();
   const clock = createFakeClock();
-  const services = createWidgetServices(createFakePlatformServices({ http, clock }));
+  const services = { ...createWidgetServices(createFakePlatformServices({ http, clock })), http };
   const sourceAccount = { provider, email: EMAIL };
 
   const user = { displayName: 'Owner', email: EMAIL, password: 'correct-password' };

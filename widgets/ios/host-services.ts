@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 import { createWidgetServices } from '@/services/create-widget-services';
 import { readExtensionSettings } from '@/services/storage/extension-files';
 import type {
@@ -10,14 +8,12 @@ import type {
   WidgetServices,
 } from '@/services/widget-services';
 import { callHost } from '@/widgets/ios/call-host';
-import { encodeIllegalCharacters, sendThroughHost } from '@/widgets/ios/host-adapter';
+import { encodeIllegalCharacters, hostHttpClient } from '@/widgets/ios/host-http-client';
 import { EXTENSION_LIMITS } from '@/widgets/ios/refresh-limits';
 
 export interface ExtensionServices extends WidgetServices {
   readonly fontScale: number;
 }
-
-const http = axios.create({ adapter: sendThroughHost });
 
 const fileStorage: FileStorage = {
   readFile: async (name) => (await callHost('readFile', { name })).body,
@@ -57,7 +53,7 @@ export async function loadExtensionServices(): Promise<ExtensionServices> {
   const { endpoints, fontScale } = settings;
   const { result: locale } = await callHost('getLocale', {});
   const platform = {
-    http,
+    http: hostHttpClient,
     endpoints,
     secureStorage,
     fileStorage,

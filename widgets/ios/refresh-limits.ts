@@ -8,10 +8,10 @@ import type { WidgetServices } from '@/services/widget-services';
 
 export const EXTENSION_LIMITS = {
   /** A row costs nearly as much with two columns as with five, so cells alone are no measure. */
-  maxRowCount: 3_000,
+  maxRowCount: 3_500,
   maxCellCount: 18_000,
   /** A page takes several times its size while it is parsed. Smaller ones need more requests. */
-  pageByteCount: 200_000,
+  pageByteCount: 300_000,
 };
 
 /** The limits hold for one source at a time. */

@@ -137,6 +137,18 @@ test('draws the cache without a request after the system killed a refresh', asyn
   expect(fixture.network.requestUrls).toEqual([]);
 });
 
+test('refreshes a Google Sheet of 200 rows and 12 columns with one request', async () => {
+  const rows = Array.from({ length: 201 }, (_, rowIndex) =>
+    Array.from({ length: 12 }, (_, columnIndex) => `Row ${rowIndex}, column ${columnIndex}`),
+  );
+  const fixture = await createWidgetFixture({ rows, views: [createView()] });
+  fixture.advanceMinutes(30);
+
+  await placeWidget(fixture);
+
+  expect(fixture.network.requestUrls.filter((url) => url.includes('/google/'))).toHaveLength(1);
+});
+
 test('leaves a source past its row limit to the app, and still draws it', async () => {
   const length = EXTENSION_LIMITS.maxRowCount + 1;
   const rows = [['Task'], ...Array.from({ length }, (_, index) => [`Chore ${index}`])];
