@@ -34,4 +34,5 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with create_maintenance_engine(database_url).connect() as connection:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+            # WITH (FORCE) fails for a role that may not terminate a running autovacuum worker.
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name}")

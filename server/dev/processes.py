@@ -1,10 +1,9 @@
-"""Runs the development entry in a child process, for tests and benchmarks."""
+"""Runs the development entry in a child process, for the benchmarks."""
 
 import os
 import socket
 import subprocess
 import sys
-from collections.abc import Mapping
 from typing import Self
 
 import httpx2
@@ -22,18 +21,15 @@ def find_free_port() -> int:
 
 
 class ApiProcess:
-    def __init__(
-        self, database_url: str, *, log_level: str = "error", environment: Mapping[str, str] = {}
-    ) -> None:
+    def __init__(self, database_url: str) -> None:
         self.port = find_free_port()
         self.url = f"http://{LOOPBACK_HOST}:{self.port}"
         self.environment = {
             **os.environ,
-            **environment,
             "DATABASE_URL": database_url,
             "UVICORN_HOST": LOOPBACK_HOST,
             "UVICORN_PORT": str(self.port),
-            "UVICORN_LOG_LEVEL": log_level,
+            "UVICORN_LOG_LEVEL": "error",
         }
 
     def __enter__(self) -> Self:

@@ -8,6 +8,8 @@ from fastapi.testclient import TestClient
 from tests.factories import build_configuration
 
 PASSWORD = "correct horse battery"
+# On a loaded machine, a request can exceed the HTTP clients' defaults of 5 and 10 seconds.
+REQUEST_TIMEOUT_SECONDS = 120
 
 
 @dataclass

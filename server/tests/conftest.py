@@ -1,8 +1,10 @@
+import socket
 from datetime import UTC, datetime, timedelta
 from threading import Thread
 from uuid import uuid4
 
 import pytest
+import uvicorn
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 from sqlalchemy import delete, func, select, update
@@ -10,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from dev.databases import create_temporary_database
 from dev.fakes import FakeMailer, verify_fake_receipt
+from dev.processes import LOOPBACK_HOST
 from pinrow.accounts.models import AttemptCounterRecord, UserRecord
 from pinrow.accounts.sessions import create_token
 from pinrow.accounts.users import password_hasher
@@ -62,6 +65,20 @@ def client(settings, mailer):
     app = create_app(settings, mailer, verify_fake_receipt)
     with TestClient(app, follow_redirects=False) as client:
         yield client
+
+
+@pytest.fixture(scope="module")
+def api_url(settings, mailer):
+    """Serve the app over HTTP. Requests wait in the socket's backlog until Uvicorn has started."""
+    attempt_limits = {"max_attempts_per_address": 1000, "max_attempts_per_email": 1000}
+    app = create_app(settings.model_copy(update=attempt_limits), mailer, verify_fake_receipt)
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None, ws="none"))
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        thread = Thread(target=server.run, args=([listener],))
+        thread.start()
+        yield f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
+        server.should_exit = True
+        thread.join()
 
 
 @pytest.fixture

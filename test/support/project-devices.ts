@@ -15,7 +15,7 @@ import { enqueueSave, readQueuedSaves } from '@/services/projects/save-queue';
 import { createProject, createWidget } from '@/test/factories/configuration';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
 
-type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+export type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
 
 export const forwardRequest: Interceptor = (_request, forward) => forward();
 

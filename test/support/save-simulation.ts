@@ -21,18 +21,30 @@ import {
   dropRequest,
   dropWriteResponse,
   forwardRequest,
+  type Interceptor,
   refuseWrites,
 } from '@/test/support/project-devices';
+
+/** Like the server, it answers a repeated creation with 412 before it checks the plan. */
+function refuseBeyondPlan({ api }: Device): Interceptor {
+  return async (request, forward) => {
+    const { url, headers } = request;
+    const isRepeatedCreation =
+      headers.get('If-None-Match') === '*' && (await api.request(url, { headers })).ok;
+    return isRepeatedCreation ? forward() : refuseWrites(402, 'premium_required')(request, forward);
+  };
+}
 
 const NETWORK_CONDITIONS = {
   online: forwardRequest,
   offline: dropRequest,
   losesWriteResponses: dropWriteResponse,
-  premiumRequired: refuseWrites(402, 'premium_required'),
   rateLimited: refuseWrites(429, 'rate_limited'),
   serverError: refuseWrites(500, 'internal_error'),
   unavailable: refuseWrites(503, 'service_unavailable'),
 };
+
+type NetworkCondition = keyof typeof NETWORK_CONDITIONS | 'premiumRequired';
 
 type UserStep =
   | { type: 'editWidget'; widgetIndex: number }
@@ -40,7 +52,7 @@ type UserStep =
   | { type: 'keepLocalVersion' | 'keepServerVersion' };
 
 type SystemStep =
-  | { type: 'replay'; condition: keyof typeof NETWORK_CONDITIONS; crashIndex: number | null }
+  | { type: 'replay'; condition: NetworkCondition; crashIndex: number | null }
   | { type: 'pull' | 'expireSession' | 'signIn' | 'signInOtherUser' };
 
 export type SaveStep = (UserStep | SystemStep) & { deviceIndex: number };
@@ -170,7 +182,10 @@ export async function createSaveSimulation() {
     const { services, network } = device;
     switch (step.type) {
       case 'replay':
-        network.intercept = NETWORK_CONDITIONS[step.condition];
+        network.intercept =
+          step.condition === 'premiumRequired'
+            ? refuseBeyondPlan(device)
+            : NETWORK_CONDITIONS[step.condition];
         await replayUntilCrash(device, step.crashIndex);
         network.intercept = forwardRequest;
         return;
