@@ -59,8 +59,8 @@ interface LargeHeaderProps {
 /** The large title of a tab, or of a stack screen below its Header. */
 export function LargeHeader({ title, trailing }: LargeHeaderProps): ReactElement {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
-      <Text role="heading" variant="largeTitle" numberOfLines={2} className="flex-1">
+    <View className="min-h-[60px] flex-row flex-wrap items-center gap-x-2 px-4 py-2">
+      <Text role="heading" variant="largeTitle" numberOfLines={2} className="max-w-full grow">
         {title}
       </Text>
       {trailing}

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
@@ -58,12 +59,18 @@ export function Notice({
 
 interface ErrorNoticeProps {
   readonly error: unknown;
+  readonly onRetry?: () => void;
   readonly title?: string;
   readonly className?: string;
 }
 
 /** Shows and announces the message for `error`. Renders nothing when `error` is null. */
-export function ErrorNotice({ error, ...noticeProps }: ErrorNoticeProps): ReactElement | null {
+export function ErrorNotice({
+  error,
+  onRetry,
+  ...noticeProps
+}: ErrorNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
 
@@ -73,5 +80,8 @@ export function ErrorNotice({ error, ...noticeProps }: ErrorNoticeProps): ReactE
     }
   }, [message]);
 
-  return message ? <Notice tone="danger" message={message} {...noticeProps} /> : null;
+  const actions = onRetry && [{ label: t('retry'), onPress: onRetry }];
+  return message ? (
+    <Notice tone="danger" message={message} actions={actions} {...noticeProps} />
+  ) : null;
 }
