@@ -1,4 +1,5 @@
 import type { Aggregation } from '@/engine/configuration';
+import { memoize } from '@/engine/table/memoize';
 import type { Column, NumberFormat } from '@/engine/table/table';
 
 export const PERCENT_FORMAT: NumberFormat = {
@@ -15,6 +16,7 @@ const DEFAULT_MAX_DECIMAL_COUNT = 2;
 const MAX_DECIMAL_COUNT = 20;
 /** A smaller total is the floating-point error of amounts that cancel out. */
 const MIN_SIGNIFICANT_MAGNITUDE = 1e-8;
+const ZERO_DIGITS = /^[0.,]+$/;
 
 // Hermes does not support Intl's compact notation on every platform.
 const COMPACT_UNITS = [
@@ -25,7 +27,17 @@ const COMPACT_UNITS = [
 ];
 
 // Constructing a formatter costs far more than building a whole scene.
-const formatters = new Map<string, Intl.NumberFormat>();
+const getFormatters = memoize((locale: string) =>
+  memoize((minDecimals: number) =>
+    memoize(
+      (maxDecimals: number) =>
+        new Intl.NumberFormat(locale, {
+          minimumFractionDigits: Math.min(minDecimals, MAX_DECIMAL_COUNT),
+          maximumFractionDigits: Math.min(maxDecimals, MAX_DECIMAL_COUNT),
+        }),
+    ),
+  ),
+);
 
 function formatDigits(
   value: number,
@@ -33,15 +45,7 @@ function formatDigits(
   minDecimals: number,
   maxDecimals: number,
 ): string {
-  const key = `${locale}:${minDecimals}:${maxDecimals}`;
-  const formatter =
-    formatters.get(key) ??
-    new Intl.NumberFormat(locale, {
-      minimumFractionDigits: Math.min(minDecimals, MAX_DECIMAL_COUNT),
-      maximumFractionDigits: Math.min(maxDecimals, MAX_DECIMAL_COUNT),
-    });
-  formatters.set(key, formatter);
-  return formatter.format(value);
+  return getFormatters(locale)(minDecimals)(maxDecimals).format(value);
 }
 
 function getMagnitude(value: number, format?: NumberFormat): number {
@@ -55,8 +59,7 @@ function countSignificantDecimals(magnitude: number): number {
 }
 
 function addAffixes(digits: string, value: number, format?: NumberFormat): string {
-  const isRoundedToZero = /^[0.,]+$/.test(digits);
-  const sign = value < 0 && !isRoundedToZero ? '-' : '';
+  const sign = value < 0 && !ZERO_DIGITS.test(digits) ? '-' : '';
   return `${sign}${format?.prefix ?? ''}${digits}${format?.suffix ?? ''}`;
 }
 
@@ -72,6 +75,15 @@ export function formatNumber(
     Math.max(DEFAULT_MAX_DECIMAL_COUNT, countSignificantDecimals(magnitude));
   const digits = formatDigits(magnitude, locale, format?.decimalCount ?? 0, maxDecimals);
   return addAffixes(digits, value, format);
+}
+
+/** Like `formatNumber`, for all the cells of a column. */
+export function createNumberFormatter(
+  format: NumberFormat,
+  locale: string,
+): (value: number) => string {
+  const formatter = getFormatters(locale)(format.decimalCount)(format.decimalCount);
+  return (value) => addAffixes(formatter.format(getMagnitude(value, format)), value, format);
 }
 
 /** Formats a number in few characters (`€1.8k`), for axes and other narrow spaces. */

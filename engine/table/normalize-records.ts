@@ -21,16 +21,18 @@ export function normalizeRecords(
 ): Table {
   assertWithinLimit('columns', definitions.length);
   assertWithinLimit('rows', records.length);
-  const rows = records.map(({ id }): Row => ({ id, cells: {} }));
-  const columns = definitions.map((definition, columnIndex) => {
-    const buffer = createColumnBuffer();
-    for (let rowIndex = 0; rowIndex < records.length; rowIndex++) {
-      const cell = records[rowIndex].cells[columnIndex];
+  const buffers = definitions.map(createColumnBuffer);
+  const rows = records.map(({ id, cells }, rowIndex): Row => {
+    for (let columnIndex = 0; columnIndex < buffers.length; columnIndex++) {
+      const cell = cells[columnIndex];
       if (cell) {
-        bufferCell(buffer, rowIndex, cell);
+        bufferCell(buffers[columnIndex], rowIndex, cell);
       }
     }
-    return buildColumn(definition, buffer, rows, locale);
+    return { id, cells: {} };
   });
+  const columns = definitions.map((definition, columnIndex) =>
+    buildColumn(definition, buffers[columnIndex], rows, locale),
+  );
   return { columns, rows };
 }

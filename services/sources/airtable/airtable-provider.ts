@@ -2,7 +2,7 @@ import { createAirtableApi } from '@/services/sources/airtable/airtable-api';
 import { runWithFields } from '@/services/sources/airtable/airtable-schema';
 import { createAirtableTable } from '@/services/sources/airtable/create-airtable-table';
 import { fetchAirtableRows } from '@/services/sources/airtable/fetch-airtable-rows';
-import { readField } from '@/services/sources/airtable/read-field';
+import { createFieldReader } from '@/services/sources/airtable/read-field';
 import { createRecordFields } from '@/services/sources/airtable/write-fields';
 import { resolveFieldValues } from '@/services/sources/database/field-values';
 import { filterFilesByName } from '@/services/sources/filter-files';
@@ -50,9 +50,8 @@ export function createAirtableProvider(platform: PlatformServices): SourceProvid
     return runWithFields(platform, api, { location, columnNames, limits }, async (fields) => {
       const values = await resolveFieldValues(fields, cells, async ({ schema }) => {
         const { records } = await api.listRecords(location, { fields: [schema.id] }, limits);
-        return records.map((record) =>
-          readField(record.fields[schema.id], schema, platform.locale),
-        );
+        const readField = createFieldReader(schema, platform.locale);
+        return records.map((record) => readField(record.fields[schema.id]));
       });
       await sendFields(createRecordFields(values));
     });

@@ -9,7 +9,7 @@ import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
 import type { RecordPage } from '@/services/sources/airtable/airtable-types';
 import { type AirtableField, getValueType } from '@/services/sources/airtable/field-types';
 import { getFieldValue, getRequiredFieldIds } from '@/services/sources/airtable/local-formulas';
-import { readField } from '@/services/sources/airtable/read-field';
+import { createFieldReader } from '@/services/sources/airtable/read-field';
 import { createTextCell } from '@/services/sources/database/database-cells';
 import { buildTable, selectFields } from '@/services/sources/database/database-field';
 import { assertWithinLimits } from '@/services/sources/source-limits';
@@ -59,14 +59,17 @@ async function fetchRecords(
   const requiredFields = allFields.filter(({ schema }) => fieldIds.has(schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
   const query = { fields: requiredFields.map(({ name }) => name) };
+  const readers = fields.map(({ schema }) => createFieldReader(schema, locale));
   const records: FetchedRecord[] = [];
   await visitPages(api, request, query, (page) => {
     for (const record of page.records) {
-      if (Object.keys(record.fields).some((fieldId) => !fieldIds.has(fieldId))) {
-        throw new StaleSchemaError();
+      for (const fieldId in record.fields) {
+        if (!fieldIds.has(fieldId)) {
+          throw new StaleSchemaError();
+        }
       }
-      const cells = fields.map(({ schema }) =>
-        readField(getFieldValue(record, schema), schema, locale),
+      const cells = fields.map(({ schema }, index) =>
+        readers[index](getFieldValue(record, schema)),
       );
       records.push({ id: record.id, createdAt: Date.parse(record.createdTime), cells });
     }

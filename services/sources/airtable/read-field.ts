@@ -9,9 +9,10 @@ import type {
 import { getValueType } from '@/services/sources/airtable/field-types';
 import {
   createErrorCell,
-  createNumberCell,
+  createNumberReader,
   createTextCell,
   joinCells,
+  type NumberReader,
 } from '@/services/sources/database/database-cells';
 
 const DATE_TYPES = ['date', 'dateTime', 'createdTime', 'lastModifiedTime'];
@@ -29,28 +30,34 @@ function formatDuration(value: number, durationFormat = 'h:mm'): string {
   return showsSeconds ? `${text}:${padNumber(seconds % SECONDS_PER_MINUTE)}` : text;
 }
 
-function readNumber(value: number, { type, options = {} }: FieldType, locale: string): GridCell {
+function createFieldNumberReader({ type, options = {} }: FieldType, locale: string): NumberReader {
   const { precision: decimalCount, symbol, max = MAX_RATING } = options;
   switch (type) {
     // A formula that is formatted as a checkbox gives 1 or 0.
     case 'checkbox':
-      return { value: value !== 0 };
+      return (value) => ({ value: value !== 0 });
     case 'duration':
-      return { value, text: formatDuration(value, options.durationFormat) };
+      return (value) => ({ value, text: formatDuration(value, options.durationFormat) });
     // A widget draws five stars, whatever the field's own maximum.
-    case 'rating':
-      return createNumberCell((value * MAX_RATING) / max, undefined, locale);
+    case 'rating': {
+      const readStarCount = createNumberReader(undefined, locale);
+      return (value) => readStarCount((value * MAX_RATING) / max);
+    }
     case 'currency':
     case 'percent':
-      return createNumberCell(
-        value,
-        { symbol, decimalCount, isPercent: type === 'percent' },
-        locale,
-      );
+      return createNumberReader({ symbol, decimalCount, isPercent: type === 'percent' }, locale);
     default:
       // An integer field has no grouping, because it often holds a year or a code.
-      return createNumberCell(value, decimalCount ? { decimalCount } : undefined, locale);
+      return createNumberReader(decimalCount ? { decimalCount } : undefined, locale);
   }
+}
+
+function readText(text: string): GridCell | null {
+  return createTextCell((text.includes('<') ? text.replace(MENTION_TAG, '') : text).trim());
+}
+
+function readDate(value: string): GridCell {
+  return { value, kind: 'date' };
 }
 
 /** The URL changes with every response, so its fragment carries the id that the image cache uses. */
@@ -86,29 +93,31 @@ function readObject(value: ObjectValue, { type }: FieldType): GridCell | null {
   }
 }
 
-/** Flattens a cell. An object of an unknown field type is blank. */
-export function readField(
-  value: AirtableValue | undefined,
+/** Returns a function that flattens the cells of `field`. An object of an unknown type is blank. */
+export function createFieldReader(
   field: FieldType,
   locale: string,
-): GridCell | null {
+): (value: AirtableValue | undefined) => GridCell | null {
   const valueType = getValueType(field);
-  if (value === undefined || value === null || valueType.type === 'manualSort') {
-    return null;
+  if (valueType.type === 'manualSort') {
+    return () => null;
   }
-  if (Array.isArray(value)) {
-    return joinCells(value.map((item) => readField(item, field, locale)));
-  }
-  switch (typeof value) {
-    case 'number':
-      return readNumber(value, valueType, locale);
-    case 'boolean':
+  const readNumber = createFieldNumberReader(valueType, locale);
+  const readString = DATE_TYPES.includes(valueType.type) ? readDate : readText;
+
+  return function readValue(value): GridCell | null {
+    if (typeof value === 'string') {
+      return readString(value);
+    }
+    if (typeof value === 'number') {
+      return readNumber(value);
+    }
+    if (typeof value === 'boolean') {
       return { value };
-    case 'string':
-      return DATE_TYPES.includes(valueType.type)
-        ? { value, kind: 'date' }
-        : createTextCell(value.replace(MENTION_TAG, '').trim());
-    default:
-      return readObject(value, valueType);
-  }
+    }
+    if (!value) {
+      return null;
+    }
+    return Array.isArray(value) ? joinCells(value.map(readValue)) : readObject(value, valueType);
+  };
 }

@@ -1,6 +1,7 @@
-import { formatNumber } from '@/engine/scene/number-format';
+import { createNumberFormatter } from '@/engine/scene/number-format';
 import type { GridCell } from '@/engine/table/grid';
 import { getGridCellText, isFilledCell } from '@/engine/table/grid-cells';
+import { memoize } from '@/engine/table/memoize';
 
 /** Fewer digits than a double holds, so that 0.1 + 0.2 displays as 0.3. */
 const SIGNIFICANT_DIGIT_COUNT = 14;
@@ -30,19 +31,24 @@ export function createErrorCell(text: string): GridCell {
   return { value: null, kind: 'error', text };
 }
 
-/** Without a `style`, the number displays without grouping. */
-export function createNumberCell(
-  value: number,
-  style: NumberStyle | undefined,
-  locale: string,
-): GridCell {
+export type NumberReader = (value: number) => GridCell;
+
+/** Without a `style`, a number displays without grouping. */
+export function createNumberReader(style: NumberStyle | undefined, locale: string): NumberReader {
   if (style === undefined) {
-    return { value, text: formatPlainNumber(value) };
+    return (value) => ({ value, text: formatPlainNumber(value) });
   }
-  const { symbol = '', isPercent = false } = style;
-  const decimalCount = style.decimalCount ?? countDecimals(isPercent ? value * 100 : value);
-  const format = { prefix: symbol, suffix: isPercent ? '%' : '', decimalCount, isPercent };
-  return { value, text: formatNumber(value, format, locale) };
+  const { symbol: prefix = '', isPercent = false, decimalCount } = style;
+  const suffix = isPercent ? '%' : '';
+  const getFormatter = memoize((count: number) =>
+    createNumberFormatter({ prefix, suffix, decimalCount: count, isPercent }, locale),
+  );
+  return (value) => {
+    const formatValue = getFormatter(
+      decimalCount ?? countDecimals(isPercent ? value * 100 : value),
+    );
+    return { value, text: formatValue(value) };
+  };
 }
 
 /** Flattens a list: one item keeps its type, images give the first, and others join as text. */

@@ -5,22 +5,22 @@ import { readImageFormula } from '@/services/sources/spreadsheet/image-formula';
 import { convertSerialToIso } from '@/services/sources/spreadsheet/serial-date';
 
 function readFilledCell(cell: CellData, effectiveValue: ExtendedValue): GridCell {
-  const { numberValue, stringValue, boolValue, errorValue } = effectiveValue;
-  const text = cell.formattedValue;
+  const { formattedValue: text, userEnteredValue } = cell;
   // A value that nobody entered is the output of an array formula in another cell.
-  const isFormula =
-    cell.userEnteredValue === undefined || cell.userEnteredValue.formulaValue !== undefined;
-  if (errorValue !== undefined) {
-    return { value: null, text, kind: 'error', isFormula };
-  }
-  const formatType = cell.effectiveFormat?.numberFormat?.type;
-  if (numberValue !== undefined && (formatType === 'DATE' || formatType === 'DATE_TIME')) {
-    const isoDate = convertSerialToIso(numberValue);
+  const isFormula = userEnteredValue === undefined || userEnteredValue.formulaValue !== undefined;
+  const value =
+    effectiveValue.stringValue ?? effectiveValue.numberValue ?? effectiveValue.boolValue ?? null;
+  if (typeof value === 'number') {
+    const formatType = cell.effectiveFormat?.numberFormat?.type;
+    const isoDate =
+      formatType === 'DATE' || formatType === 'DATE_TIME' ? convertSerialToIso(value) : null;
     if (isoDate !== null) {
       return { value: isoDate, text, kind: 'date', isFormula };
     }
+  } else if (value === null && effectiveValue.errorValue !== undefined) {
+    return { value, text, kind: 'error', isFormula };
   }
-  return { value: numberValue ?? stringValue ?? boolValue ?? null, text, isFormula };
+  return { value, text, isFormula };
 }
 
 export function readGoogleRow({ values = [] }: RowData, rowIndex: number): GridRow {

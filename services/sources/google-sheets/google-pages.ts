@@ -1,3 +1,4 @@
+import { sampleEvenly } from '@/engine/table/sample-evenly';
 import {
   fetchRowRange,
   type GoogleApi,
@@ -12,6 +13,7 @@ import type { FileStorage } from '@/services/widget-services';
 /** The size of a new sheet's grid, so that most sheets need one request. */
 const DEFAULT_PAGE_ROW_COUNT = 1000;
 const MAX_PAGE_GROWTH = 4;
+const SAMPLE_ROW_COUNT = 101;
 /** The JSON around a cell's text, which a response holds three times. */
 const CELL_OVERHEAD_BYTE_COUNT = 110;
 
@@ -44,13 +46,14 @@ async function storeSheetSize(
 }
 
 function estimateByteCount(rows: readonly RowData[]): number {
+  const sample = sampleEvenly(rows, SAMPLE_ROW_COUNT);
   let byteCount = 0;
-  for (const row of rows) {
+  for (const row of sample) {
     for (const cell of row.values ?? []) {
       byteCount += CELL_OVERHEAD_BYTE_COUNT + 3 * (cell.formattedValue?.length ?? 0);
     }
   }
-  return byteCount;
+  return Math.round((byteCount * rows.length) / Math.max(1, sample.length));
 }
 
 /** Scales `pageRowCount` so that a page of rows like those of `sample` fills `pageByteCount`. */

@@ -1,7 +1,7 @@
-import { findColumn, isSameColumnName, selectColumns } from '@/engine/table/columns';
-import type { GridRow } from '@/engine/table/grid';
-import type { SourceRecord } from '@/engine/table/normalize-records';
+import { findColumn, isSameColumnName } from '@/engine/table/columns';
+import type { GridCell } from '@/engine/table/grid';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
+import { createNumberReader } from '@/services/sources/database/database-cells';
 import { buildTable, selectFields } from '@/services/sources/database/database-field';
 import type { NotionApi } from '@/services/sources/notion/notion-api';
 import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
@@ -10,6 +10,8 @@ import { type ReadContext, readFile, readProperty } from '@/services/sources/not
 import { createRelatedTitleLoader } from '@/services/sources/notion/related-titles';
 import { assertWithinLimits } from '@/services/sources/source-limits';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
+
+type Cells = (GridCell | null)[];
 
 interface PageField {
   readonly name: string;
@@ -43,15 +45,16 @@ function findValue(
     : Object.values(properties).find(({ id }) => id === schema.id);
 }
 
-export function readPageCells(
-  page: NotionPage,
-  properties: readonly NotionProperty[],
-  { relatedTitles, locale }: Omit<ReadContext, 'property'>,
-): GridRow {
-  return properties.map((property) => {
+export function createPropertyReader(
+  property: NotionProperty,
+  { relatedTitles, locale }: Pick<ReadContext, 'relatedTitles'> & { readonly locale: string },
+): (page: NotionPage) => GridCell | null {
+  const readNumber = createNumberReader(property.numberStyle, locale);
+  const context = { property, relatedTitles, readNumber };
+  return (page) => {
     const value = findValue(page, property);
-    return value ? readProperty(value, { relatedTitles, locale, property }) : null;
-  });
+    return value ? readProperty(value, context) : null;
+  };
 }
 
 export async function fetchNotionRows(
@@ -71,7 +74,11 @@ export async function fetchNotionRows(
 
   const propertyIds = properties.map(({ schema }) => schema.id);
   const { titles: relatedTitles, loadTitles } = createRelatedTitleLoader(api, options);
-  const records: SourceRecord[] = [];
+  const readers = properties.map((property) =>
+    createPropertyReader(property, { relatedTitles, locale }),
+  );
+  const records: { id: string; cells: Cells }[] = [];
+  const pageCells: Record<PageField['key'], Cells> = { cover: [], icon: [] };
   let cursor: string | null = null;
   do {
     const result = await api.queryPages({ dataSourceId, propertyIds, cursor }, options);
@@ -82,24 +89,21 @@ export async function fetchNotionRows(
       await loadTitles(schema, result.items);
     }
     for (const page of result.items) {
-      const propertyCells = readPageCells(page, properties, { relatedTitles, locale });
-      const pageCells = pageFields.map(({ key }) => readFile(page[key]));
-      records.push({ id: page.id, cells: propertyCells.concat(pageCells) });
+      records.push({ id: page.id, cells: readers.map((readCell) => readCell(page)) });
+    }
+    for (const { key } of pageFields) {
+      pageCells[key].push(...result.items.map((page) => readFile(page[key])));
     }
     options.onProgress?.(records.length);
     cursor = result.nextCursor;
   } while (cursor !== null);
 
-  const table = buildTable([...properties, ...pageFields], records, { ...options, locale });
-  if (options.keepColumns) {
-    return table;
-  }
   // Most databases have no covers or icons, and their empty columns would only clutter the editor.
-  const filledPageFields = pageFields.filter((_, index) =>
-    records.some(({ cells }) => cells[properties.length + index] !== null),
+  const keptPageFields = pageFields.filter(
+    ({ key }) => options.keepColumns || pageCells[key].some(Boolean),
   );
-  return selectColumns(
-    table,
-    [...properties, ...filledPageFields].map(({ name }) => name),
-  );
+  for (const { key } of keptPageFields) {
+    records.forEach(({ cells }, rowIndex) => cells.push(pageCells[key][rowIndex]));
+  }
+  return buildTable([...properties, ...keptPageFields], records, { ...options, locale });
 }

@@ -4,7 +4,7 @@ import {
   createTemplateDatabase,
   findTemplateDatabase,
 } from '@/services/sources/notion/create-notion-table';
-import { fetchNotionRows, readPageCells } from '@/services/sources/notion/fetch-notion-rows';
+import { createPropertyReader, fetchNotionRows } from '@/services/sources/notion/fetch-notion-rows';
 import { createNotionApi } from '@/services/sources/notion/notion-api';
 import { readProperties } from '@/services/sources/notion/notion-schema';
 import type { NotionDatabase, NotionDataSource } from '@/services/sources/notion/notion-types';
@@ -31,7 +31,7 @@ function getSheets(database: NotionDatabase): SourceSheet[] {
 /** A file is a database, a sheet is one of its data sources, and a row is a page. */
 export function createNotionProvider(platform: PlatformServices): SourceProvider {
   const api = createNotionApi(platform);
-  const findOrCreateDatabase = deduplicateFileCreation(platform.clock, {
+  const findOrCreateDatabase = deduplicateFileCreation(platform, {
     findFile: (request) => findTemplateDatabase(api, request),
     createFile: (request) => createTemplateDatabase(api, request),
   });
@@ -60,7 +60,7 @@ export function createNotionProvider(platform: PlatformServices): SourceProvider
         limits,
       );
       const context = { relatedTitles: new Map(), locale: platform.locale };
-      return items.flatMap((page) => readPageCells(page, [property], context));
+      return items.map(createPropertyReader(property, context));
     });
     return createPageProperties(values);
   }

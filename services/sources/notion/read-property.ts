@@ -2,9 +2,9 @@ import { getNumber } from '@/engine/table/cell-values';
 import type { GridCell } from '@/engine/table/grid';
 import {
   createErrorCell,
-  createNumberCell,
   createTextCell,
   joinCells,
+  type NumberReader,
 } from '@/services/sources/database/database-cells';
 import type { NotionProperty } from '@/services/sources/notion/notion-schema';
 import type {
@@ -16,10 +16,10 @@ import type {
 } from '@/services/sources/notion/notion-types';
 
 export interface ReadContext {
-  readonly property: Pick<NotionProperty, 'type' | 'numberStyle'>;
+  readonly property: Pick<NotionProperty, 'type'>;
   /** The titles of related pages, by page id. */
   readonly relatedTitles: ReadonlyMap<string, string>;
-  readonly locale: string;
+  readonly readNumber: NumberReader;
 }
 
 export function getPlainText(richText: RichText): string {
@@ -45,8 +45,8 @@ function readPlace(place: NotionPlace | null): GridCell | null {
   return place && createTextCell(place.name || place.address || `${place.lat}, ${place.lon}`);
 }
 
-function readNumber(value: number | null, { property, locale }: ReadContext): GridCell | null {
-  return value === null ? null : createNumberCell(value, property.numberStyle, locale);
+function readNumber(value: number | null, context: ReadContext): GridCell | null {
+  return value === null ? null : context.readNumber(value);
 }
 
 /** A number formula that has a text branch may report each of its results as text. */

@@ -1,3 +1,8 @@
+import { padNumber } from '@/engine/table/calendar-days';
+import { memoize } from '@/engine/table/memoize';
+
+const SECONDS_PER_MINUTE = 60;
+const MINUTES_PER_HOUR = 60;
 const SECONDS_PER_DAY = 86_400;
 /** The serial of 1970-01-01. Serials count days from 1899-12-30, and the fraction is the time. */
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -5,6 +10,15 @@ const YEAR_1_SERIAL = -693_593;
 const YEAR_10000_SERIAL = 2_958_466;
 const ISO_DAY_LENGTH = 10;
 const ISO_TIME_LENGTH = 19;
+
+// `toISOString` is slow, and sheets repeat their days.
+const formatEpochDay = memoize((epochDay: number) =>
+  new Date(epochDay * SECONDS_PER_DAY * 1000).toISOString().slice(0, ISO_DAY_LENGTH),
+);
+const formatMinuteOfDay = memoize(
+  (minute: number) =>
+    `${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
+);
 
 /**
  * A serial has no offset, so the result is a calendar day or a wall-clock time.
@@ -15,8 +29,14 @@ export function convertSerialToIso(serial: number): string | null {
     return null;
   }
   const seconds = Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY);
-  const length = seconds % SECONDS_PER_DAY === 0 ? ISO_DAY_LENGTH : ISO_TIME_LENGTH;
-  return new Date(seconds * 1000).toISOString().slice(0, length);
+  const epochDay = Math.floor(seconds / SECONDS_PER_DAY);
+  const secondOfDay = seconds - epochDay * SECONDS_PER_DAY;
+  const day = formatEpochDay(epochDay);
+  if (secondOfDay === 0) {
+    return day;
+  }
+  const minute = formatMinuteOfDay(Math.floor(secondOfDay / SECONDS_PER_MINUTE));
+  return `${day}T${minute}:${padNumber(secondOfDay % SECONDS_PER_MINUTE)}`;
 }
 
 /** Takes a calendar day or a wall-clock time. */

@@ -1,5 +1,5 @@
 import type { AirtableValue } from '@/services/sources/airtable/airtable-types';
-import { readField } from '@/services/sources/airtable/read-field';
+import { createFieldReader } from '@/services/sources/airtable/read-field';
 
 const ATTACHMENT = {
   id: 'att1',
@@ -30,7 +30,7 @@ test.each<[string, AirtableValue, unknown]>([
   ['manualSort', 'a0', null],
   ['futureType', { name: 'Unknown' }, null],
 ])('flattens the %s %j to %p', (type, value, expectedValue) => {
-  expect(readField(value, { type }, 'en-GB')?.value ?? null).toBe(expectedValue);
+  expect(createFieldReader({ type }, 'en-GB')(value)?.value ?? null).toBe(expectedValue);
 });
 
 test.each([
@@ -42,18 +42,18 @@ test.each([
   ['duration', 4985, { durationFormat: 'h:mm:ss' }, '1:23:05'],
   ['formula', 5, { result: { type: 'currency', options: { precision: 0, symbol: '€' } } }, '€5'],
 ])('displays the %s %d with %j as %s', (type, value, options, expectedText) => {
-  expect(readField(value, { type, options }, 'en-GB')?.text).toBe(expectedText);
+  expect(createFieldReader({ type, options }, 'en-GB')(value)?.text).toBe(expectedText);
 });
 
 test('scales a rating out of 10 to five stars', () => {
-  expect(readField(8, { type: 'rating', options: { max: 10 } }, 'en-GB')?.value).toBe(4);
+  expect(createFieldReader({ type: 'rating', options: { max: 10 } }, 'en-GB')(8)?.value).toBe(4);
 });
 
 test.each([
   [{ specialValue: 'NaN' }, 'NaN'],
   [{ error: '#ERROR!' }, '#ERROR!'],
 ])('reads %j as an error cell', (value, text) => {
-  expect(readField(value, { type: 'rollup' }, 'en-GB')).toEqual({
+  expect(createFieldReader({ type: 'rollup' }, 'en-GB')(value)).toEqual({
     value: null,
     kind: 'error',
     text,

@@ -1,15 +1,17 @@
+import { createNumberReader } from '@/services/sources/database/database-cells';
+import type { NotionProperty } from '@/services/sources/notion/notion-schema';
 import type { PropertyValue } from '@/services/sources/notion/notion-types';
 import { getNumberStyle } from '@/services/sources/notion/number-formats';
 import { readProperty } from '@/services/sources/notion/read-property';
 
 const TIMESTAMP = '2027-01-09T08:30:00.000+01:00';
 
-function readCell(type: string, payload: unknown, property = {}) {
+function readCell(type: string, payload: unknown, property: Partial<NotionProperty> = {}) {
   const value = { type, [type]: payload } as PropertyValue;
   return readProperty(value, {
     property,
     relatedTitles: new Map([['page-1', 'Garden']]),
-    locale: 'en-GB',
+    readNumber: createNumberReader(property.numberStyle, 'en-GB'),
   });
 }
 
