@@ -51,9 +51,25 @@ export function getPropertyType(sheet: StoredSheet, column: StoredColumn): strin
   return isTitle(sheet, column) ? 'title' : PROPERTY_TYPES[column.type];
 }
 
+const ANNOTATIONS = {
+  bold: false,
+  italic: false,
+  strikethrough: false,
+  underline: false,
+  code: false,
+  color: 'default',
+};
+const AUTHOR = { object: 'user', id: '00000000-0000-4000-8000-000000000001' };
+
 function serializeRichText(value: CellValue | undefined): object[] {
   const content = String(value ?? '');
-  const item = { type: 'text', text: { content, link: null }, plain_text: content, href: null };
+  const item = {
+    type: 'text',
+    text: { content, link: null },
+    annotations: ANNOTATIONS,
+    plain_text: content,
+    href: null,
+  };
   return content === '' ? [] : [item];
 }
 
@@ -140,11 +156,18 @@ export function serializePage(page: Page, columns: StoredColumn[], origin: strin
     object: 'page',
     id: row.id,
     created_time: row.createdAt,
+    last_edited_time: row.createdAt,
+    created_by: AUTHOR,
+    last_edited_by: AUTHOR,
     cover: null,
     icon: null,
     parent: { type: 'data_source_id', data_source_id: sheet.id, database_id: file.id },
     in_trash: false,
+    is_archived: false,
+    is_locked: false,
     properties: Object.fromEntries(properties),
+    url: `https://www.notion.so/${row.id.replaceAll('-', '')}`,
+    public_url: null,
   };
 }
 
