@@ -55,7 +55,8 @@ export function beginAction(
   });
 }
 
+/** A failed action must not end the wait for the others, and may itself have changed data. */
 export async function settleActions(): Promise<ActionOutcome> {
-  const results = await Promise.all(runningActions.splice(0));
-  return { needsRedraw: results.includes(true) };
+  const results = await Promise.allSettled(runningActions.splice(0));
+  return { needsRedraw: results.some((result) => result.status === 'rejected' || result.value) };
 }
