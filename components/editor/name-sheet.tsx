@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InputSheet } from '@/components/editor/input-sheet';
+import { InputSheet } from '@/components/ui/input-sheet';
 import type { SheetProps } from '@/components/ui/sheet';
 
 interface NameSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {

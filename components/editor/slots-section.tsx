@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColumnRow } from '@/components/editor/column-row';
-import { InputSheet } from '@/components/editor/input-sheet';
 import { OptionRow } from '@/components/editor/option-row';
 import { SPEECH_LANGUAGES } from '@/components/editor/speech-languages';
 import { Card } from '@/components/ui/card';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';

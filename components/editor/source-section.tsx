@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InputSheet } from '@/components/editor/input-sheet';
 import { ReloadIntervalSheet } from '@/components/editor/reload-interval-sheet';
 import { type SourceProps, SourceSheetPicker } from '@/components/editor/source-sheet-picker';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InputSheet } from '@/components/editor/input-sheet';
 import { Button } from '@/components/ui/button';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { findInviteCode, getInviteLink } from '@/engine/links';
 
 export function PasteLinkButton({

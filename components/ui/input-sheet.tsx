@@ -14,7 +14,7 @@ interface InputFormProps extends Pick<TextFieldProps, 'label' | 'hint' | 'inputM
   readonly onClose: () => void;
 }
 
-/** Edits one value. A sheet stays above the keyboard, where the editor's own controls have no room. */
+/** Edits one value. The sheet stays above the keyboard. */
 export function InputSheet({
   isOpen,
   title,
