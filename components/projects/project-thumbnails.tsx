@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ScenePlaceholder } from '@/components/projects/scene-placeholder';
 import { arrangeThumbnails, THUMBNAIL_GAP } from '@/components/projects/thumbnail-layout';
@@ -35,25 +34,21 @@ interface ProjectThumbnailsProps {
 
 export function ProjectThumbnails({ project, shouldLoad }: ProjectThumbnailsProps): ReactElement {
   const { t } = useTranslation('projects');
-  const columns = arrangeThumbnails(project.widgets, usePreviewWidth());
+  const thumbnails = arrangeThumbnails(project.widgets, usePreviewWidth());
   return (
     <PreviewBackdrop
       aria-hidden
       className="min-h-[72px] flex-row items-center justify-center py-3"
       style={{ gap: THUMBNAIL_GAP }}
     >
-      {columns.length === 0 && <Text variant="label">{t('card.noWidgets')}</Text>}
-      {columns.map(({ widgets, scale }) => (
-        <View key={widgets[0].id} style={{ gap: THUMBNAIL_GAP }}>
-          {widgets.map((widget) =>
-            shouldLoad ? (
-              <Thumbnail key={widget.id} project={project} widget={widget} scale={scale} />
-            ) : (
-              <ScenePlaceholder key={widget.id} size={widget.size} scale={scale} />
-            ),
-          )}
-        </View>
-      ))}
+      {thumbnails.length === 0 && <Text variant="label">{t('card.noWidgets')}</Text>}
+      {thumbnails.map(({ widget, scale }) =>
+        shouldLoad ? (
+          <Thumbnail key={widget.id} project={project} widget={widget} scale={scale} />
+        ) : (
+          <ScenePlaceholder key={widget.id} size={widget.size} scale={scale} />
+        ),
+      )}
     </PreviewBackdrop>
   );
 }

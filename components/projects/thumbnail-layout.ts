@@ -3,75 +3,42 @@ import { WIDGET_SIZES } from '@/engine/scene/scene';
 
 export const THUMBNAIL_GAP = 10;
 
-// Maximum heights. A row that is too wide at these is scaled down.
-const SINGLE_ROW_HEIGHT = 112;
-const DOUBLE_ROW_HEIGHT = 168;
-/** A wider row than this makes its widgets too small to recognise. */
-const MAX_ROW_WIDTH = (3 * WIDGET_SIZES.medium.width) / 2;
-const MIN_THUMBNAIL_COUNT = 2;
+/** A row that is too wide at these heights is scaled down. */
+const MAX_HEIGHTS = { small: 112, medium: 112, large: 168 };
+/** A wider row than this makes its widgets too small to read. */
+const MAX_ROW_WIDTH = WIDGET_SIZES.medium.width + WIDGET_SIZES.small.width;
 
-/** Widgets of one size, stacked. */
-export interface ThumbnailColumn {
-  readonly widgets: readonly Widget[];
+interface Thumbnail {
+  readonly widget: Widget;
   readonly scale: number;
 }
 
-function sumNumbers(numbers: readonly number[]): number {
-  return numbers.reduce((sum, number) => sum + number, 0);
-}
-
-function selectRow(widgets: readonly Widget[]): Widget[][] {
+/** A large widget is the hardest to read at this scale, so it only fills a nearly empty row. */
+function selectWidgets(widgets: readonly Widget[]): Widget[] {
   const row: Widget[] = [];
+  let rowWidth = 0;
   for (const widget of widgets) {
-    const rowWidth = sumNumbers([...row, widget].map(({ size }) => WIDGET_SIZES[size].width));
-    if (row.length < MIN_THUMBNAIL_COUNT || rowWidth <= MAX_ROW_WIDTH) {
+    const { width } = WIDGET_SIZES[widget.size];
+    if (widget.size !== 'large' && rowWidth + width <= MAX_ROW_WIDTH) {
       row.push(widget);
+      rowWidth += width;
     }
   }
-  return row.map((widget) => [widget]);
-}
-
-/** Prefers two widgets of one size, which stack to the height of a large one. */
-function selectCompanions(widgets: readonly Widget[]): Widget[] {
-  const pairs = (['medium', 'small'] as const).map((sizeName) =>
-    widgets.filter(({ size }) => size === sizeName).slice(0, 2),
-  );
-  return pairs.find((pair) => pair.length === 2) ?? widgets.slice(0, 1);
-}
-
-function scaleColumn(widgets: readonly Widget[], height: number): ThumbnailColumn {
-  const [{ size }] = widgets;
-  const equalShare = (height - (widgets.length - 1) * THUMBNAIL_GAP) / widgets.length;
-  return { widgets, scale: equalShare / WIDGET_SIZES[size].height };
-}
-
-function selectColumns(widgets: readonly Widget[]): ThumbnailColumn[] {
   const largeWidget = widgets.find(({ size }) => size === 'large');
-  if (largeWidget === undefined) {
-    return selectRow(widgets).map((column) => scaleColumn(column, SINGLE_ROW_HEIGHT));
-  }
-  const largeColumn = scaleColumn([largeWidget], DOUBLE_ROW_HEIGHT);
-  const companions = selectCompanions(widgets.filter((widget) => widget !== largeWidget));
-  switch (companions.length) {
-    case 0:
-      return [largeColumn];
-    case 1:
-      return [largeColumn, { ...largeColumn, widgets: companions }];
-    default:
-      return [largeColumn, scaleColumn(companions, DOUBLE_ROW_HEIGHT)];
-  }
+  return largeWidget && rowWidth <= WIDGET_SIZES.small.width ? [largeWidget, ...row] : row;
 }
 
 /** Chooses the widgets that a project's card shows, and scales them to fit `availableWidth`. */
-export function arrangeThumbnails(
-  widgets: readonly Widget[],
-  availableWidth: number,
-): ThumbnailColumn[] {
-  const columns = selectColumns(widgets);
-  const gapsWidth = (columns.length - 1) * THUMBNAIL_GAP;
-  const columnsWidth = sumNumbers(
-    columns.map((column) => WIDGET_SIZES[column.widgets[0].size].width * column.scale),
+export function arrangeThumbnails(widgets: readonly Widget[], availableWidth: number): Thumbnail[] {
+  const thumbnails = selectWidgets(widgets).map((widget) => ({
+    widget,
+    scale: MAX_HEIGHTS[widget.size] / WIDGET_SIZES[widget.size].height,
+  }));
+  const gapsWidth = (thumbnails.length - 1) * THUMBNAIL_GAP;
+  const thumbnailsWidth = thumbnails.reduce(
+    (sum, { widget, scale }) => sum + WIDGET_SIZES[widget.size].width * scale,
+    0,
   );
-  const fitScale = Math.min(1, (availableWidth - gapsWidth) / columnsWidth);
-  return columns.map((column) => ({ ...column, scale: column.scale * fitScale }));
+  const fitScale = Math.min(1, (availableWidth - gapsWidth) / thumbnailsWidth);
+  return thumbnails.map(({ widget, scale }) => ({ widget, scale: scale * fitScale }));
 }
