@@ -16,12 +16,17 @@ export interface RowClassifier {
 export function createRowClassifier(locale: string): RowClassifier {
   const sums = createColumnSums(locale);
   let lastDataRow: GridRow = [];
-  /** A column in which `lastDataRow` has a label, or else its first filled column. */
+  /** The first filled column of a typical data row. */
+  let startColumnIndex = -1;
+  /** The column of that row's first label, or else `startColumnIndex`. */
   let labelColumnIndex = -1;
 
   function classifyUnlabelledRow(row: GridRow): RowKind {
     const cells = getContentCells(row);
-    if (cells.every((cell) => cell.isFormula && isAmountCell(cell))) {
+    if (
+      !hasContent(row[startColumnIndex]) &&
+      cells.every((cell) => cell.isFormula && isAmountCell(cell))
+    ) {
       return cells.some((cell) => cell.value) ? 'total' : 'unused';
     }
     const match = sums.compareRow(row);
@@ -56,7 +61,8 @@ export function createRowClassifier(locale: string): RowClassifier {
       sums.addRow(row);
       lastDataRow = row;
       if (!hasUsualLabel && !isUnlabelled) {
-        labelColumnIndex = row.findIndex(row.some(isLabelCell) ? isLabelCell : hasContent);
+        startColumnIndex = row.findIndex(hasContent);
+        labelColumnIndex = Math.max(startColumnIndex, row.findIndex(isLabelCell));
       }
     } else if (kind !== 'unused') {
       sums.endSection();

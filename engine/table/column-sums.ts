@@ -16,7 +16,7 @@ interface ColumnSum {
   textCount: number;
 }
 
-/** `near` is an amount that is as large as a sum, such as one that is out of date. */
+/** `near` is a row of which only some amounts are sums, or whose sums may be out of date. */
 export type SumMatch = 'equal' | 'near' | 'none';
 
 export interface ColumnSums {
@@ -42,6 +42,20 @@ function compareAmount(amount: number, sum: ColumnSum): SumMatch {
   }
   const isNear = Math.abs(amount - sectionSum) < Math.abs(sectionSum) / 3;
   return isNear && sectionTermCount >= MIN_TERM_COUNT ? 'near' : 'none';
+}
+
+/** Tests whether `amount` continues the row numbers 1, 2, 3, of which the third is also a sum. */
+function isRowNumber(amount: number, { sectionSum, sectionTermCount }: ColumnSum): boolean {
+  return amount === sectionTermCount + 1 && sectionSum === (sectionTermCount * amount) / 2;
+}
+
+function isSumOfOtherTerms(term: number, sum: ColumnSum): boolean {
+  const otherTerms = {
+    ...sum,
+    sectionSum: sum.sectionSum - term,
+    sectionTermCount: sum.sectionTermCount - 1,
+  };
+  return !isRowNumber(term, otherTerms) && compareAmount(term, otherTerms) === 'equal';
 }
 
 /** Keeps a running sum of every sheet column, so that a sum that the user typed is recognised. */
@@ -80,7 +94,7 @@ export function createColumnSums(locale: string): ColumnSums {
     return sums.flatMap((sum, index) => {
       const cell = row[index];
       const amount = cell && readAmount(cell);
-      return amount ? { amount, sum } : [];
+      return amount && !isRowNumber(amount, sum) ? { amount, sum } : [];
     });
   }
 
@@ -95,19 +109,17 @@ export function createColumnSums(locale: string): ColumnSums {
     },
     compareRow: (row) => {
       const matches = listAmounts(row).map(({ amount, sum }) => compareAmount(amount, sum));
-      if (matches.includes('equal')) {
+      const isMajority = (expected: SumMatch): boolean =>
+        matches.filter((match) => match === expected).length > matches.length / 2;
+      if (isMajority('equal')) {
         return 'equal';
       }
-      return matches.includes('near') ? 'near' : 'none';
+      return matches.includes('equal') || isMajority('near') ? 'near' : 'none';
     },
     endsWithSum: (row) => {
       const amounts = listAmounts(row);
       return (
-        amounts.length > 0 &&
-        amounts.every(
-          ({ amount, sum }) =>
-            sum.sectionTermCount > MIN_TERM_COUNT && isEqualAmount(amount, sum.sectionSum - amount),
-        )
+        amounts.length > 0 && amounts.every(({ amount, sum }) => isSumOfOtherTerms(amount, sum))
       );
     },
   };

@@ -14,6 +14,7 @@ const CURRENCY_SPELLINGS = [
   '¥,JPY,円',
   '₹,INR,Rs,Rs.',
   'CHF,Fr,Fr.',
+  'kr,kr.',
   'R$,BRL',
   'zł,PLN',
   'Kč,CZK',

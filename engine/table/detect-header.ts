@@ -74,18 +74,19 @@ export function startsWithTwoRowHeader(rows: readonly IndexedRow[]): boolean {
     const continuesGroup = label !== '' && label === groupLabels[index - 1];
     return continuesGroup && lower.cells.slice(index - 1, index + 1).every(isTextCell) ? index : [];
   });
-  if (spannedIndexes.some((index) => isTypedColumn(rowsBelow, index))) {
-    return true;
-  }
-  // A single column without a header is common above text, so it needs further evidence.
   const isFullColumn = (index: number): boolean =>
     rowsBelow.filter((row) => isFilledCell(row.cells[index])).length > rowsBelow.length / 2;
-  const groups = new Set(spannedIndexes.filter(isFullColumn).map((index) => groupLabels[index]));
+  const groups = new Set(
+    spannedIndexes
+      .filter((index) => isFullColumn(index) || isTypedColumn(rowsBelow, index))
+      .map((index) => groupLabels[index]),
+  );
   const startIndex = upper.cells.findIndex(isFilledCell);
   const isMergedDown = !isFilledCell(lower.cells[startIndex]) && isFullColumn(startIndex);
   const typedColumnCount = lower.cells.filter(
     (cell, index) => isTextCell(cell) && isTypedColumn(rowsBelow, index),
   ).length;
+  // A single column without a header is common, so one group needs further evidence.
   return groups.size > 1 || (groups.size === 1 && (isMergedDown || typedColumnCount > 1));
 }
 

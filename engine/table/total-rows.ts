@@ -1,9 +1,11 @@
+import { MONTHS_BY_WORD } from '@/engine/table/date-words';
 import { foldAccents } from '@/engine/table/fold-text';
 import type { GridCell, GridRow } from '@/engine/table/grid';
 import { getContentCells, getGridCellType } from '@/engine/table/grid-cells';
 import { isUnitLabel } from '@/engine/table/units';
 
 const MAX_LABEL_LENGTH = 40;
+/** A label is among a row's first text cells. */
 const MAX_LABEL_CELL_COUNT = 3;
 /** A cheap test that rejects nearly every row before any text is folded. */
 const TOTAL_STEM = /tota|s[uo]m|samt/i;
@@ -17,8 +19,12 @@ const TOTAL_LABEL = new RegExp(
 const SUBTOTAL_LABEL = new RegExp(`\\b(?:(?:sub|sous)[ -]?${TOTAL_WORD}|zwischensumme)\\b`);
 const AVERAGE_LABEL = /^(?:average|avg|promedio|moyenne|durchschnitt)[ :.]*$/i;
 const POSSIBLE_LABEL = new RegExp(`^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}[ :]*$`);
+const PERIOD_WORD = /^(?:q[1-4]|20\d\d|week|month|year)$/;
 
-/** Less than conclusive evidence needs an amount that equals the sum of the rows above. */
+/**
+ * How clearly a label marks a total: `Subtotal`, `Total` beside other words, `Total January` and
+ * `Total Recall`, in that order. All but the first need the sum of the rows above to confirm them.
+ */
 export type TotalEvidence = 'conclusive' | 'strong' | 'moderate' | 'weak' | 'none';
 
 export function isAmountCell(cell: GridCell): boolean {
@@ -31,6 +37,10 @@ export function isLabelCell(cell: GridCell | null): boolean {
   return getContentCells([cell]).some(
     (contentCell) => !isAmountCell(contentCell) && !isUnitLabel(String(contentCell.value)),
   );
+}
+
+function isPeriodWord(word: string): boolean {
+  return MONTHS_BY_WORD.has(word) || PERIOD_WORD.test(word);
 }
 
 /** The label can follow the name of its group, as in `January, Total`. */
@@ -90,7 +100,7 @@ function getLabelEvidence(row: GridRow, labelIndex: number): TotalEvidence {
   if (!isPossibleLabel) {
     return 'none';
   }
-  return hasOnlyAmounts ? 'moderate' : 'weak';
+  return label.split(/[ :]+/).some(isPeriodWord) ? 'moderate' : 'weak';
 }
 
 /** Tests for a row that is a total whatever the rows above it hold. */

@@ -39,6 +39,7 @@ test.each([
 test.each([
   ['an item that costs the sum of the others', ['January', 'Desk', 50]],
   ['a dated purchase at a Total station', ['2027-01-09', 'Total', 45]],
+  ['a product named Total', ['Colgate Total', null, 45]],
   ['a small amount without a label', [null, null, 8]],
 ])('%s is data', (_, row) => {
   expect(getRowKinds([...JANUARY, row])[2]).toBe('data');
@@ -60,6 +61,26 @@ test('recognises a typed sum in a column that is not kept', () => {
 
 test('recognises a typed sum in the first column', () => {
   expect(getRowKinds([[20, 'Lamp'], [30, 'Rug'], [50]], ['Cost', 'Item'])[2]).toBe('total');
+});
+
+test('row number 3 is not the sum of rows 1 and 2', () => {
+  const rows = [
+    [1, 'Lamp', 20],
+    [2, 'Rug', 30],
+    [3, null, 7],
+  ];
+
+  expect(getRowKinds(rows, ['No', 'Item', 'Cost'])[2]).toBe('data');
+});
+
+test('a row of which only one amount is a sum is only a possible total', () => {
+  const rows = [
+    ['Lamp', 1, 20],
+    ['Rug', 1, 30],
+    [null, 2, 7],
+  ];
+
+  expect(getRowKinds(rows, ['Item', 'Quantity', 'Cost'])[2]).toBe('possibleTotal');
 });
 
 test('a sum below other amounts without a label is only a possible total', () => {

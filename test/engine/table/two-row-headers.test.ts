@@ -47,6 +47,7 @@ test('gives the same names when the user chooses the lower header row', () => {
 test.each([
   ['a text column without a header', 'Word,Meaning, / chien,dog,noun / aller,go,verb'],
   ['a placeholder in a column without a header', 'Item,Shop, / Lamp,Ikea,tbd / Desk,Habitat,90'],
+  ['a word in a column without a header', 'Item,Shop, / Lamp,Ikea,free / Desk,Habitat,90'],
   ['words in typed columns', 'Item,Cost,Due / Lamp,free,soon / Desk,90,2027-01-09'],
 ])('keeps a first data row that has %s', (_, sheet) => {
   expect(readSheet(sheet).rows).toHaveLength(2);
