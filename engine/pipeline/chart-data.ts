@@ -93,7 +93,7 @@ export function computeChartData(
   const aggregatedColumn = view.aggregation ? yColumn : null;
   const addRow = yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
   const summarizeRows = view.aggregation ? summarizeByValue : summarizeByRow;
-  const { groups, possibleTotalRowCount } = summarizeRows(table, { view, xColumn, addRow, locale });
+  const { groups, ...counts } = summarizeRows(table, { view, xColumn, addRow, locale });
 
   const points: ChartPoint[] = [];
   let chartSummary = createSummary();
@@ -114,14 +114,12 @@ export function computeChartData(
   }
 
   const orderedPoints = view.aggregation ? orderAggregatedPoints(points, view) : points;
-  const groupedRowCount = groups.reduce((rowCount, group) => rowCount + group.rows.length, 0);
   return {
     chart: {
       points: limitPoints(orderedPoints, view),
       pointCount: points.length,
       total: getTotal(chartSummary, aggregation),
     },
-    excludedTotalRowCount: table.rows.length - groupedRowCount,
-    possibleTotalRowCount,
+    ...counts,
   };
 }

@@ -5,13 +5,14 @@ import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
 import type { CellValue, Column, Row, Table } from '@/engine/table/table';
 
-/** The rows behind one point of a chart. The user's Total rows belong to no group. */
+/** One point of a chart. Without a sort or a format rule to read them, `rows` is only the first. */
 export interface ChartGroup extends Group {
   readonly summary: Summary;
 }
 
 export interface ChartGroups {
   readonly groups: readonly ChartGroup[];
+  readonly excludedTotalRowCount: number;
   readonly possibleTotalRowCount: number;
 }
 
@@ -34,10 +35,14 @@ export function summarizeByValue(
 ): ChartGroups {
   const entriesByKey = new Map<string | null, GroupEntry>();
   const entriesByValue = new Map<CellValue, GroupEntry>();
+  const keepsAllRows = view.sorts.length > 0 || view.compiledFormats.length > 0;
 
-  function assignEntry(value: CellValue): GroupEntry {
+  function assignEntry(value: CellValue, row: Row): GroupEntry {
     const key = getGroupKey(value, xColumn, view.aggregation?.dateBucket ?? null);
-    const entry = entriesByKey.get(key) ?? { rows: [], summary: createSummary() };
+    const entry = entriesByKey.get(key) ?? {
+      rows: keepsAllRows ? [] : [row],
+      summary: createSummary(),
+    };
     entriesByKey.set(key, entry);
     entriesByValue.set(value, entry);
     return entry;
@@ -45,18 +50,22 @@ export function summarizeByValue(
 
   const { name } = xColumn;
   const { rows } = table;
+  let excludedTotalRowCount = 0;
   let possibleTotalRowCount = 0;
   for (let index = 0; index < rows.length; index++) {
     const row = rows[index];
     if (row.isTotal) {
+      excludedTotalRowCount++;
       continue;
     }
     if (row.isPossibleTotal) {
       possibleTotalRowCount++;
     }
     const value = row.cells[name];
-    const entry = entriesByValue.get(value) ?? assignEntry(value);
-    entry.rows.push(row);
+    const entry = entriesByValue.get(value) ?? assignEntry(value, row);
+    if (keepsAllRows) {
+      entry.rows.push(row);
+    }
     addRow(entry.summary, row);
   }
   const groups = Array.from(entriesByKey.values(), (entry) => ({
@@ -64,7 +73,7 @@ export function summarizeByValue(
     summary: entry.summary,
   }));
   const compare = createRowComparator(table, view.sorts, locale);
-  return { groups: sortGroups(groups, compare), possibleTotalRowCount };
+  return { groups: sortGroups(groups, compare), excludedTotalRowCount, possibleTotalRowCount };
 }
 
 /** Returns one group for each row. Dates are chronological unless the view sorts. */
@@ -80,5 +89,9 @@ export function summarizeByRow(
     addRow(summary, row);
     return { ...createGroup([row], xColumn.name), summary };
   });
-  return { groups, possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length };
+  return {
+    groups,
+    excludedTotalRowCount: table.rows.length - rows.length,
+    possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length,
+  };
 }

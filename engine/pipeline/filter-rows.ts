@@ -13,9 +13,6 @@ export function filterRows(
   filters: readonly FilterRule[],
   context: PipelineContext,
 ): Row[] {
-  if (filters.length === 0) {
-    return table.rows;
-  }
   // `contains` reads each cell's whole text, so it runs last, on the fewest rows.
   const orderedFilters = [
     ...filters.filter((filter) => filter.op !== 'contains'),
@@ -25,5 +22,5 @@ export function filterRows(
     const column = findColumn(table.columns, filter.column);
     return column ? compileCondition(filter, column, context) : () => false;
   });
-  return table.rows.filter(predicates.reduce((first, next) => (row) => first(row) && next(row)));
+  return predicates.reduce((rows, predicate) => rows.filter(predicate), table.rows);
 }
