@@ -14,6 +14,7 @@ import type { ProjectOperation } from '@/services/projects/project-operations';
 import { discardSave, keepLocalVersion, replaySaves } from '@/services/projects/replay-saves';
 import { enqueueSave, type QueuedSave, readQueuedSaves } from '@/services/projects/save-queue';
 import type { DiscardReason } from '@/services/projects/send-save';
+import { releaseIdempotencyKey } from '@/services/storage/template-creations';
 
 const REPLAY_KEY = [...SYNC_KEY, 'replay'];
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -72,6 +73,9 @@ export function useSaveProject(): UseMutationResult<void, Error, SaveRequest> {
         throw new ApiError({ code: 'unauthenticated' });
       }
       await enqueueSave(services, { ...request, userId: account.user.id });
+      if (request.operation.type === 'createProject') {
+        await releaseIdempotencyKey(services, request.operation.configuration);
+      }
       await handleQueueChange(request.projectId);
     },
   });

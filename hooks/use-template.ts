@@ -11,7 +11,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/hooks/use-services';
 import { useAccount } from '@/hooks/use-session';
 import type { CreatedTable, TemplateTableRequest } from '@/services/sources/source-provider';
-import { acquireIdempotencyKey } from '@/stores/new-project-store';
+import { acquireIdempotencyKey } from '@/services/storage/template-creations';
 
 // A locale without a region has no currency.
 const DEFAULT_CURRENCY = { code: 'EUR', symbol: '€' };
@@ -46,11 +46,12 @@ export function useCreateTemplateTable(
   provider: Provider,
   templateKey: TemplateKey,
 ): UseMutationResult<CreatedTable, Error, Omit<TemplateTableRequest, 'idempotencyKey'>> {
-  const source = useServices().sources[provider];
+  const services = useServices();
   return useMutation({
-    mutationFn: (request) => {
-      const idempotencyKey = acquireIdempotencyKey({ provider, templateKey });
-      return source.createTemplateTable({ ...request, idempotencyKey });
+    mutationFn: async (request) => {
+      const target = { provider, templateKey };
+      const idempotencyKey = await acquireIdempotencyKey(services, target, randomUUID);
+      return services.sources[provider].createTemplateTable({ ...request, idempotencyKey });
     },
     // An attempt continues after its screen closes, and a concurrent one would not find its table.
     scope: { id: `create-template-table/${provider}` },

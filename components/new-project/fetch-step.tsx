@@ -14,7 +14,6 @@ import { ProviderIcon } from '@/components/ui/provider-icon';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSourceTable } from '@/hooks/use-source-table';
-import { releaseIdempotencyKey } from '@/stores/new-project-store';
 import type { NewProjectStepProps } from '@/types/navigation';
 
 /** Fetches the chosen table, then replaces the whole New Project screen with the editor. */
@@ -30,7 +29,6 @@ export function FetchStep({ route }: NewProjectStepProps<'FetchStep'>): ReactEle
 
   useEffect(() => {
     if (hasColumns && isFocused) {
-      releaseIdempotencyKey(newProject);
       navigation.replace('WidgetEditor', { projectId: randomUUID(), newProject });
     }
   }, [hasColumns, isFocused, navigation, newProject]);

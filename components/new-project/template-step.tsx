@@ -9,13 +9,14 @@ import { TemplateSummary } from '@/components/new-project/template-summary';
 import { useContentWidth } from '@/components/new-project/use-content-width';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { PROVIDER_NAMES } from '@/constants/providers';
 import { useCreateTemplateTable, useTemplate } from '@/hooks/use-template';
 import { buildNewProject } from '@/services/projects/new-project';
+import { hasSourceErrorCode } from '@/services/sources/source-error';
 import type { CreatedTable } from '@/services/sources/source-provider';
 import type { NewProjectStepProps } from '@/types/navigation';
 
@@ -37,6 +38,7 @@ export function TemplateStep({
     isPending,
   } = useCreateTemplateTable(provider, templateKey);
   const { name, table, widgets } = template;
+  const providerName = PROVIDER_NAMES[provider];
 
   function openFetchStep({ file, sheet }: CreatedTable): void {
     const newProject = buildNewProject({ name, provider, file, sheet, templateKey, widgets });
@@ -57,12 +59,20 @@ export function TemplateStep({
     if (error === null) {
       const label = isPending
         ? t('template.creating')
-        : t('template.create', { provider: PROVIDER_NAMES[provider] });
+        : t('template.create', { provider: providerName });
       return <Button label={label} isLoading={isPending} onPress={createTable} />;
     }
     return (
       <>
-        <ErrorNotice title={t('template.failed')} error={error} />
+        {hasSourceErrorCode(error, 'unconfirmed') ? (
+          <Notice
+            tone="warning"
+            icon="hourglass-empty"
+            message={t('template.unconfirmed', { provider: providerName })}
+          />
+        ) : (
+          <ErrorNotice title={t('template.failed')} error={error} />
+        )}
         <RetryButton
           provider={provider}
           error={error}

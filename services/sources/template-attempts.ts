@@ -1,7 +1,9 @@
 import { isOutcomeUnknown } from '@/services/sources/source-client';
 import { SourceError } from '@/services/sources/source-error';
 import type { TemplateTableRequest } from '@/services/sources/source-provider';
-import type { Clock } from '@/services/widget-services';
+import { readStoredFile, writeStoredFile } from '@/services/storage/stored-file';
+import { getAttemptFile } from '@/services/storage/template-creations';
+import type { PlatformServices } from '@/services/widget-services';
 
 /** Neither Drive nor Notion states how long a new file takes to appear in its search results. */
 const MAX_SEARCH_INDEX_DELAY_MS = 5 * 60_000;
@@ -15,7 +17,7 @@ export interface TemplateFileApi<File> {
 interface Attempt<File> {
   /** Epoch milliseconds. From then on, a search that finds no file shows that none exists. */
   readonly indexedAt: number;
-  /** Null when the response was lost, so that a file may exist. */
+  /** Null until the response arrives: a file may or may not exist. */
   readonly file: File | null;
 }
 
@@ -24,23 +26,25 @@ interface Attempt<File> {
  * search can find an earlier one. It rejects with `unconfirmed` while that search is inconclusive.
  */
 export function deduplicateFileCreation<File>(
-  clock: Clock,
+  { clock, fileStorage }: PlatformServices,
   api: TemplateFileApi<File>,
 ): (request: TemplateTableRequest) => Promise<File> {
-  const attemptsByKey = new Map<string, Attempt<File>>();
-
-  function recordAttempt({ idempotencyKey }: TemplateTableRequest, file: File | null): void {
+  function recordAttempt(idempotencyKey: string, file: File | null): Promise<void> {
     const indexedAt = clock.getNow().getTime() + MAX_SEARCH_INDEX_DELAY_MS;
-    attemptsByKey.set(idempotencyKey, { indexedAt, file });
+    return writeStoredFile(fileStorage, getAttemptFile(idempotencyKey), { indexedAt, file });
   }
 
-  function getUnindexedAttempt({ idempotencyKey }: TemplateTableRequest): Attempt<File> | null {
-    const attempt = attemptsByKey.get(idempotencyKey);
+  async function readUnindexedAttempt(idempotencyKey: string): Promise<Attempt<File> | null> {
+    const attempt = await readStoredFile<Attempt<File>>(
+      fileStorage,
+      getAttemptFile(idempotencyKey),
+    );
     return attempt && clock.getNow().getTime() < attempt.indexedAt ? attempt : null;
   }
 
   return async (request) => {
-    const unindexedAttempt = getUnindexedAttempt(request);
+    const { idempotencyKey } = request;
+    const unindexedAttempt = await readUnindexedAttempt(idempotencyKey);
     const existingFile = unindexedAttempt?.file ?? (await api.findFile(request));
     if (existingFile !== null) {
       return existingFile;
@@ -48,18 +52,19 @@ export function deduplicateFileCreation<File>(
     if (unindexedAttempt !== null) {
       throw new SourceError(
         'unconfirmed',
-        `The search index may still lack the file of idempotencyKey ${request.idempotencyKey}`,
+        `The search index may still lack the file of idempotencyKey ${idempotencyKey}`,
       );
     }
-    try {
-      const file = await api.createFile(request);
-      recordAttempt(request, file);
-      return file;
-    } catch (error) {
-      if (isOutcomeUnknown(error)) {
-        recordAttempt(request, null);
+
+    // The app can be killed while the request is in flight.
+    await recordAttempt(idempotencyKey, null);
+    const file = await api.createFile(request).catch(async (error: unknown) => {
+      if (!isOutcomeUnknown(error)) {
+        await fileStorage.deleteFile(getAttemptFile(idempotencyKey).name);
       }
       throw error;
-    }
+    });
+    await recordAttempt(idempotencyKey, file);
+    return file;
   };
 }

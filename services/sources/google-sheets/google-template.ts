@@ -127,7 +127,7 @@ async function createSpreadsheet(
 }
 
 export function createTemplateOperation(api: GoogleApi): SourceProvider['createTemplateTable'] {
-  const findOrCreateFile = deduplicateFileCreation(api.platform.clock, {
+  const findOrCreateFile = deduplicateFileCreation(api.platform, {
     findFile: (request) => findEarlierAttempt(api, request),
     createFile: (request) => createSpreadsheet(api, request),
   });

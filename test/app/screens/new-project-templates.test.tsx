@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SourceError } from '@/services/sources/source-error';
 import { FAKE_FILE } from '@/test/fakes/source-provider';
+import { renderApp } from '@/test/support/render-app';
 import { saveDraft } from '@/test/support/render-editor';
 import { pressButtons, renderNewProject } from '@/test/support/render-new-project';
 
@@ -68,6 +69,29 @@ test('starting again after a failed creation reuses the idempotency key', async 
   await screen.findByTestId('editor-preview');
   const [firstKey] = getIdempotencyKeys();
   expect(getIdempotencyKeys()).toEqual([firstKey, firstKey]);
+});
+
+test('a restart before the project is saved reuses the idempotency key', async () => {
+  const { services, getIdempotencyKeys } = await renderGallery();
+  await createToDoList();
+  await screen.findByTestId('editor-preview');
+  screen.unmount();
+  await renderApp(services, { name: 'NewProject' });
+
+  await createToDoList();
+
+  await screen.findByTestId('editor-preview');
+  const [firstKey] = getIdempotencyKeys();
+  expect(getIdempotencyKeys()).toEqual([firstKey, firstKey]);
+});
+
+test('an unconfirmed creation asks the user to wait', async () => {
+  const { createTable } = await renderGallery();
+  createTable.mockRejectedValueOnce(new SourceError('unconfirmed', 'Not indexed'));
+
+  await createToDoList();
+
+  expect(await screen.findByText(/Try again in a few minutes/)).toBeOnTheScreen();
 });
 
 test('continuing after a failed fetch reuses the created table', async () => {

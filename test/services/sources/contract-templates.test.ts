@@ -2,6 +2,7 @@ import { PROVIDERS } from '@/constants/providers';
 import type { FaultEffect } from '@/dev/provider-servers/traffic';
 import type { Provider } from '@/engine/configuration';
 import { TEMPLATE_KEYS, type TemplateKey } from '@/engine/templates/build-template';
+import { createSources } from '@/services/sources/create-sources';
 import {
   createTemplateRequest,
   getLocation,
@@ -119,6 +120,22 @@ describe.each([
     const { countNewTables, createTable } = await prepareRetry({ kind: 'lostResponse' });
 
     await expect(createTable()).rejects.toMatchObject({ code: 'unconfirmed' });
+    expect(await countNewTables()).toBe(1);
+  });
+
+  test('refuses to create again after a lost response and a restart', async () => {
+    const { platform, request } = await prepareRetry({ kind: 'lostResponse' });
+
+    const retry = createSources(platform)[provider].createTemplateTable(request);
+
+    await expect(retry).rejects.toMatchObject({ code: 'unconfirmed' });
+  });
+
+  test('creates again at once after a refusal', async () => {
+    const { countNewTables, createTable } = await prepareRetry({ kind: 'status', status: 403 });
+
+    await createTable();
+
     expect(await countNewTables()).toBe(1);
   });
 
