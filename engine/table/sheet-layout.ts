@@ -5,8 +5,9 @@ import {
   getVocabulary,
   type VocabularySample,
 } from '@/engine/table/checkbox-vocabulary';
-import type { Grid, GridCell, GridOptions } from '@/engine/table/grid';
-import { hasContent } from '@/engine/table/grid-cells';
+import { createRowClassifier } from '@/engine/table/classify-rows';
+import type { Grid, GridCell, GridOptions, GridRow } from '@/engine/table/grid';
+import { getContentCells, hasContent } from '@/engine/table/grid-cells';
 import { memoize } from '@/engine/table/memoize';
 import { createSheetReader } from '@/engine/table/sheet-reader';
 import { isTotalRow } from '@/engine/table/total-rows';
@@ -23,8 +24,8 @@ export interface SheetLayout {
   readonly headerRowIndex: number;
   /** The zero-based index after the last data row. */
   readonly nextRowIndex: number;
-  /** Total rows stand at or below `nextRowIndex`, so a new row must be inserted there. */
-  readonly hasTotalRowsBelow: boolean;
+  /** The Total rows at or below `nextRowIndex`. */
+  readonly totalRowIndexes: readonly number[];
 }
 
 export interface SheetLayoutReader {
@@ -38,15 +39,21 @@ function isDataCell(cell: GridCell | null): boolean {
   return hasContent(cell) && (!cell.isFormula || Boolean(cell.value));
 }
 
+/** A typed sum that only its value identifies would become data if a row were added above it. */
+function staysTotalAfterInsertion(totalRow: GridRow): boolean {
+  return isTotalRow(totalRow) || getContentCells(totalRow).some((cell) => cell.isFormula);
+}
+
 /** Finds where a new row belongs in a sheet. */
 export function createSheetLayoutReader(options: GridOptions): SheetLayoutReader {
   const getColumnSample = memoize<number, VocabularySample>(createVocabularySample);
   let lastDataRowIndex = -1;
-  let lastTotalRowIndex = -1;
+  const totalRowIndexes: number[] = [];
+  const { classifyRow } = createRowClassifier(options.locale);
 
   const reader = createSheetReader(options, (row, rowIndex, columns) => {
-    if (isTotalRow(row)) {
-      lastTotalRowIndex = rowIndex;
+    if (classifyRow(row) === 'total' && staysTotalAfterInsertion(row)) {
+      totalRowIndexes.push(rowIndex);
     } else if (row.some(isDataCell)) {
       lastDataRowIndex = rowIndex;
       for (const { columnIndex } of columns) {
@@ -65,7 +72,7 @@ export function createSheetLayoutReader(options: GridOptions): SheetLayoutReader
       })),
       headerRowIndex,
       nextRowIndex: Math.max(headerRowIndex, lastDataRowIndex) + 1,
-      hasTotalRowsBelow: lastTotalRowIndex > lastDataRowIndex,
+      totalRowIndexes: totalRowIndexes.filter((rowIndex) => rowIndex > lastDataRowIndex),
     };
   }
 

@@ -8,7 +8,6 @@ import { createSheetLayoutReader } from '@/engine/table/sheet-layout';
 import type { CellValue, Table } from '@/engine/table/table';
 import { createTableBuilder, type TableBuilder } from '@/engine/table/table-builder';
 import { TableTooLargeError } from '@/engine/table/table-limits';
-import { isTotalRow } from '@/engine/table/total-rows';
 import { SourceError } from '@/services/sources/source-error';
 import { assertAtMost } from '@/services/sources/source-limits';
 import type {
@@ -44,7 +43,12 @@ function planInsertion(
 ): RowInsertion {
   const layoutReader = createSheetLayoutReader(options);
   layoutReader.appendRows(grid);
-  const { columns, headerRowIndex, nextRowIndex: rowIndex } = layoutReader.getResult();
+  const {
+    columns,
+    headerRowIndex,
+    nextRowIndex: rowIndex,
+    totalRowIndexes,
+  } = layoutReader.getResult();
   const tableColumns = normalizeGrid(grid, options).columns;
   const followsDataRow = rowIndex > headerRowIndex + 1;
   const rowAbove = followsDataRow ? grid[rowIndex - 1] : [];
@@ -69,9 +73,6 @@ function planInsertion(
       (index) => rowAbove[index]?.isFormula && !cells.some((cell) => cell.columnIndex === index),
     );
   const columnCount = Math.max(0, ...columns.map(({ columnIndex }) => columnIndex)) + 1;
-  const totalRowIndexes = grid.flatMap((row, index) =>
-    index >= rowIndex && isTotalRow(row) ? index : [],
-  );
   return { rowIndex, columnCount, cells, followsDataRow, formulaColumnIndexes, totalRowIndexes };
 }
 

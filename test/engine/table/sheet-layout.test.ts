@@ -45,11 +45,21 @@ test.each([
 test('puts a new row above a final Total row', () => {
   const layout = readLayout([HEADER, LAMP, [], ['Total', 20]]);
 
-  expect(layout).toMatchObject({ nextRowIndex: 2, hasTotalRowsBelow: true });
+  expect(layout).toMatchObject({ nextRowIndex: 2, totalRowIndexes: [3] });
 });
 
 test('puts a new row after the data that follows a Subtotal row', () => {
   const layout = readLayout([HEADER, LAMP, ['Subtotal', 20], ['Desk', 90]]);
 
-  expect(layout).toMatchObject({ nextRowIndex: 4, hasTotalRowsBelow: false });
+  expect(layout).toMatchObject({ nextRowIndex: 4, totalRowIndexes: [] });
+});
+
+test('puts a new row above a sum formula without a label', () => {
+  const layout = readLayout([HEADER, LAMP, [null, createFormulaCell(20)]]);
+
+  expect(layout).toMatchObject({ nextRowIndex: 2, totalRowIndexes: [2] });
+});
+
+test('puts a new row below a typed sum without a label, which then still adds up', () => {
+  expect(readLayout([HEADER, LAMP, ['Rug', 30], [null, 50]]).nextRowIndex).toBe(4);
 });
