@@ -14,7 +14,7 @@ export interface LayoutChoice {
   readonly cardArrangement?: CardArrangement | null;
 }
 
-/** Slots that play the same part in different layouts. */
+/** Slots with the same purpose in different layouts. */
 const TITLE_SLOTS = ['title', 'front', 'cell1', 'column1', 'field1'];
 const EQUIVALENT_SLOTS = [TITLE_SLOTS, ['subtitle', 'back'], ['value', 'y']];
 

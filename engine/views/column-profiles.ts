@@ -1,6 +1,7 @@
 import type { RenderType } from '@/engine/configuration';
 import { getTextKey } from '@/engine/pipeline/group-rows';
 import { getCell, getImageUrl, MAX_RATING } from '@/engine/table/cell-values';
+import { findCurrencies } from '@/engine/table/currencies';
 import { memoize } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { CellValue, Column, ColumnType, Table } from '@/engine/table/table';
@@ -28,6 +29,7 @@ export interface ColumnProfile {
 
 const SAMPLE_ROW_COUNT = 251;
 const MAX_CATEGORY_COUNT = 30;
+const ROW_NUMBER_NAME = /^(?:#|n\.?[or°º]\.?)$/i;
 
 function getIntendedType({ name, type }: Column, values: readonly CellValue[]): ColumnType {
   const isUntyped = type === 'text' && values.length === 0;
@@ -58,14 +60,20 @@ function getRenderType(name: string, type: ColumnType, numbers: readonly number[
   return fitsRating && hasRole(name, 'rating') ? 'rating' : 'text';
 }
 
+/** A suffix can also be a unit, such as `kg`. */
+function hasCurrency({ numberFormat }: Column): boolean {
+  return Boolean(numberFormat?.prefix) || findCurrencies([numberFormat?.suffix]).length > 0;
+}
+
 function createProfile(column: Column, values: readonly CellValue[]): ColumnProfile {
   const { name } = column;
   const type = getIntendedType(column, values);
   const numbers = values.filter((value) => typeof value === 'number');
   const distinctCount = new Set(values.map(getTextKey)).size;
   const hasFewValues = distinctCount <= Math.min(MAX_CATEGORY_COUNT, values.length / 2);
-  const isQuantity = type === 'number' && !hasRole(name, 'identifier');
-  const isMoney = isQuantity && (hasRole(name, 'amount') || Boolean(column.numberFormat?.prefix));
+  const isQuantity =
+    type === 'number' && !hasRole(name, 'identifier') && !ROW_NUMBER_NAME.test(name);
+  const isMoney = isQuantity && (hasRole(name, 'amount') || hasCurrency(column));
   return {
     name,
     type,

@@ -7,9 +7,10 @@ const ROLE_WORDS = {
   description: 'description|detail|merchant|payee|descripcion|concepto|libelle|descrizione',
   status: 'status|stage|state|phase|estado|etapa|fase|statut|etat|etape|stato',
   category: 'category|categories|type|group|tag|categoria|tipo|grupo|categorie|groupe|gruppo',
+  type: 'type|tipo',
   amount:
-    'amount|cost|price|total|spent|spend|spending|debit|withdrawal|(?:money|paid) out|value|balance|saved|importe|monto|coste|precio|gasto|valor|montant|cout|prix|depense|valeur|importo|costo|prezzo|spesa|valore|totale',
-  unitPrice: 'price|precio|prix|prezzo',
+    'amount|how much|cost|price|total|spent|spend|spending|debit|withdrawal|(?:money|paid) out|value|balance|saved|importe|monto|coste|precio|gasto|valor|montant|cout|prix|depense|valeur|importo|costo|prezzo|spesa|valore|totale',
+  unitPrice: 'price|unit|precio|unitario|prix|unitaire|prezzo',
   balance: 'balance|running|cumulative|saldo|solde',
   maximum:
     'max|maximum|goal|target|budget|limit|meta|objetivo|presupuesto|limite|objectif|obiettivo',

@@ -8,7 +8,7 @@ import { findColumnForSlot } from '@/engine/views/slot-preferences';
 /** Returns a new lower-case UUID. */
 export type CreateId = () => string;
 
-/** How many of a layout's numbered slots are filled unasked. More would crowd a medium widget. */
+/** How many of a layout's numbered slots are mapped by default. More do not fit a medium widget. */
 const NUMBERED_SLOT_COUNTS: Partial<Record<Layout, number>> = { card: 6, table: 3, form: 4 };
 
 /** Tests whether the layout's slots are positions, each of which suits any column. */

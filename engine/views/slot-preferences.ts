@@ -35,8 +35,8 @@ const QUANTITY: readonly ProfilePredicate[] = [
   (profile) => profile.isQuantity && !profile.hasRole('rating'),
   isQuantity,
 ];
-const NAMED_CATEGORY = requireRole('category', isText);
-const NAMED_STATUS = requireRole('status', isText);
+const isNamedCategory = requireRole('category', isText);
+const isNamedStatus = requireRole('status', isText);
 
 /** By slot name, or by `layout.slot` where one layout differs. The best predicate comes first. */
 const PREFERENCES: Partial<Record<string, readonly ProfilePredicate[]>> = {
@@ -54,11 +54,20 @@ const PREFERENCES: Partial<Record<string, readonly ProfilePredicate[]>> = {
   date: DATE,
   front: [requireRole('front', isText), ...TITLE],
   back: [requireRole('back', isText), isFilledText, (profile) => !profile.isEmpty],
-  x: [NAMED_CATEGORY, NAMED_STATUS, isCategory, requireRole('title', isText), isDate, ...TITLE],
+  x: [
+    // A bank export lists the type of payment before the category.
+    (profile) => isNamedCategory(profile) && !profile.hasRole('type'),
+    isNamedCategory,
+    isNamedStatus,
+    isCategory,
+    requireRole('title', isText),
+    isDate,
+    ...TITLE,
+  ],
   y: QUANTITY,
   kanbanColumn: [
-    NAMED_STATUS,
-    NAMED_CATEGORY,
+    isNamedStatus,
+    isNamedCategory,
     isCategory,
     isCheckbox,
     (profile) => profile.hasRepeats,

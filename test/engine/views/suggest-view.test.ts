@@ -136,6 +136,25 @@ test.each([
   expect(view.aggregation?.function).toBe(expectedFunction);
 });
 
+test('groups spending by category, not by the type of payment', () => {
+  const view = suggestFor({ Type: ['Card'], Category: ['Food'], Amount: [5] });
+
+  expect(getMappedColumns(view).x).toBe('Category');
+});
+
+test.each([
+  ['12,50 €', 'chart'],
+  ['12,50', 'list'],
+])('suggests for a category and the value %p a %s', (cellText, expectedLayout) => {
+  expect(suggestFor({ Category: ['Food'], Somme: [cellText] }).layout).toBe(expectedLayout);
+});
+
+test.each(['#', 'No.', 'Nº'])('does not show the row number %p as a value', (name) => {
+  const view = suggestFor({ [name]: [1], Team: ['Reds'], Points: [12] });
+
+  expect(getMappedColumns(view).value).toBe('Points');
+});
+
 test('renders a rating column as stars', () => {
   const { mappings } = suggestFor({ Title: ['Emma'], Rating: [4] });
 
