@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { View } from '@/engine/configuration';
-import { filterRows } from '@/engine/pipeline/filter-rows';
-import { applyRecurrence } from '@/engine/pipeline/recurrence';
+import { DEFAULT_VIEW, type View } from '@/engine/configuration';
+import { runPipeline } from '@/engine/pipeline/run-pipeline';
 import type { Table } from '@/engine/table/table';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -17,8 +16,8 @@ export function useRowCountText({ table, filters, recurrence, now }: RowSelectio
   const { t } = useTranslation('editor');
   const { locale } = useLocale();
   const matchCount = useMemo(() => {
-    const rows = applyRecurrence(table, recurrence, { now, locale });
-    return filterRows({ ...table, rows }, filters, { now, locale }).length;
+    const rules = { ...DEFAULT_VIEW, filters, recurrence };
+    return runPipeline(table, rules, { now, locale }).filteredRowCount;
   }, [filters, locale, now, recurrence, table]);
   return t('rules.rowCount', { matchCount, count: table.rows.length });
 }

@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import isDeepEqual from 'fast-deep-equal';
 
+import type { Widget } from '@/engine/configuration';
+import { getMissingColumns } from '@/engine/views/used-columns';
 import { type EditorProject, useEditor, useEditorStore } from '@/hooks/use-editor';
 import { useSaveProject } from '@/hooks/use-project-saves';
 import { useStoreSnapshot } from '@/hooks/use-source-table';
@@ -10,7 +12,12 @@ import {
   type ProjectOperation,
   type ProjectSettings,
 } from '@/services/projects/project-operations';
+import { isSameLocation } from '@/services/storage/source-location';
 import type { EditorState } from '@/stores/editor-store';
+
+interface AffectedWidget extends Pick<Widget, 'id' | 'name'> {
+  readonly missingColumns: readonly string[];
+}
 
 /** An unchanged setting is left out, so that it cannot overwrite another device's change. */
 function getChangedSettings(
@@ -27,6 +34,10 @@ function getChangedSettings(
     settings.reloadMinutes = reloadMinutes;
   }
   return settings;
+}
+
+function hasChangedLocation(project: EditorProject, { sheet }: EditorState): boolean {
+  return !isSameLocation({ ...project, ...sheet }, project);
 }
 
 function listEdits(project: EditorProject, draft: EditorState): ProjectEdit[] {
@@ -59,6 +70,19 @@ export function useHasUnsavedEdits(project: EditorProject): boolean {
   );
 }
 
+/** The project's other widgets that use columns which the draft's sheet or header row lacks. */
+export function useAffectedWidgets(project: EditorProject): AffectedWidget[] {
+  const draft = useEditor((state) => state);
+  if (!hasChangedLocation(project, draft)) {
+    return [];
+  }
+  const { columns } = draft.snapshot.table;
+  return project.widgets
+    .filter(({ id }) => id !== draft.widget.id)
+    .map(({ id, name, views }) => ({ id, name, missingColumns: getMissingColumns(views, columns) }))
+    .filter(({ missingColumns }) => missingColumns.length > 0);
+}
+
 /** Queues the draft's changes, so it also succeeds offline. */
 export function useEditorSave(project: EditorProject): UseMutationResult<void, Error, void> {
   const store = useEditorStore();
@@ -67,8 +91,7 @@ export function useEditorSave(project: EditorProject): UseMutationResult<void, E
   return useMutation({
     mutationFn: async () => {
       const draft = store.getState();
-      const isNewLocation = project.isNew || 'headerRowIndex' in getChangedSettings(project, draft);
-      if (isNewLocation) {
+      if (project.isNew || hasChangedLocation(project, draft)) {
         await storeSnapshot.mutateAsync({ projectId: project.id, snapshot: draft.snapshot });
       }
       for (const operation of listOperations(project, draft)) {

@@ -12,6 +12,7 @@ import { changeLayout, type LayoutChoice } from '@/engine/views/change-layout';
 import { adaptViewToTable } from '@/engine/views/change-sheet';
 import type { CreateId } from '@/engine/views/fill-slots';
 import type { ProjectSettings } from '@/services/projects/project-operations';
+import type { SourceLocation } from '@/services/sources/source-provider';
 import type { Snapshot } from '@/services/storage/snapshots';
 import { isSameLocation } from '@/services/storage/source-location';
 
@@ -51,7 +52,10 @@ export interface EditorActions {
   readonly moveView: (offset: -1 | 1) => void;
   readonly deleteView: () => void;
   readonly setReloadMinutes: (reloadMinutes: ReloadMinutes) => void;
-  /** A snapshot of another sheet or header row also fits every view to its columns. */
+  /**
+   * A snapshot of another sheet or header row also fits every view to its columns. Consecutive
+   * changes all start from the same views, so trying a wrong sheet loses no mapping or rule.
+   */
   readonly applySnapshot: (snapshot: Snapshot, sheet: SheetSettings | null) => void;
   /** Takes a newer saved version while the draft has no edits, which avoids a needless conflict. */
   readonly rebaseWidget: (savedWidget: Widget) => void;
@@ -74,6 +78,18 @@ function createActions({ getState, setState }: EditorStore, createId: CreateId):
   const getViews = (): View[] => getState().widget.views;
   const getView = (): View => selectActiveView(getState());
   const viewsBeforeLayoutChange = new WeakMap<View, View>();
+  const viewsBeforeSheetChange = new WeakMap<View, { view: View; location: SourceLocation }>();
+
+  function adaptViewToSnapshot(view: View, { location, table }: Snapshot): View {
+    const currentLocation = getState().snapshot.location;
+    const original = viewsBeforeSheetChange.get(view) ?? { view, location: currentLocation };
+    if (isSameLocation(location, original.location)) {
+      return original.view;
+    }
+    const adaptedView = adaptViewToTable(original.view, table, createId);
+    viewsBeforeSheetChange.set(adaptedView, original);
+    return adaptedView;
+  }
 
   const actions: EditorActions = {
     updateWidget: (changes) => setState({ widget: { ...getState().widget, ...changes } }),
@@ -109,7 +125,7 @@ function createActions({ getState, setState }: EditorStore, createId: CreateId):
     setReloadMinutes: (reloadMinutes) => setState({ reloadMinutes }),
     applySnapshot: (snapshot, sheet) => {
       if (!isSameLocation(snapshot.location, getState().snapshot.location)) {
-        actions.updateAllViews((view) => adaptViewToTable(view, snapshot.table, createId));
+        actions.updateAllViews((view) => adaptViewToSnapshot(view, snapshot));
       }
       setState({ snapshot, sheet });
     },

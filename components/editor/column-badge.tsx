@@ -25,6 +25,12 @@ export function ColumnBadge({ table, name }: ColumnBadgeProps): ReactElement {
   return column ? (
     <Badge icon={COLUMN_ICONS[column.type]} label={column.name} />
   ) : (
-    <Badge tone="danger" icon="error" label={t('columns.missing', { name })} />
+    <Badge
+      tone="danger"
+      icon="error"
+      label={t('columns.missing', { name })}
+      numberOfLines={4}
+      className="py-1"
+    />
   );
 }

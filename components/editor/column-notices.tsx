@@ -38,7 +38,7 @@ function MissingColumnNotice({ name }: { readonly name: string }): ReactElement 
 export function MissingColumnNotices(): ReactElement[] {
   const view = useEditorView();
   const { columns } = useEditorTable();
-  return getMissingColumns(view, columns).map((name) => (
+  return getMissingColumns([view], columns).map((name) => (
     <MissingColumnNotice key={name} name={name} />
   ));
 }

@@ -1,4 +1,3 @@
-import { speak } from 'expo-speech';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,6 +15,7 @@ import { useEditor, useEditorView } from '@/hooks/use-editor';
 import type { PreviewData } from '@/hooks/use-editor-preview';
 import { useSourceRecovery } from '@/hooks/use-editor-recovery';
 import { useLocale } from '@/hooks/use-locale';
+import { useSpeech } from '@/hooks/use-speech';
 import { useTheme } from '@/hooks/use-theme';
 import { useWidgetImages } from '@/hooks/use-widget-images';
 import { getWidgetLabels } from '@/locales/widget-labels';
@@ -47,6 +47,7 @@ export function EditorPreview({
   const { result } = preview;
   const images = useWidgetImages(view, result, project.isNew ? null : project.id);
   const recovery = useSourceRecovery(project.provider, source);
+  const speakUtterance = useSpeech();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const reference = { projectId: project.id, widgetId: widget.id };
 
@@ -81,7 +82,8 @@ export function EditorPreview({
       );
       if (row && resolvedSlot?.column) {
         const { column, mapping } = resolvedSlot;
-        speak(getDisplayText(row, column.name), { language: mapping.speechLanguage ?? undefined });
+        const text = getDisplayText(row, column.name);
+        void speakUtterance({ text, language: mapping.speechLanguage });
       }
     }
   }

@@ -85,7 +85,9 @@ export function OperandField({
   const day = kind === 'date' ? operand : null;
 
   const candidates = useMemo(() => {
-    return getDistinctValues(table, column.name, CANDIDATE_COUNTS[kind])
+    // A date without a year is not a valid operand.
+    const candidateCount = column.isYearless ? 0 : CANDIDATE_COUNTS[kind];
+    return getDistinctValues(table, column.name, candidateCount)
       .filter(({ label }) => label.length <= MAX_TEXT_LENGTH)
       .map((value) => createSuggestion(value, kind, column, locale));
   }, [column, kind, locale, table]);

@@ -41,7 +41,10 @@ export function QuickMenu<Value extends string>({
   return (
     <>
       {isOpen && (
-        <View aria-modal className="absolute inset-0 items-end justify-end pb-[88px] pr-5 pt-2">
+        <View
+          accessibilityViewIsModal
+          className="absolute inset-0 items-end justify-end pb-[88px] pr-5 pt-2"
+        >
           <Pressable
             role="button"
             aria-label={t('common:dismiss')}

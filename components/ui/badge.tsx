@@ -17,10 +17,17 @@ interface BadgeProps {
   readonly label: string;
   readonly icon?: IconName;
   readonly tone?: keyof typeof TONES;
+  readonly numberOfLines?: number;
   readonly className?: string;
 }
 
-export function Badge({ label, icon, tone = 'primary', className }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  icon,
+  tone = 'primary',
+  numberOfLines = 1,
+  className,
+}: BadgeProps): ReactElement {
   const { color, className: toneClassName } = TONES[tone];
   return (
     <View
@@ -31,7 +38,13 @@ export function Badge({ label, icon, tone = 'primary', className }: BadgeProps):
       )}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={color}
+        numberOfLines={numberOfLines}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -49,7 +49,10 @@ export function getToggleColumns(widgets: readonly WidgetRules[]): string[] {
   );
 }
 
-/** Returns the names that the view uses and `columns` lacks. */
-export function getMissingColumns(view: ViewRules, columns: readonly Column[]): string[] {
-  return getViewColumns(view).filter((name) => !findColumn(columns, name));
+/** Returns the names that `views` use and `columns` lacks. */
+export function getMissingColumns(
+  views: readonly ViewRules[],
+  columns: readonly Column[],
+): string[] {
+  return getUsedColumns([{ views }]).filter((name) => !findColumn(columns, name));
 }

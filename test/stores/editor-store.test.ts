@@ -95,6 +95,26 @@ test.each([
   expect(draft.getView().mappings).toEqual(expectedMappings);
 });
 
+test('keeps the mappings that the final sheet has, after a wrong sheet was tried', () => {
+  const draft = openDraft({ mappings: MAPPINGS });
+  draft.applySnapshot(createSnapshot(createTable({ Month: ['May'] }), '1'), null);
+
+  draft.applySnapshot(createSnapshot(createTable({ Task: ['Mow'], Notes: ['Front'] }), '2'), null);
+
+  expect(draft.getView().mappings).toEqual(MAPPINGS);
+});
+
+test('keeps a mapping to a missing column on a return to the first sheet', () => {
+  const mappings = [...MAPPINGS, createMapping('value', 'Renamed')];
+  const draft = openDraft({ mappings });
+  const firstSnapshot = draft.getState().snapshot;
+  draft.applySnapshot(createSnapshot(createTable({ Month: ['May'] }), '1'), null);
+
+  draft.applySnapshot(firstSnapshot, null);
+
+  expect(draft.getView().mappings).toEqual(mappings);
+});
+
 test('takes a newer saved widget while it has no edits', () => {
   const draft = openDraft({});
   const savedWidget = createWidget({ name: 'Theirs' });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import type { Project, View } from '@/engine/configuration';
+import type { Project, View, Widget } from '@/engine/configuration';
 import type { Table } from '@/engine/table/table';
 import { createProject as putProject } from '@/services/api/projects';
 import { requestApi } from '@/services/api/request-api';
@@ -13,6 +13,7 @@ import { createSignedInServices, renderApp } from '@/test/support/render-app';
 
 interface EditorOptions extends Partial<Pick<Project, 'role' | 'provider'>> {
   readonly view?: Partial<View>;
+  readonly otherWidgets?: readonly Widget[];
   readonly table?: Table;
   readonly isPremium?: boolean;
 }
@@ -31,9 +32,10 @@ async function addMember(owner: Services, projectId: string, role: Project['role
   return member;
 }
 
-/** Returns a device that has a one-widget project, and has not read its source yet. */
+/** Returns a device that has a project, and has not read its source yet. */
 export async function arrangeProject({
   view,
+  otherWidgets = [],
   table,
   isPremium,
   role = 'owner',
@@ -42,7 +44,7 @@ export async function arrangeProject({
   const owner = await createSignedInServices({ isPremium });
   const project = createProject({
     provider,
-    widgets: [createWidget({ views: [createView(view)] })],
+    widgets: [createWidget({ views: [createView(view)] }), ...otherWidgets],
   });
   await putProject(owner, project.id, getConfiguration(project));
   const services = role === 'owner' ? owner : await addMember(owner, project.id, role);
@@ -75,8 +77,8 @@ export function queryPreviewText(text: string | RegExp) {
 }
 
 /** Presses Save, and returns the project as the device then has it. */
-export async function saveDraft(services: Services) {
-  await pressButton('Save');
+export async function saveDraft(services: Services, buttonName = 'Save') {
+  await pressButton(buttonName);
   await waitFor(() => expect(screen.queryAllByTestId('editor-preview').length).toBe(0));
   const [project] = await act(() => loadProjects(services));
   return { project, view: project.widgets[0].views[0] };

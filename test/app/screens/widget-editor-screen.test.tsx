@@ -6,10 +6,12 @@ import { deleteProject } from '@/services/api/projects';
 import { pickBackgroundPhoto } from '@/services/device/photo-library';
 import { getConfiguration } from '@/services/projects/project-operations';
 import { readQueuedSaves } from '@/services/projects/save-queue';
+import { SourceError } from '@/services/sources/source-error';
 import { readFullSnapshot } from '@/services/storage/snapshots';
 import { refreshProject } from '@/services/sync/refresh-project';
 import { createProject, createWidget } from '@/test/factories/configuration';
-import { pressButton } from '@/test/support/interactions';
+import { createTable } from '@/test/factories/table';
+import { fillFields, pressButton } from '@/test/support/interactions';
 import { createSignedInServices, renderApp } from '@/test/support/render-app';
 import {
   arrangeProject,
@@ -113,6 +115,66 @@ describe('saving', () => {
     await pressButton('Close');
 
     expect(screen.queryByTestId('editor-preview')).not.toBeOnTheScreen();
+  });
+});
+
+describe('changing the sheet', () => {
+  async function changeHeaderRow(columnName: string) {
+    const otherWidget = createWidget({ name: 'Chores' });
+    const { services } = await openEditor('Data', { otherWidgets: [otherWidget] });
+    services.source.setTable(createTable({ [columnName]: ['Lamp'] }));
+    await pressButton(/^Header row/);
+    fillFields({ 'Row number': '3' });
+    await pressButton('Done');
+    await screen.findByText('Row 3');
+    return { services, otherWidget };
+  }
+
+  test('names the other widgets that lose a column, before saving', async () => {
+    await changeHeaderRow('Item');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('This affects other widgets')).toHaveTextContent(
+      /Chores.*Will be missing: Task/,
+    );
+  });
+
+  test('keeps the settings of the other widgets', async () => {
+    const { services, otherWidget } = await changeHeaderRow('Item');
+    await pressButton('Save');
+
+    const { project } = await saveDraft(services, 'Save anyway');
+
+    expect(project).toMatchObject({ headerRowIndex: 2, widgets: [{}, otherWidget] });
+  });
+
+  test('saves without a question when the other widgets keep their columns', async () => {
+    const { services } = await changeHeaderRow('Task');
+
+    const { project } = await saveDraft(services);
+
+    expect(project.headerRowIndex).toBe(2);
+  });
+
+  test('does not ask for a sheet again after one replaced an unreadable sheet', async () => {
+    const { services, project } = await arrangeProject();
+    const { source } = services;
+    const error = new SourceError('unavailable', 'The saved sheet cannot be read');
+    jest.spyOn(source, 'listSheets').mockResolvedValue([{ sheetId: 'garden', name: 'Garden' }]);
+    jest
+      .spyOn(source, 'fetchRows')
+      .mockImplementation(({ sheetId }) =>
+        sheetId === 'garden' ? Promise.resolve(source.getTable()) : Promise.reject(error),
+      );
+    const params = { projectId: project.id, opensSheetPicker: true };
+    await renderApp(services, { name: 'WidgetEditor', params });
+    await pressButton('Choose another sheet');
+
+    await pressControl('radio', /Garden/);
+
+    await screen.findByTestId('editor-preview');
+    expect(screen.queryByRole('radio', { name: /Garden/ })).not.toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,7 @@ test('lists a column once across widgets', () => {
 test('reports the used columns that a table lacks', () => {
   const view = createView({ sorts: [createSort('Rank')] });
 
-  expect(getMissingColumns(view, createTable({ TASK: [] }).columns)).toEqual(['Rank']);
+  expect(getMissingColumns([view], createTable({ TASK: [] }).columns)).toEqual(['Rank']);
 });
 
 test.each(VIEW_COLUMNS)('replaces the use of %s and no other', (name) => {
