@@ -62,7 +62,7 @@ export function ChartCard({
     ? points[points.length - 1]
     : { label: totalLabel, value: chart.total.value };
   const headline = selectedIndex === null ? summary : points[selectedIndex];
-  const pointCount = rows.result.chart?.points.length ?? 0;
+  const { pointCount } = chart;
   const formatValue = (value: number | null): string =>
     formatTotal(value, valueColumn, aggregation, context.locale);
 

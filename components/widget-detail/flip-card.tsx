@@ -35,7 +35,7 @@ export function FlipCard({ rows, result, isFlipped, onAction }: FlipCardProps): 
   }
 
   return (
-    <View testID="flip-card" className="gap-3 pt-4">
+    <View testID="flip-card" className="gap-3">
       {/* A new card mounts face up, since turning it back would show its answer. */}
       <View key={row.id} className="flex-row">
         <CardFace rows={rows} row={row} slot="front" isVisible={!isFlipped} onPress={flipCard} />

@@ -32,7 +32,7 @@ export function RowPager({ result, onAction }: RowPagerProps): ReactElement | nu
         className="bg-primary-container"
         onPress={() => movePage(-1)}
       />
-      <Text variant="label" color="textMuted" className="min-w-20 shrink text-center">
+      <Text variant="label" className="min-w-20 shrink text-center">
         {t('widget:page', { page: pageIndex + 1, total: pageCount })}
       </Text>
       <IconButton

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { Header } from '@/components/ui/header';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -16,9 +15,9 @@ import type { Project, Widget } from '@/engine/configuration';
 import { type ListItem, listRowItems } from '@/engine/rows/row-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCompleteSnapshot } from '@/hooks/use-complete-snapshot';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRefreshStatus } from '@/hooks/use-refresh';
 import { useSpeech } from '@/hooks/use-speech';
-import { useTheme } from '@/hooks/use-theme';
 import { useViewRows } from '@/hooks/use-view-rows';
 import { useWidgetData } from '@/hooks/use-widget-data';
 import { useWidgetLink } from '@/hooks/use-widget-link';
@@ -32,12 +31,12 @@ interface WidgetDetailProps {
 
 export function WidgetDetail({ project, widget, params }: WidgetDetailProps): ReactElement {
   const { t } = useTranslation(['widget-detail', 'common']);
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const data = useWidgetData(project, widget);
   const speakUtterance = useSpeech();
   const rows = useViewRows(project, data, speakUtterance);
-  const { refresh, isRefreshing } = useCompleteSnapshot(project, 'latest');
+  const { isRefreshing } = useCompleteSnapshot(project, 'latest');
+  const refreshControlProps = usePullToRefresh([project.id]);
   const isOwnerSnapshot = useRefreshStatus(project.id).data?.isOwnerSnapshot;
   useWidgetLink(params, project, data, speakUtterance);
 
@@ -160,26 +159,24 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
             <EmptyRows rows={rows} />
           )
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshControlProps} />}
         keyboardShouldPersistTaps="handled"
         // On Android, clipping the header would take the focus from the search field.
         removeClippedSubviews={false}
         windowSize={7}
-        contentContainerClassName="grow pb-24"
+        className="flex-1"
+        contentContainerClassName="grow pb-6"
       />
       {rows && !isOwnerSnapshot && searchText === null && (
-        <FloatingButton
-          label={t('addRow.title')}
-          onPress={() => navigation.navigate('AddRow', { projectId: project.id })}
-        />
+        // A floating button would cover the values and controls at the end of each row.
+        <View className="border-t border-border px-4 py-1.5">
+          <Button
+            label={t('addRow.title')}
+            icon="add"
+            size="pill"
+            onPress={() => navigation.navigate('AddRow', { projectId: project.id })}
+          />
+        </View>
       )}
       {rows && openRowId !== null && (
         <RowSheet

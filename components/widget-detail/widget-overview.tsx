@@ -17,21 +17,22 @@ import { useSceneFromData } from '@/hooks/use-widget-scene';
 
 const SCREEN_MARGIN = 16;
 
-interface WidgetOverviewProps {
+interface LiveWidgetProps {
   readonly data: AppWidgetData;
-  readonly rows: ViewRows | null;
+  readonly maxWidth: number;
   /** Replaces the taps that would open the app, which is already open. */
   readonly onShowRows: () => void;
 }
 
-/** The live widget, its view tabs, and the full-size form of a chart, flip card or gauge. */
-export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps): ReactElement {
-  const { projectId, widget, view, result, state, onAction } = data;
-  const { colorScheme } = useTheme();
-  const scene = useSceneFromData(data, colorScheme);
-  const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+interface WidgetOverviewProps extends Omit<LiveWidgetProps, 'maxWidth'> {
+  readonly rows: ViewRows | null;
+}
+
+function LiveWidget({ data, maxWidth, onShowRows }: LiveWidgetProps): ReactElement {
+  const { projectId, widget, view, onAction } = data;
+  const scene = useSceneFromData(data, useTheme().colorScheme);
   const size = WIDGET_SIZES[widget.size];
-  const scale = Math.min(1, contentWidth / size.width);
+  const scale = Math.min(1, maxWidth / size.width);
 
   function handleAction(action: WidgetAction): void {
     const appLinks = [scene?.link, getViewLink({ projectId, widgetId: widget.id }, view.id)];
@@ -43,21 +44,31 @@ export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps):
   }
 
   return (
+    <View
+      className="self-center"
+      style={{ width: size.width * scale, height: size.height * scale }}
+    >
+      {scene ? (
+        <SceneView scene={scene} scale={scale} onAction={handleAction} />
+      ) : (
+        <Skeleton className="flex-1" />
+      )}
+    </View>
+  );
+}
+
+/** The view tabs, the widget, and a full-size chart or gauge. A flip card replaces the widget. */
+export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps): ReactElement {
+  const { widget, view, result, state, onAction } = data;
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+
+  return (
     <>
-      <PreviewBackdrop className="items-center py-4">
-        <View style={{ width: size.width * scale, height: size.height * scale }}>
-          {scene ? (
-            <SceneView scene={scene} scale={scale} onAction={handleAction} />
-          ) : (
-            <Skeleton className="flex-1" />
-          )}
-        </View>
-      </PreviewBackdrop>
       {widget.views.length > 1 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow pt-2"
+          contentContainerClassName="grow"
         >
           <View className="grow">
             <Tabs
@@ -68,15 +79,25 @@ export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps):
           </View>
         </ScrollView>
       )}
+      <PreviewBackdrop className="p-4">
+        {view.layout === 'flipCard' && rows && result?.rows.length ? (
+          <FlipCard
+            key={view.id}
+            rows={rows}
+            result={result}
+            isFlipped={state.isFlipped}
+            onAction={onAction}
+          />
+        ) : (
+          <LiveWidget data={data} maxWidth={contentWidth} onShowRows={onShowRows} />
+        )}
+      </PreviewBackdrop>
       {rows && result && !result.mixedCurrencies && (
         <View key={view.id} className="px-4">
           {view.layout === 'chart' && (
             <ChartCard rows={rows} result={result} width={contentWidth} />
           )}
           {view.layout === 'gauge' && <GaugeCard rows={rows} result={result} onAction={onAction} />}
-          {view.layout === 'flipCard' && result.rows.length > 0 && (
-            <FlipCard rows={rows} result={result} isFlipped={state.isFlipped} onAction={onAction} />
-          )}
         </View>
       )}
     </>

@@ -96,6 +96,16 @@ test('a second toggle undoes the first, although the row no longer matches the f
   await waitFor(() => expect(source.getTable().rows[0].cells.Done).toBe(false));
 });
 
+test("the editor's preview shows a toggle that no refresh has followed", async () => {
+  await openDetail({ view: { mappings: OPEN_TASKS.mappings } });
+  await toggleTask('Pay rent', false);
+
+  await pressButton('Edit');
+
+  const preview = within(await screen.findByTestId('editor-preview'));
+  expect(await preview.findByRole('button', { name: 'Untick Pay rent' })).toBeOnTheScreen();
+});
+
 test('a refused toggle reverts and shows the reason', async () => {
   const { source } = await openDetail({ view: OPEN_TASKS });
   source.failWith('noAccess');
@@ -140,6 +150,14 @@ test('a speech link to a deleted row says so', async () => {
   await openDetail(DECK, { speakRowId: 'row-9', speakSlot: 'front' });
 
   expect(await screen.findByText('That text is no longer in the source.')).toBeOnTheScreen();
+});
+
+test('shows a flip card instead of its widget', async () => {
+  await openDetail(DECK);
+
+  await screen.findByTestId('flip-card');
+
+  expect(screen.queryByTestId('widget-scene')).not.toBeOnTheScreen();
 });
 
 test('flipping a card shows only its back to screen readers', async () => {
