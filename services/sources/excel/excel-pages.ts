@@ -101,7 +101,9 @@ export async function readExcelPages(
   if (bounds.rowIndex > 0) {
     onPage({ rows: Array.from({ length: bounds.rowIndex }, () => []), locale: null });
   }
-  for (let startIndex = bounds.rowIndex; startIndex < endRowIndex; startIndex += pageRowCount) {
+
+  // A suspended loop would keep its last page in memory while the next one is parsed.
+  async function readPage(startIndex: number): Promise<void> {
     const lastRowIndex = Math.min(startIndex + pageRowCount, endRowIndex) - 1;
     const address = `${getCellAddress(startIndex, 0)}:${getCellAddress(lastRowIndex, columnCount - 1)}`;
     const params = { $select: 'values,valueTypes,text,numberFormat,formulas' };
@@ -111,5 +113,9 @@ export async function readExcelPages(
       readRow(range, { pageRowIndex, sheetRowIndex: startIndex + pageRowIndex }, readDate),
     );
     onPage({ rows, locale: null });
+  }
+
+  for (let startIndex = bounds.rowIndex; startIndex < endRowIndex; startIndex += pageRowCount) {
+    await readPage(startIndex);
   }
 }
