@@ -2,7 +2,6 @@ import '@/dev/browser/preview.css';
 
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 
 import { Root } from '@/app/root';
@@ -11,6 +10,7 @@ import { DevPage, HomeScreenPage, WorkbenchPage } from '@/dev/browser/dev-pages'
 import { createFakeImageCache } from '@/dev/browser/fake-image-cache';
 import { createFakeQrScanner } from '@/dev/browser/fake-qr-scanner';
 import { createFakeFileStorage, createFakeSecureStorage } from '@/dev/browser/fake-storage';
+import { ignoreNativeDriverWarning } from '@/dev/browser/ignore-native-driver-warning';
 import { createDevEndpoints } from '@/dev/endpoints';
 import { createFakeBilling } from '@/dev/fake-billing';
 import { GalleryScreen } from '@/dev/gallery/gallery-screen';
@@ -18,12 +18,11 @@ import { createFakeHomeScreen } from '@/dev/home-screen/fake-home-screen';
 import type { AppServices } from '@/services/app-services';
 import { createWidgetServices } from '@/services/create-widget-services';
 
-const OAUTH_RETURN_PATH = '/oauth';
 const MIN_WORKBENCH_WIDTH = 860;
 
 function createBrowserServices(): AppServices {
   const fileStorage = createFakeFileStorage();
-  const returnUrl = `${location.origin}${OAUTH_RETURN_PATH}`;
+  const returnUrl = `${location.origin}/oauth.html`;
   return {
     ...createWidgetServices({
       http: axios.create({ adapter: 'fetch' }),
@@ -55,10 +54,7 @@ function selectDevPage(services: AppServices): ReactNode {
 }
 
 export function startBrowserPreview(): void {
-  if (location.pathname === OAUTH_RETURN_PATH) {
-    maybeCompleteAuthSession();
-    return;
-  }
+  ignoreNativeDriverWarning();
   const services = createBrowserServices();
   const devPage = selectDevPage(services);
   registerRootComponent(() =>

@@ -31,7 +31,7 @@ function getApiCommand(settings: StackSettings): ConcurrentlyCommandInput {
     env: {
       DATABASE_URL: settings.databaseUrl,
       PUBLIC_URL: settings.apiUrl,
-      APP_OAUTH_RETURN_URL: isBrowser ? `${settings.appUrl}/oauth` : 'pinrow://oauth',
+      APP_OAUTH_RETURN_URL: isBrowser ? `${settings.appUrl}/oauth.html` : 'pinrow://oauth',
       NOTION_API_URL: `${settings.providersUrl}/notion/v1`,
       NOTION_CLIENT_ID: 'pinrow-dev',
       NOTION_CLIENT_SECRET: 'pinrow-dev-secret',
