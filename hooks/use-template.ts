@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Provider } from '@/engine/configuration';
 import { buildTemplate, type Template, type TemplateKey } from '@/engine/templates/build-template';
-import type { TemplateTable } from '@/engine/templates/template-table';
+import { createCurrency, type Currency } from '@/engine/templates/currency';
 import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/hooks/use-services';
 import { useAccount } from '@/hooks/use-session';
@@ -17,9 +17,9 @@ import { acquireIdempotencyKey } from '@/services/storage/template-creations';
 const DEFAULT_CURRENCY = { code: 'EUR', symbol: '€' };
 const SIGNED_OUT_LIMITS = { maxWidgetCount: 1, maxViewCount: 1 };
 
-function getDeviceCurrency(): TemplateTable['currency'] {
-  const [{ currencyCode: code, currencySymbol: symbol }] = getLocales();
-  return code ? { code, symbol: symbol ?? code } : DEFAULT_CURRENCY;
+function getDeviceCurrency(): Currency {
+  const [{ currencyCode: code, currencySymbol: symbol, languageTag }] = getLocales();
+  return code ? createCurrency(code, symbol ?? code, languageTag) : DEFAULT_CURRENCY;
 }
 
 /** Builds a template in the user's language and currency, within their plan's limits. */

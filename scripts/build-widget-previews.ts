@@ -38,7 +38,7 @@ const TEXT_ANCHORS = {
 };
 
 function buildSampleScene(size: WidgetSize): Scene {
-  const { widget, table } = SAMPLE_FACTORIES[SAMPLES[size]](i18n.t, CONTEXT.now);
+  const { widget, table } = SAMPLE_FACTORIES[SAMPLES[size]]({ ...CONTEXT, t: i18n.t });
   return buildScene({
     ...CONTEXT,
     projectId: 'preview',

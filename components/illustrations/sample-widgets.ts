@@ -12,8 +12,15 @@ import {
 } from '@/engine/configuration';
 import { COLOR_PRESETS } from '@/engine/scene/colors';
 import type { CellValue, Column, Table } from '@/engine/table/table';
+import { createCurrency, getCurrencyAffixes } from '@/engine/templates/currency';
 import { getOffsetDay } from '@/engine/templates/example-dates';
 import { RULE_COLORS } from '@/engine/templates/rule-colors';
+
+interface SampleContext {
+  readonly t: TFunction;
+  readonly now: Date;
+  readonly locale: string;
+}
 
 interface Sample {
   readonly widget: Widget;
@@ -21,11 +28,12 @@ interface Sample {
 }
 
 const TITLE_COLUMN: Column = { name: 'title', type: 'text' };
-const AMOUNT_COLUMN: Column = {
-  name: 'amount',
-  type: 'number',
-  numberFormat: { prefix: '€', suffix: '', decimalCount: 0, isPercent: false },
-};
+
+function createAmountColumn(locale: string): Column {
+  const affixes = getCurrencyAffixes(createCurrency('EUR', '€', locale));
+  const numberFormat = { ...affixes, decimalCount: 0, isPercent: false };
+  return { name: 'amount', type: 'number', numberFormat };
+}
 
 function createTable(columns: Column[], rows: CellValue[][]): Table {
   return {
@@ -60,7 +68,7 @@ function createStyle(preset: keyof typeof COLOR_PRESETS): Style {
   return { ...DEFAULT_STYLE, bgColor: COLOR_PRESETS[preset].background };
 }
 
-function createToDoSample(t: TFunction, now: Date): Sample {
+function createToDoSample({ t, now }: SampleContext): Sample {
   return {
     widget: createWidget(
       t('samples.toDo.title'),
@@ -94,7 +102,7 @@ function createToDoSample(t: TFunction, now: Date): Sample {
   };
 }
 
-function createSavingsSample(t: TFunction): Sample {
+function createSavingsSample({ t, locale }: SampleContext): Sample {
   return {
     widget: createWidget(t('samples.savings.title'), 'small', {
       layout: 'gauge',
@@ -102,11 +110,11 @@ function createSavingsSample(t: TFunction): Sample {
       mappings: [createMapping('value', 'amount')],
       style: createStyle('teal'),
     }),
-    table: createTable([AMOUNT_COLUMN], [[1800]]),
+    table: createTable([createAmountColumn(locale)], [[1800]]),
   };
 }
 
-function createFlashCardSample(t: TFunction): Sample {
+function createFlashCardSample({ t }: SampleContext): Sample {
   const wordColumn = t('samples.flashCard.wordColumn');
   return {
     widget: createWidget(t('samples.flashCard.title'), 'small', {
@@ -118,7 +126,7 @@ function createFlashCardSample(t: TFunction): Sample {
   };
 }
 
-function createSpendingSample(t: TFunction): Sample {
+function createSpendingSample({ t, locale }: SampleContext): Sample {
   return {
     widget: createWidget(t('samples.spending.title'), 'medium', {
       layout: 'chart',
@@ -126,7 +134,7 @@ function createSpendingSample(t: TFunction): Sample {
       mappings: [createMapping('x', 'title'), createMapping('y', 'amount')],
     }),
     table: createTable(
-      [TITLE_COLUMN, AMOUNT_COLUMN],
+      [TITLE_COLUMN, createAmountColumn(locale)],
       [
         [t('samples.spending.rent'), 950],
         [t('samples.spending.groceries'), 412],
@@ -138,7 +146,7 @@ function createSpendingSample(t: TFunction): Sample {
   };
 }
 
-function createBirthdaySample(t: TFunction, now: Date): Sample {
+function createBirthdaySample({ t, now }: SampleContext): Sample {
   const nameColumn = t('samples.birthday.nameColumn');
   const dateColumn = t('samples.birthday.dateColumn');
   return {

@@ -5,6 +5,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { SAMPLE_FACTORIES, type SampleName } from '@/components/illustrations/sample-widgets';
 import { SceneView } from '@/components/widget/scene-view';
 import type { Size } from '@/engine/scene/scene';
+import { useLocale } from '@/hooks/use-locale';
 import { useSampleScene } from '@/hooks/use-sample-scene';
 import { useServices } from '@/hooks/use-services';
 
@@ -65,10 +66,11 @@ function PlacedSample({
   canvasScale,
 }: Placement & { readonly canvasScale: number }): ReactElement {
   const { t } = useTranslation();
+  const { locale } = useLocale();
   const { clock } = useServices();
   const { widget, table } = useMemo(
-    () => SAMPLE_FACTORIES[sample](t, clock.getNow()),
-    [clock, sample, t],
+    () => SAMPLE_FACTORIES[sample]({ t, now: clock.getNow(), locale }),
+    [clock, locale, sample, t],
   );
   const scene = useSampleScene(widget, table);
   const transform = [{ rotate: `${rotationDegrees}deg` }];

@@ -57,10 +57,10 @@ export function formatCell({ value, type, decimalCount, currency, error }: Store
   return `${value < 0 ? '-' : ''}${currency?.symbol ?? ''}${digits}`;
 }
 
-/** Reads a pattern such as `"£"#,##0.00`. */
+/** Reads a pattern such as `"£"#,##0.00` or `#,##0.00 "€"`. */
 export function parseNumberPattern(pattern: string): Partial<StoredCell> {
-  const symbol = /^"([^"]*)"/.exec(pattern)?.[1];
-  const decimalCount = /\.(0+)$/.exec(pattern)?.[1].length ?? 0;
+  const symbol = /"([^"]*)"/.exec(pattern)?.[1];
+  const decimalCount = /\.(0+)/.exec(pattern)?.[1].length ?? 0;
   return symbol === undefined
     ? { type: 'number', decimalCount }
     : { type: 'currency', decimalCount, currency: { code: '', symbol } };

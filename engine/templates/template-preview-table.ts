@@ -2,6 +2,7 @@ import { formatNumber } from '@/engine/scene/number-format';
 import type { GridCell } from '@/engine/table/grid';
 import { normalizeRecords } from '@/engine/table/normalize-records';
 import type { ColumnType, Table } from '@/engine/table/table';
+import { getCurrencyAffixes } from '@/engine/templates/currency';
 import { evaluateFormula, getColumnFormula } from '@/engine/templates/template-formula';
 import type { TemplateColumn, TemplateTable } from '@/engine/templates/template-table';
 
@@ -20,8 +21,7 @@ const COLUMN_TYPES: Record<TemplateColumn['type'], ColumnType> = {
 /** The example rows as a provider would return them, for previews before the table exists. */
 export function getTemplatePreviewTable(table: TemplateTable, locale: string): Table {
   const currencyFormat = {
-    prefix: table.currency.symbol,
-    suffix: '',
+    ...getCurrencyAffixes(table.currency),
     decimalCount: 2,
     isPercent: false,
   };

@@ -1,4 +1,5 @@
 import type { CellValue } from '@/engine/table/table';
+import type { Currency } from '@/engine/templates/currency';
 
 export type TemplateColumn =
   | { readonly name: string; readonly type: 'text' | 'date' | 'checkbox' | 'rating' }
@@ -17,7 +18,7 @@ export type TemplateFormula = readonly ({ readonly column: string } | '*' | '-' 
 export interface TemplateTable {
   readonly title: string;
   readonly sheetName: string;
-  readonly currency: { readonly code: string; readonly symbol: string };
+  readonly currency: Currency;
   readonly columns: readonly TemplateColumn[];
   /** Cells by column name. Dates are calendar days. A formula column has no cell. */
   readonly rows: readonly Readonly<Record<string, CellValue>>[];

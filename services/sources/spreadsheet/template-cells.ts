@@ -43,7 +43,8 @@ export function getTemplateFormula(
 /** The number format of a number or currency column, in the syntax that both providers share. */
 export function getNumberPattern(table: TemplateTable, column: TemplateColumn): string | null {
   if (column.type === 'currency') {
-    return `"${table.currency.symbol}"#,##0.00`;
+    const { symbol, isSuffix } = table.currency;
+    return isSuffix ? `#,##0.00 "${symbol}"` : `"${symbol}"#,##0.00`;
   }
   return column.type === 'number' ? `#,##${(0).toFixed(column.decimalCount)}` : null;
 }
