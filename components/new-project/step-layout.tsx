@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Header } from '@/components/ui/header';
+import { Header, MAX_HEADER_FONT_SCALE } from '@/components/ui/header';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -26,7 +26,12 @@ export function StepLayout({ remainingStepCount, children }: StepLayoutProps): R
         title={t('title')}
         leading={step === 1 ? 'close' : 'back'}
         trailing={
-          <Text aria-hidden variant="caption" color="textMuted">
+          <Text
+            aria-hidden
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {t('stepCounter', { step, stepCount })}
           </Text>
         }

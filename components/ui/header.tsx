@@ -11,6 +11,9 @@ const LEADING_ICONS = {
   close: 'close',
 } as const;
 
+/** Like the system's own bars, this one grows less than the content, so that its title fits. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
+
 interface HeaderProps {
   readonly title?: string;
   readonly leading?: keyof typeof LEADING_ICONS;
@@ -41,7 +44,13 @@ export function Header({
       </View>
       <View className="flex-1">
         {Boolean(title) && (
-          <Text role="heading" variant="headline" numberOfLines={1} className="text-center">
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="text-center"
+          >
             {title}
           </Text>
         )}
