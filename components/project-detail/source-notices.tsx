@@ -24,6 +24,7 @@ export function SourceNotices({ project, refresh }: SourceProps): ReactElement |
   }
 
   const { cause, isOwnerSnapshot, pendingWriteCount, reloadsOnlyInApp, writeRefusal } = status;
+  const provider = PROVIDER_NAMES[project.provider];
   const isExplainedByOfflineNotice = cause === 'unavailable' && !isOnline;
   // A source's failure is stored as `cause`. One such as a full disk cannot be.
   const unstoredError =
@@ -56,11 +57,15 @@ export function SourceNotices({ project, refresh }: SourceProps): ReactElement |
       {hasDelayedWrites && (
         <Notice
           icon="cloud-upload"
-          message={t('toggles.pending', {
-            count: pendingWriteCount,
-            provider: PROVIDER_NAMES[project.provider],
-          })}
+          message={t('toggles.pending', { count: pendingWriteCount, provider })}
           actions={isOnline && cause === null ? [retryAction] : []}
+        />
+      )}
+      {status.isUploadTooLarge && (
+        <Notice
+          tone="warning"
+          title={t('problems.uploadTooLarge.title')}
+          message={t('problems.uploadTooLarge.message', { provider })}
         />
       )}
       {reloadsOnlyInApp && <Notice icon="schedule" message={t('source.reloadsInApp')} />}

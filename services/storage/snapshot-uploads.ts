@@ -6,6 +6,8 @@ export interface SnapshotUpload {
   readonly contentHash: string;
   /** The uploaded snapshot's `fetchedAt`. */
   readonly fetchedAt: number;
+  /** The server refused it with 413. */
+  readonly isTooLarge?: boolean;
 }
 
 function getUploadFile(projectId: string): StoredFile {

@@ -6,6 +6,7 @@ import { loadProject } from '@/services/projects/load-projects';
 import { SourceError, type SourceErrorCode } from '@/services/sources/source-error';
 import { type CellWrite, isPending, readCellWrites } from '@/services/storage/cell-writes';
 import { readRefreshAttempt, type RefreshFailureCause } from '@/services/storage/refresh-attempts';
+import { readSnapshotUpload } from '@/services/storage/snapshot-uploads';
 import { readSnapshotSummary } from '@/services/storage/snapshots';
 import { StorageError } from '@/services/storage/stored-file';
 import { readPastOverrun } from '@/services/sync/overrun-guard';
@@ -20,6 +21,8 @@ export interface RefreshStatus {
   readonly rowCount: number | null;
   /** The rows are the owner's upload, because this user cannot read the source. */
   readonly isOwnerSnapshot: boolean;
+  /** The project is shared, and the server refused this owner's latest upload with 413. */
+  readonly isUploadTooLarge: boolean;
   /** The latest background refresh exceeded its time or memory limit. */
   readonly reloadsOnlyInApp: boolean;
   readonly pendingWriteCount: number;
@@ -33,6 +36,7 @@ const INITIAL_REFRESH_STATUS: RefreshStatus = {
   fetchedAt: null,
   rowCount: null,
   isOwnerSnapshot: false,
+  isUploadTooLarge: false,
   reloadsOnlyInApp: false,
   pendingWriteCount: 0,
   writeRefusal: null,
@@ -57,10 +61,11 @@ export async function readRefreshStatus(
   project: Project,
   writes: readonly CellWrite[],
 ): Promise<RefreshStatus> {
-  const [summary, attempt, overrun] = await Promise.all([
+  const [summary, attempt, overrun, upload] = await Promise.all([
     readSnapshotSummary(services, project),
     readRefreshAttempt(services, project),
     readPastOverrun(services, { projectId: project.id, name: 'refresh' }),
+    project.isShared ? readSnapshotUpload(services, project.id) : null,
   ]);
   const cause = attempt?.cause ?? null;
   const refusals = writes.flatMap(({ outcome }) =>
@@ -72,6 +77,7 @@ export async function readRefreshStatus(
     fetchedAt: summary?.fetchedAt ?? null,
     rowCount: summary?.rowCount ?? null,
     isOwnerSnapshot: summary?.origin === 'owner',
+    isUploadTooLarge: upload?.isTooLarge ?? false,
     reloadsOnlyInApp: overrun !== null,
     pendingWriteCount: writes.filter(isPending).length,
     writeRefusal: refusals.at(-1) ?? null,

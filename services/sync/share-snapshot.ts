@@ -4,6 +4,7 @@ import type { Project } from '@/engine/configuration';
 import { hashText } from '@/engine/table/hash-text';
 import { getSharedTable } from '@/engine/views/shared-table';
 import { getUsedColumns } from '@/engine/views/used-columns';
+import { hasStatus } from '@/services/api/api-error';
 import { fetchProject } from '@/services/api/projects';
 import {
   fetchSharedSnapshot,
@@ -68,7 +69,7 @@ function hashContent({ columns, rows }: SharedSnapshot, revision: number): strin
   );
 }
 
-/** Uploads what collaborators see of `snapshot`, unless the server has it already. */
+/** Uploads what collaborators see of `snapshot`, unless the server has it or has refused it. */
 export async function uploadOwnerSnapshot(
   services: PlatformServices,
   project: Project,
@@ -80,7 +81,7 @@ export async function uploadOwnerSnapshot(
   const upload = await readSnapshotUpload(services, project.id);
   if (
     upload?.contentHash === contentHash &&
-    snapshot.fetchedAt - upload.fetchedAt < MAX_UPLOAD_AGE_MS
+    (upload.isTooLarge || snapshot.fetchedAt - upload.fetchedAt < MAX_UPLOAD_AGE_MS)
   ) {
     return;
   }
@@ -90,13 +91,21 @@ export async function uploadOwnerSnapshot(
   if (serverProject.revision !== project.revision) {
     return;
   }
-  await uploadSharedSnapshot(
-    services,
-    project.id,
-    sharedSnapshot,
-    getRequestTimeoutMs(services, run),
-  );
-  await writeSnapshotUpload(services, project.id, { contentHash, fetchedAt: snapshot.fetchedAt });
+  const nextUpload = { contentHash, fetchedAt: snapshot.fetchedAt };
+  try {
+    await uploadSharedSnapshot(
+      services,
+      project.id,
+      sharedSnapshot,
+      getRequestTimeoutMs(services, run),
+    );
+    await writeSnapshotUpload(services, project.id, nextUpload);
+  } catch (error) {
+    if (!hasStatus(error, 413)) {
+      throw error;
+    }
+    await writeSnapshotUpload(services, project.id, { ...nextUpload, isTooLarge: true });
+  }
 }
 
 /** Stores the owner's upload for a collaborator who cannot read the source. */

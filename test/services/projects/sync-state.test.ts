@@ -8,6 +8,7 @@ const STATUS: RefreshStatus = {
   fetchedAt: 0,
   rowCount: 3,
   isOwnerSnapshot: false,
+  isUploadTooLarge: false,
   reloadsOnlyInApp: false,
   pendingWriteCount: 0,
   writeRefusal: null,

@@ -4,7 +4,8 @@ import { pullProject } from '@/services/projects/pull-projects';
 import { syncProjectChange } from '@/services/sync/apply-project-change';
 import { createFilter, createMapping, createView } from '@/test/factories/configuration';
 import { createSheetTable, createTable } from '@/test/factories/table';
-import { dropRequest } from '@/test/support/project-devices';
+import { dropRequest, forwardRequest } from '@/test/support/project-devices';
+import { refuseRoute } from '@/test/support/sharing-devices';
 import {
   createRefreshedDevice,
   createSyncDevice,
@@ -252,5 +253,36 @@ describe('a new configuration that needs another column', () => {
     await collaborator.refreshInBackground();
 
     expect(await collaborator.loadSummary()).toContain('Ask owner for source access. Resign');
+  });
+});
+
+describe('an upload that the server refuses as too large', () => {
+  async function createRefusedUpload() {
+    const owner = await createRefreshedDevice({ table: TABLE });
+    await joinProject(owner);
+    refuseRoute(owner, /^POST .*snapshot$/, 413, 'payload_too_large');
+    await owner.refreshInApp();
+    owner.network.intercept = forwardRequest;
+    return owner;
+  }
+
+  test('is reported without failing the refresh', async () => {
+    const owner = await createRefusedUpload();
+
+    expect(await owner.loadStatus()).toMatchObject({ status: 'ok', isUploadTooLarge: true });
+  });
+
+  test('is not sent again while it is unchanged', async () => {
+    const owner = await createRefusedUpload();
+    owner.advanceMinutes(360);
+
+    expect(await countUploads(owner, owner.refreshInApp)).toBe(0);
+  });
+
+  test('is no longer reported once a smaller one is accepted', async () => {
+    const owner = await createRefusedUpload();
+    owner.source.setTable(createTable({ Task: ['Dust'] }));
+
+    expect(await owner.refreshInApp()).toMatchObject({ isUploadTooLarge: false });
   });
 });
