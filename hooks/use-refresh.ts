@@ -21,6 +21,8 @@ import { dismissWriteRefusals } from '@/services/sync/toggle-cell';
 export interface ProjectRefresh {
   readonly refresh: () => void;
   readonly cancel: () => void;
+  /** `cancel` affects only a refresh that this hook started. */
+  readonly canCancel: boolean;
   /** Also true while another screen's refresh of this project runs. */
   readonly isRefreshing: boolean;
   readonly fetchedRowCount: number;
@@ -49,7 +51,7 @@ export function useRefreshProject(projectId: string): ProjectRefresh {
   const mutationKey = getRefreshMutationKey(projectId);
   const isRefreshing = useIsMutating({ mutationKey }) > 0;
 
-  const { mutate, error } = useMutation({
+  const { mutate, error, isPending } = useMutation({
     mutationKey,
     mutationFn: async (signal: AbortSignal) => {
       const options = { mode: 'app', signal, onProgress: setFetchedRowCount } as const;
@@ -80,6 +82,7 @@ export function useRefreshProject(projectId: string): ProjectRefresh {
   return {
     refresh,
     cancel: () => controllerRef.current?.abort(),
+    canCancel: isPending,
     isRefreshing,
     fetchedRowCount,
     error,

@@ -25,7 +25,7 @@ export function SourceCard({ project, refresh }: SourceProps): ReactElement {
   const { t } = useTranslation('projects', { keyPrefix: 'source' });
   const { data: status } = useRefreshStatus(project.id);
   const fetchTime = useFetchTime(status?.fetchedAt ?? null, 'long');
-  const { isRefreshing, fetchedRowCount } = refresh;
+  const { isRefreshing, canCancel, fetchedRowCount } = refresh;
 
   const snapshotTexts = fetchTime
     ? [t('rowCount', { count: status?.rowCount ?? 0 }), t('updated', { time: fetchTime })]
@@ -47,12 +47,14 @@ export function SourceCard({ project, refresh }: SourceProps): ReactElement {
           {isRefreshing ? progress : summary}
         </Text>
       </View>
-      {isRefreshing && <Spinner />}
-      <IconButton
-        icon={isRefreshing ? 'close' : 'refresh'}
-        label={t(isRefreshing ? 'cancel' : 'refresh')}
-        onPress={isRefreshing ? refresh.cancel : refresh.refresh}
-      />
+      {isRefreshing ? (
+        <View className="w-11 items-center">
+          <Spinner />
+        </View>
+      ) : (
+        <IconButton icon="refresh" label={t('refresh')} onPress={refresh.refresh} />
+      )}
+      {canCancel && <IconButton icon="close" label={t('cancel')} onPress={refresh.cancel} />}
     </Card>
   );
 }

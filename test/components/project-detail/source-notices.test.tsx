@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SourceError } from '@/services/sources/source-error';
 import { refreshProject } from '@/services/sync/refresh-project';
+import { createMapping, createView, createWidget } from '@/test/factories/configuration';
 import { pressButton } from '@/test/support/interactions';
 import { createCollaborator } from '@/test/support/project-devices';
 import {
@@ -9,7 +10,7 @@ import {
   createProjectOwner,
   renderProjectDetail,
 } from '@/test/support/render-project';
-import { createMapping, createView, createWidget } from '@/test/factories/configuration';
+import { refuseRoute } from '@/test/support/sharing-devices';
 
 const SUMMARY = '3 rows · updated 09:41 · every 30 min';
 
@@ -48,6 +49,18 @@ test('a cancelled refresh keeps the data and reports no problem', async () => {
 
   expect(await screen.findByText(SUMMARY)).toBeOnTheScreen();
   expect(screen.queryByText("Couldn't update")).toBeNull();
+});
+
+test("another screen's refresh shows no Cancel button", async () => {
+  const source = await openLoadedProject();
+  await pressButton('Open: Home to-do');
+  jest.spyOn(source, 'fetchRows').mockReturnValue(new Promise(() => undefined));
+  await pressButton('Refresh');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Refreshing…')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'Cancel refresh' }).length).toBe(0);
 });
 
 test.each([
@@ -103,6 +116,16 @@ test('a source beyond the background limit says that it reloads when the app ope
   await renderProjectDetail(owner);
 
   expect(await screen.findByText(/reloads when the app opens/)).toBeOnTheScreen();
+});
+
+test('the owner is told when the shared data is too large to upload', async () => {
+  const owner = await createProjectOwner();
+  await createCollaborator(owner, 'viewer');
+  refuseRoute(owner, /^POST .*snapshot$/, 413, 'payload_too_large');
+
+  await renderProjectDetail(owner);
+
+  expect(await screen.findByText('Too much data to share')).toBeOnTheScreen();
 });
 
 describe('a toggle that could not be sent', () => {
