@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList, RefreshControl } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, FlatList, RefreshControl } from 'react-native';
 
 import { putProject } from '@/dev/api-requests';
 import { getConfiguration } from '@/services/projects/project-operations';
@@ -83,6 +83,18 @@ test('a card names the source, widget count, time and sharing', async () => {
   await renderApp(owner.services);
 
   expect(await findCard('Home, Google Sheets, 1 widget, updated 09:41, Shared')).toBeOnTheScreen();
+});
+
+test("a card's time gains its day when the app returns after midnight", async () => {
+  const { services } = await createProjectOwner({ reloadMinutes: 1440 });
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  await renderApp(services);
+  await findCard(/updated 09:41/);
+  jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date(2027, 0, 10, 0, 5));
+
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await findCard(/updated yesterday/i)).toBeOnTheScreen();
 });
 
 test('cached projects stay listed, with a notice, when the API is unreachable', async () => {
