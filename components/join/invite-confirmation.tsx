@@ -6,7 +6,7 @@ import { InviteCard } from '@/components/join/invite-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { Project } from '@/engine/configuration';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -59,7 +59,11 @@ export function InviteConfirmation({ code, onScanAgain }: InviteConfirmationProp
       <View className="grow justify-center">
         {preview ? <InviteCard preview={preview} /> : <Skeleton className="h-[340px]" />}
       </View>
-      <ErrorNotice error={join.error} />
+      {hasErrorCode(join.error, 'limit_exceeded') ? (
+        <Notice tone="danger" message={t('projectFull')} />
+      ) : (
+        <ErrorNotice error={join.error} />
+      )}
       <View className="gap-1">
         <Button
           label={t(preview?.isMember ? 'open' : 'confirm')}

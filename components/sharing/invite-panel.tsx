@@ -10,7 +10,6 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { Project } from '@/engine/configuration';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useRequestInvite, useRevokeInvites } from '@/hooks/use-invites';
 import { hasErrorCode } from '@/services/api/api-error';
 import type { InviteRole } from '@/services/api/invites';
@@ -30,6 +29,7 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
   const revocation = useRevokeInvites(project.id);
   // A revocation that reports a failure may still have revoked this code.
   const invite = latestInvite?.role === role && revocation.isIdle ? latestInvite : null;
+  const needsPremium = hasErrorCode(error, 'premium_required');
 
   useEffect(() => requestInvite(role), [requestInvite, role]);
 
@@ -37,6 +37,13 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
     if (nextRole !== role && !revocation.isPending) {
       revocation.reset();
       setRole(nextRole);
+    }
+  }
+
+  function retryInvite(): void {
+    if (!revocation.isPending) {
+      revocation.reset();
+      requestInvite(role);
     }
   }
 
@@ -51,14 +58,14 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
 
   return (
     <>
-      {error ? (
-        <InviteErrorNotice
-          error={error}
-          onRetry={() => requestInvite(role)}
-          onUpgrade={onUpgrade}
+      {!error && <InviteQrCode invite={invite} isLoading={invite === null && revocation.isIdle} />}
+      {needsPremium ? (
+        <Notice
+          message={t('share.premiumRequired')}
+          actions={[{ label: t('share.seePremium'), onPress: onUpgrade }]}
         />
       ) : (
-        <InviteQrCode invite={invite} isLoading={invite === null && revocation.isIdle} />
+        <ErrorNotice error={error} onRetry={retryInvite} />
       )}
       <View className="gap-2">
         <SegmentedControl
@@ -71,7 +78,7 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
           {roleDescriptions[role]}
         </Text>
       </View>
-      <ErrorNotice error={revocation.error} />
+      <ErrorNotice title={t('share.revokeFailed')} error={revocation.error} />
       <View className="gap-1">
         <InviteLinkButtons invite={invite} projectName={project.name} />
         <Button
@@ -82,31 +89,5 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
         />
       </View>
     </>
-  );
-}
-
-interface InviteErrorNoticeProps {
-  readonly error: Error;
-  readonly onRetry: () => void;
-  readonly onUpgrade: () => void;
-}
-
-function InviteErrorNotice({ error, onRetry, onUpgrade }: InviteErrorNoticeProps): ReactElement {
-  const { t } = useTranslation(['sharing', 'common']);
-  const getErrorMessage = useErrorMessage();
-  if (hasErrorCode(error, 'premium_required')) {
-    return (
-      <Notice
-        message={t('share.premiumRequired')}
-        actions={[{ label: t('share.seePremium'), onPress: onUpgrade }]}
-      />
-    );
-  }
-  return (
-    <Notice
-      tone="danger"
-      message={getErrorMessage(error)}
-      actions={[{ label: t('common:retry'), onPress: onRetry }]}
-    />
   );
 }

@@ -6,12 +6,11 @@ import { LeaveProjectRow } from '@/components/sharing/leave-project-row';
 import { MemberRow } from '@/components/sharing/member-row';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-group';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { Project } from '@/engine/configuration';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useMembers } from '@/hooks/use-members';
 import { useAccount } from '@/hooks/use-session';
 
@@ -44,8 +43,7 @@ export function PeopleSection({ project }: PeopleSectionProps): ReactElement {
 }
 
 function MemberList({ project }: PeopleSectionProps): ReactElement {
-  const { t } = useTranslation(['sharing', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('sharing');
   const { data: members, error, isPaused, refetch } = useMembers(project);
 
   if (members) {
@@ -70,13 +68,7 @@ function MemberList({ project }: PeopleSectionProps): ReactElement {
     return <OfflineNotice message={t('people.offline')} />;
   }
   if (error) {
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        actions={[{ label: t('common:retry'), onPress: refetch }]}
-      />
-    );
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   return <Skeleton className="h-[103px]" />;
 }

@@ -131,6 +131,17 @@ test('reports a code that is revoked after its preview', async () => {
   expect(await screen.findByRole('heading', { name: 'Code turned off' })).toBeOnTheScreen();
 });
 
+test('a project at its member limit tells the invitee to ask the owner', async () => {
+  const { invitee, code } = await arrangeInvite();
+  refuseRoute(invitee, /join$/, 422, 'limit_exceeded');
+  await renderJoin(invitee, { code });
+  await screen.findByRole('heading', { name: 'Home' });
+
+  await pressButton('Join');
+
+  expect(await screen.findByText(/This project is full/)).toBeOnTheScreen();
+});
+
 test('an existing member opens the project', async () => {
   const { invitee, code } = await arrangeInvite();
   await joinProject(invitee.services, code);

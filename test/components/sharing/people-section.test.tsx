@@ -4,7 +4,7 @@ import { updateUser } from '@/services/api/accounts';
 import { fetchMembers } from '@/services/api/members';
 import { pressButton } from '@/test/support/interactions';
 import { createCollaborator, type Device } from '@/test/support/project-devices';
-import { createTestServices, renderApp } from '@/test/support/render-app';
+import { addAppServices, renderProjectDetail } from '@/test/support/render-project';
 import { createPremiumOwner, dropRoute } from '@/test/support/sharing-devices';
 
 async function arrangeMembers() {
@@ -14,8 +14,8 @@ async function arrangeMembers() {
   return { owner, editor };
 }
 
-function renderProject({ services, projectId }: Device) {
-  return renderApp(createTestServices(services), { name: 'ProjectDetail', params: { projectId } });
+function renderProject(device: Device) {
+  return renderProjectDetail(addAppServices(device));
 }
 
 async function fetchRoles({ services, projectId }: Device) {

@@ -19,15 +19,15 @@ import {
 } from '@/test/factories/configuration';
 import { pressButton } from '@/test/support/interactions';
 import { createOwner, type Device, forwardRequest } from '@/test/support/project-devices';
-import { createTestServices, renderApp } from '@/test/support/render-app';
+import { addAppServices, renderProjectDetail } from '@/test/support/render-project';
 import { createPremiumOwner, dropRoute, refuseRoute } from '@/test/support/sharing-devices';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const QR_CODE_LABEL = 'QR code for joining this project';
 
-async function pressShare({ services, projectId }: Device) {
-  await renderApp(createTestServices(services), { name: 'ProjectDetail', params: { projectId } });
+async function pressShare(device: Device) {
+  await renderProjectDetail(addAppServices(device));
   await pressButton('Share');
 }
 
@@ -130,6 +130,19 @@ test('requests the invite again after a failure', async () => {
   dropRoute(owner, /invites/);
   await pressShare(owner);
   await screen.findByText(/Can't reach Pinrow/);
+  owner.network.intercept = forwardRequest;
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText(QR_CODE_LABEL)).toBeOnTheScreen();
+});
+
+test('a retry shows the code although turning off failed in between', async () => {
+  const owner = await createPremiumOwner();
+  dropRoute(owner, /invites/);
+  await pressShare(owner);
+  await pressButton('Turn off all codes');
+  await screen.findByText('Your codes may still work');
   owner.network.intercept = forwardRequest;
 
   await pressButton('Try again');
