@@ -47,6 +47,7 @@ export function WidgetEditActions({ project, widget }: WidgetProps): ReactElemen
         onPress={() =>
           navigation.navigate('WidgetEditor', { projectId: project.id, widgetId: widget.id })
         }
+        className="-mx-2"
       />
       <View className="ml-auto flex-row">
         <IconButton
