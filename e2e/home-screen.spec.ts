@@ -8,6 +8,8 @@ test.use({ timezoneId: 'UTC' });
 /** Places the widget from Project Detail and closes the app, so that only the widget runs. */
 async function addToHomeScreen({ page, openHomeScreen }: Device, project: Project) {
   await page.goto(`/projects/${project.id}`);
+  // Closing the app during its first refresh would leave the project's lease held.
+  await expect(page.getByText(/rows · updated/)).toBeVisible();
   await page.getByRole('button', { name: /^Add to home/ }).click();
   const widget = (await openHomeScreen()).getByTestId('placed-widget');
   await expect(widget).toContainText('Buy milk');

@@ -12,6 +12,7 @@ async function renameProject(page: Page, name: string) {
   await page.getByRole('button', { name: 'Rename project' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
 async function fetchProject({ api }: Device, { id }: Project) {
@@ -20,7 +21,7 @@ async function fetchProject({ api }: Device, { id }: Project) {
 
 async function openProjectOffline(page: Page, { id }: Project) {
   await page.goto(`/projects/${id}`);
-  await expect(page.getByText('Sign in to source').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText('This is the last data saved on this phone')).toBeVisible();
 }

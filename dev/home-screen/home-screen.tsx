@@ -45,7 +45,15 @@ export function HomeScreen({ services, onOpenLink }: HomeScreenProps): ReactNode
     queryFn: () => readPlacements(services.fileStorage),
   });
 
-  useEffect(() => subscribeToRedraws(() => queryClient.invalidateQueries()), [queryClient]);
+  useEffect(
+    () =>
+      subscribeToRedraws(async () => {
+        // An invalidation does not restart a query's first read, which may predate the change.
+        await queryClient.cancelQueries();
+        await queryClient.invalidateQueries();
+      }),
+    [queryClient],
+  );
 
   useEffect(() => {
     const timer = setInterval(async () => {
