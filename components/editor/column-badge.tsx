@@ -30,7 +30,7 @@ export function ColumnBadge({ table, name }: ColumnBadgeProps): ReactElement {
       icon="error"
       label={t('columns.missing', { name })}
       numberOfLines={4}
-      className="py-1"
+      className="my-1.5 py-1"
     />
   );
 }
