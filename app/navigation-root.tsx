@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   type InitialState,
@@ -12,6 +11,7 @@ import { Linking } from 'react-native';
 import { LINKING } from '@/app/linking';
 import type { PendingLink } from '@/app/pending-link';
 import { SignedInNavigator, SignedOutNavigator } from '@/app/stack-navigators';
+import { SheetProvider } from '@/components/ui/sheet-layers';
 import { COLORS, type ColorScheme } from '@/constants/theme';
 import { useAccount } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
@@ -58,9 +58,7 @@ export function NavigationRoot({ pendingLink, initialState }: NavigationRootProp
       onReady={hideSplashScreen}
     >
       {/* Sheets render here, so their content can use every provider above. */}
-      <BottomSheetModalProvider>
-        {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
-      </BottomSheetModalProvider>
+      <SheetProvider>{isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}</SheetProvider>
     </NavigationContainer>
   );
 }

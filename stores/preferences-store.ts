@@ -4,9 +4,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { LANGUAGES, type LanguagePreference } from '@/locales/languages';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-export type Appearance = (typeof APPEARANCES)[number];
+type Appearance = (typeof APPEARANCES)[number];
 
 interface Preferences {
   readonly appearance: Appearance;

@@ -1,24 +1,15 @@
 import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ClearSheetBackdrop, SheetBackdrop } from '@/components/ui/sheet-backdrop';
+import { SheetLayer } from '@/components/ui/sheet-layers';
 import { Text } from '@/components/ui/text';
 
 const TOP_MARGIN = 24;
@@ -103,9 +94,9 @@ function PresentedSheet({
       topInset={insets.top + TOP_MARGIN}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      containerComponent={SheetContainer}
+      containerComponent={SheetLayer}
       enableContentPanningGesture={!hasDraggableContent}
-      backdropComponent={hasClearBackdrop ? ClearBackdrop : SheetBackdrop}
+      backdropComponent={hasClearBackdrop ? ClearSheetBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // By default the sheet is one accessibility element, which hides its controls on iOS.
@@ -131,35 +122,6 @@ function PresentedSheet({
   );
 }
 
-/** VoiceOver ignores the siblings of a modal view, which here are the screens and other sheets. */
-function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View aria-modal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
-function SheetBackdrop(
-  props: BottomSheetBackdropProps & { readonly opacity?: number },
-): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('dismiss')}
-      accessibilityHint=""
-    />
-  );
-}
-
-// iOS sends no touches to a view whose opacity is below 0.01.
-function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <SheetBackdrop {...props} opacity={0.02} />;
-}
-
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={style} className="rounded-t-sheet border-t border-border bg-background" />;
 }
@@ -171,7 +133,3 @@ function SheetHandle(): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

@@ -11,7 +11,7 @@ export function Slider({ label, value, min, max, onChange }: RangeInputProps): R
   const { colors } = useTheme();
   return (
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       minimumValue={min}
       maximumValue={max}

@@ -8,5 +8,5 @@ import { useTheme } from '@/hooks/use-theme';
 export function Spinner({ color = 'primary' }: { readonly color?: ColorToken }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} />;
 }

@@ -21,7 +21,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -40,12 +40,14 @@ const VARIANTS = {
 const MAX_FONT_SCALE = 2;
 const MAX_LARGE_TITLE_FONT_SCALE = 1.3;
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;
   readonly color?: TextColor;
   readonly weight?: keyof typeof WEIGHT_CLASSES;
+  /** React Native's own Text ignores this prop. */
+  readonly 'aria-live'?: 'polite';
 }
 
 /** Size, colour and weight come from props; `className` is for layout and alignment. */
@@ -54,10 +56,12 @@ export function Text({
   color = 'text',
   weight = VARIANTS[variant].weight,
   className,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactElement {
   return (
     <NativeText
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={variant === 'largeTitle' ? MAX_LARGE_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       className={clsx(
         VARIANTS[variant].className,
