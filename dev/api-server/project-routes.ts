@@ -39,10 +39,17 @@ function createStoredProject(
     memberships: new Map([[owner, { role: 'owner', joinedAt: now }]]),
     invites: new Map(),
     images: new Map(),
+    deletedWidgetIds: [],
     revision: 1,
     updatedAt: now,
     snapshot: null,
   };
+}
+
+function listDeletedWidgetIds(project: StoredProject, savedWidgets: Schemas['Widget'][]): string[] {
+  const storedIds = project.configuration.widgets.map(({ id }) => id);
+  const savedIds = savedWidgets.map(({ id }) => id);
+  return [...project.deletedWidgetIds, ...storedIds].filter((id) => !savedIds.includes(id));
 }
 
 export const projectRoutes = new Hono<ApiEnv>()
@@ -61,7 +68,8 @@ export const projectRoutes = new Hono<ApiEnv>()
     const id = context.req.param('id');
     const configuration = await context.req.json<Schemas['ProjectConfiguration']>();
 
-    if (context.req.header('If-None-Match') === '*' && !store.projects.has(id)) {
+    const isNewId = !store.projects.has(id) && !store.deletedProjectIds.has(id);
+    if (context.req.header('If-None-Match') === '*' && isNewId) {
       const project = createStoredProject(id, account, configuration);
       store.projects.set(id, project);
       return sendProject(context, project, 201);
@@ -71,6 +79,7 @@ export const projectRoutes = new Hono<ApiEnv>()
     if (context.req.header('If-Match') !== formatEtag(project)) {
       throw new ApiException(412, 'revision_mismatch');
     }
+    project.deletedWidgetIds = listDeletedWidgetIds(project, configuration.widgets);
     project.configuration = configuration;
     project.revision += 1;
     project.updatedAt = new Date().toISOString();
@@ -79,6 +88,7 @@ export const projectRoutes = new Hono<ApiEnv>()
   .delete('/projects/:id', (context) => {
     const project = requireProject(context.var, context.req.param('id'), ['owner']);
     context.var.store.projects.delete(project.id);
+    context.var.store.deletedProjectIds.add(project.id);
     return context.body(null, 204);
   })
   .post('/projects/:id/snapshot', async (context) => {

@@ -22,6 +22,7 @@ export interface StoredProject {
   readonly invites: Map<string, Schemas['Invite']>;
   readonly images: Map<string, string>;
   configuration: Schemas['ProjectConfiguration'];
+  deletedWidgetIds: string[];
   revision: number;
   updatedAt: string;
   snapshot: Schemas['SharedSnapshot'] | null;
@@ -31,6 +32,7 @@ export interface Store {
   readonly accountsByEmail: Map<string, Account>;
   readonly accountsByToken: Map<string, Account>;
   readonly projects: Map<string, StoredProject>;
+  readonly deletedProjectIds: Set<string>;
   readonly revokedCodes: Set<string>;
 }
 
@@ -52,6 +54,7 @@ export function createStore(): Store {
     accountsByEmail: new Map(),
     accountsByToken: new Map(),
     projects: new Map(),
+    deletedProjectIds: new Set(),
     revokedCodes: new Set(),
   };
 }
@@ -100,5 +103,6 @@ export function serializeProject(project: StoredProject, account: Account): Sche
     isShared: project.memberships.size > 1 || project.invites.size > 0,
     memberCount: project.memberships.size,
     limits: serializeUser(project.owner).limits,
+    deletedWidgetIds: project.deletedWidgetIds,
   };
 }

@@ -129,6 +129,34 @@ def test_update_cannot_recreate_deleted_project(owner, project_path):
     assert get_error(response) == (404, "project_not_found")
 
 
+def test_repeated_create_cannot_recreate_deleted_project(owner):
+    project_id = owner.put_new_project(build_configuration()).json()["id"]
+    owner.delete(f"/projects/{project_id}")
+
+    response = owner.put_new_project(build_configuration(), project_id)
+
+    assert get_error(response) == (404, "project_not_found")
+    assert owner.get("/projects").json() == []
+
+
+def test_deleted_widget_id_is_reported_after_later_update(owner, project_path):
+    [widget] = owner.get(project_path).json()["widgets"]
+    owner.update_project(project_path, widgets=[])
+
+    owner.update_project(project_path, name="Renamed")
+
+    assert owner.get(project_path).json()["deletedWidgetIds"] == [widget["id"]]
+
+
+def test_restored_widget_id_is_not_reported_as_deleted(owner, project_path):
+    widgets = owner.get(project_path).json()["widgets"]
+    owner.update_project(project_path, widgets=[])
+
+    response = owner.update_project(project_path, widgets=widgets)
+
+    assert response.json()["deletedWidgetIds"] == []
+
+
 def test_delete_removes_project_for_collaborators(owner, viewer, project_path):
     owner.delete(project_path)
 

@@ -8,6 +8,8 @@ export type ProjectEdit =
       readonly widget: Widget;
       /** The version that the user started editing; null for a new widget. */
       readonly baseWidget: Widget | null;
+      /** The user chose to keep this widget after another device deleted it. */
+      readonly isRestoration?: boolean;
     }
   | { readonly type: 'deleteWidget'; readonly widgetId: string }
   | { readonly type: 'updateSettings'; readonly settings: Partial<ProjectSettings> };
@@ -28,6 +30,7 @@ export function getConfiguration(project: Project): ProjectConfiguration {
     isShared,
     memberCount,
     limits,
+    deletedWidgetIds,
     ...configuration
   } = project;
   return configuration;
@@ -76,7 +79,7 @@ export function mergeOperations(
   }
   if (earlier.type === 'saveWidget' && later.type === 'saveWidget') {
     const isSameWidget = earlier.widget.id === later.widget.id;
-    return isSameWidget ? { ...later, baseWidget: earlier.baseWidget } : null;
+    return isSameWidget ? { ...earlier, widget: later.widget } : null;
   }
   if (earlier.type === 'saveWidget' && later.type === 'deleteWidget') {
     return earlier.widget.id === later.widgetId ? later : null;

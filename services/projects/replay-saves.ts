@@ -98,7 +98,8 @@ export async function keepLocalVersion(
   if (operation.type !== 'saveWidget' || blocker?.reason !== 'conflict') {
     throw new Error(`The save with sequenceNumber ${save.sequenceNumber} has no conflict`);
   }
-  const rebasedOperation = { ...operation, baseWidget: blocker.serverWidget };
+  const baseWidget = blocker.serverWidget;
+  const rebasedOperation = { ...operation, baseWidget, isRestoration: baseWidget === null };
   await replayMutex.runExclusive(async () => {
     // A replay may have merged `save` with a later one since the screen read it.
     const saves = await readQueuedSaves(services, save.userId);

@@ -33,6 +33,12 @@ function findConflict(project: Project, edit: ProjectEdit): SaveBlocker | null {
   return isEqual(serverWidget, edit.baseWidget) ? null : { reason: 'conflict', serverWidget };
 }
 
+/** Whether `edit` adds a widget that the server has since stored and deleted. */
+function isDeletedAddition({ deletedWidgetIds = [] }: Project, edit: ProjectEdit): boolean {
+  const isAddition = edit.type === 'saveWidget' && edit.baseWidget === null && !edit.isRestoration;
+  return isAddition && deletedWidgetIds.includes(edit.widget.id);
+}
+
 async function sendEdit(
   services: PlatformServices,
   projectId: string,
@@ -46,7 +52,7 @@ async function sendEdit(
   const serverConfiguration = getConfiguration(entry.project);
   const configuration = applyEdit(serverConfiguration, edit);
   // An earlier attempt reached the server, and only its response was lost.
-  if (isEqual(configuration, serverConfiguration)) {
+  if (isEqual(configuration, serverConfiguration) || isDeletedAddition(entry.project, edit)) {
     return SAVED;
   }
   const blocker = findConflict(entry.project, edit);
@@ -74,8 +80,8 @@ async function sendCreation(
     const project = await createProject(services, projectId, configuration);
     await writeCachedProject(services, projectId, { status: 'available', project });
   } catch (error) {
-    // 412 means that the project exists, so an earlier attempt created it.
-    if (!hasStatus(error, 412)) {
+    // An earlier attempt created the project, which still exists (412) or has been deleted.
+    if (!hasStatus(error, 412) && !hasErrorCode(error, 'project_not_found')) {
       throw error;
     }
     await pullProject(services, projectId);

@@ -142,7 +142,17 @@ class ProjectRecord(Base):
     header_row_index: Mapped[int | None]
     updated_at: Mapped[datetime]
     revision: Mapped[int]
+    deleted_widget_ids: Mapped[list[str]] = mapped_column(JSONB, server_default="[]")
     # The values that clients received with this revision; see revisions.py.
     is_shared: Mapped[bool]
     is_owner_premium: Mapped[bool]
     member_count: Mapped[int]
+
+
+class DeletedProjectRecord(Base):
+    """Keeps a client that repeats a creation after a lost response from undoing a deletion."""
+
+    __tablename__ = "deleted_projects"
+
+    owner_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    project_id: Mapped[UUID] = mapped_column(primary_key=True)

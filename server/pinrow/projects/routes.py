@@ -69,4 +69,4 @@ def save_project(
 
 @router.delete("/projects/{id}", status_code=204)
 def delete_project(access: OwnerAccess, session: DatabaseSession) -> None:
-    session.delete(access.project)
+    service.delete_project(session, access.project)

@@ -143,3 +143,6 @@ class Project(ProjectConfiguration):
     is_shared: bool = Field(description="The project has another member or an open invite")
     member_count: int = Field(description="Includes the owner")
     limits: PlanLimits = Field(description="The limits of the owner's plan")
+    deleted_widget_ids: list[str] = Field(
+        default_factory=list, description="The most recently deleted widgets, oldest first"
+    )

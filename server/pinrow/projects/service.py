@@ -12,13 +12,14 @@ from pinrow.errors import ApiError, ErrorCode, PremiumRequiredError
 from pinrow.images.service import update_image_expiry
 from pinrow.projects.access import ProjectAccess, lock_project
 from pinrow.projects.enums import Role
-from pinrow.projects.models import ProjectRecord
+from pinrow.projects.models import DeletedProjectRecord, ProjectRecord
 from pinrow.projects.revisions import advance_revision, matches_etag
 from pinrow.projects.schemas import Project, ProjectConfiguration, ProjectSettings, Widget
 from pinrow.projects.widgets import load_widgets, replace_widgets
 from pinrow.sharing.models import MembershipRecord
 from pinrow.snapshots.service import delete_snapshot
 
+MAX_DELETED_WIDGET_ID_COUNT = 100
 SOURCE_ID_FIELDS = {"provider", "source_ref", "sheet_id"}
 OWNER_ONLY_FIELDS = SOURCE_ID_FIELDS | {"source_name", "sheet_name", "table_name"}
 SNAPSHOT_SOURCE_FIELDS = SOURCE_ID_FIELDS | {"header_row_index"}
@@ -60,6 +61,9 @@ def create_project(
     if project is None:
         revision = lock_project(session, user_id, project_id).project.revision
         raise ApiError(ErrorCode.REVISION_MISMATCH, f"Project exists at revision {revision}")
+    # This follows the insert, which waits for a concurrent deletion to commit.
+    if session.get(DeletedProjectRecord, (owner.id, project_id)) is not None:
+        raise ApiError(ErrorCode.PROJECT_NOT_FOUND, f"Project {project_id} was deleted")
 
     limits = get_plan_limits(owner.has_active_premium)
     project_count = session.scalars(
@@ -89,7 +93,7 @@ def update_project(
         if getattr(configuration, field_name) != getattr(stored, field_name)
     }
     if changed_fields & OWNER_ONLY_FIELDS:
-        # An editor could otherwise make the owner's phone upload another private file.
+        # The owner's device fetches and shares whichever source these fields name.
         access.require_role(Role.OWNER)
     removed_rules = collect_data_rules(stored.widgets) - collect_data_rules(configuration.widgets)
     if removed_rules or changed_fields & SNAPSHOT_SOURCE_FIELDS:
@@ -100,10 +104,23 @@ def update_project(
     for field_name in changed_fields:
         setattr(project, field_name, getattr(configuration, field_name))
     project.updated_at = datetime.now(UTC)
+    project.deleted_widget_ids = list_deleted_widget_ids(stored, configuration.widgets)
     replace_widgets(session, project.id, configuration.widgets)
     update_image_expiry(session, project.id)
     advance_revision(session, project)
     return serialize_project(access, configuration.widgets)
+
+
+def delete_project(session: Session, project: ProjectRecord) -> None:
+    session.add(DeletedProjectRecord(owner_id=project.owner_id, project_id=project.id))
+    session.delete(project)
+
+
+def list_deleted_widget_ids(stored: Project, saved_widgets: list[Widget]) -> list[str]:
+    saved_ids = {widget.id for widget in saved_widgets}
+    known_ids = stored.deleted_widget_ids + [widget.id for widget in stored.widgets]
+    deleted_ids = [widget_id for widget_id in known_ids if widget_id not in saved_ids]
+    return deleted_ids[-MAX_DELETED_WIDGET_ID_COUNT:]
 
 
 def collect_data_rules(widgets: list[Widget]) -> set[str]:
@@ -124,4 +141,5 @@ def serialize_project(access: ProjectAccess, widgets: list[Widget]) -> Project:
         is_shared=project.is_shared,
         member_count=project.member_count,
         limits=get_plan_limits(project.is_owner_premium),
+        deleted_widget_ids=project.deleted_widget_ids,
     )

@@ -1,6 +1,8 @@
 import { fetchProjects } from '@/services/api/projects';
+import { loadProject } from '@/services/projects/load-projects';
 import { getConfiguration } from '@/services/projects/project-operations';
-import { createProject } from '@/test/factories/configuration';
+import { keepLocalVersion } from '@/services/projects/replay-saves';
+import { createProject, createWidget } from '@/test/factories/configuration';
 import {
   createCollaborator,
   createDevice,
@@ -150,6 +152,54 @@ test('a queued edit does not recreate a project that its owner deleted', async (
   await editor.replayQueue();
 
   expect(await fetchProjects(editor.services)).toEqual([]);
+});
+
+describe('a deletion between a lost response and its replay', () => {
+  async function replayWithLostResponse(device: Device) {
+    device.network.intercept = dropWriteResponse;
+    await expect(device.replayQueue()).rejects.toThrow();
+    device.network.intercept = forwardRequest;
+  }
+
+  test('is not undone for a new project', async () => {
+    const device = await createDevice();
+    const configuration = getConfiguration(createProject());
+    await device.enqueue({ type: 'createProject', configuration });
+    await replayWithLostResponse(device);
+    await device.client.delete(`/projects/${device.projectId}`);
+
+    await device.replayQueue();
+
+    expect(await loadProject(device.services, device.projectId)).toEqual({ status: 'removed' });
+  });
+
+  test('is not undone for a new widget', async () => {
+    const owner = await createOwner();
+    const editor = await createCollaborator(owner, 'editor');
+    const widget = createWidget({ name: 'Third' });
+    await editor.enqueue({ type: 'saveWidget', widget, baseWidget: null });
+    await replayWithLostResponse(editor);
+    await owner.enqueue({ type: 'deleteWidget', widgetId: widget.id });
+    await owner.replayQueue();
+
+    await editor.replayQueue();
+
+    expect(await owner.fetchWidgetNames()).toEqual(['First', 'Second']);
+  });
+});
+
+test('keeping the local version of a deleted widget restores it', async () => {
+  const owner = await createOwner();
+  const editor = await createCollaborator(owner, 'editor');
+  await editor.renameWidget(owner.widgets[1], 'Renamed');
+  await owner.enqueue({ type: 'deleteWidget', widgetId: owner.widgets[1].id });
+  await owner.replayQueue();
+  await editor.replayQueue();
+
+  await keepLocalVersion(editor.services, (await editor.readQueue())[0]);
+  await editor.replayQueue();
+
+  expect(await owner.fetchWidgetNames()).toEqual(['First', 'Renamed']);
 });
 
 test('leaving a project keeps it for its owner', async () => {
