@@ -5,11 +5,13 @@ import { readAccount } from '@/services/account/session';
 import { loadProjects } from '@/services/projects/load-projects';
 import { createAirtableApi } from '@/services/sources/airtable/airtable-api';
 import { runWithFields } from '@/services/sources/airtable/airtable-schema';
+import { deduplicateFileCreation } from '@/services/sources/template-attempts';
 import { readImageMetadata, readUsedImageKeys } from '@/services/storage/cached-images';
 import { isRedrawRequested, readExtensionSettings } from '@/services/storage/extension-files';
 import { readPendingBackground } from '@/services/storage/pending-backgrounds';
 import { readSnapshotUpload } from '@/services/storage/snapshot-uploads';
 import { readFullSnapshot } from '@/services/storage/snapshots';
+import { acquireIdempotencyKey } from '@/services/storage/template-creations';
 import { readWidgetLanguage } from '@/services/storage/widget-language';
 import { sendCellWrites } from '@/services/sync/send-cell-writes';
 import { startRun } from '@/services/sync/sync-run';
@@ -21,6 +23,7 @@ import {
   createView,
   createWidget,
 } from '@/test/factories/configuration';
+import { createTemplate } from '@/test/factories/template';
 import { createFakeClock, createFakePlatformServices } from '@/test/fakes/platform-services';
 import { createFakeSourceProvider } from '@/test/fakes/source-provider';
 import { applyPlacementRequest, readPlacedWidget } from '@/widgets/android/placements';
@@ -29,6 +32,7 @@ import { applyPlacementRequest, readPlacedWidget } from '@/widgets/android/place
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures/stored-formats/v1');
 const STORED_AT = Date.parse('2027-01-09T09:41:00Z');
 const IMAGE_KEY = '0a1b2c3d4e5f-128';
+const IDEMPOTENCY_KEY = '55555555-5555-4555-8555-555555555555';
 const WIDGET = createWidget({ id: '22222222-2222-4222-8222-222222222222' });
 const PROJECT = createProject({ id: '11111111-1111-4111-8111-111111111111', widgets: [WIDGET] });
 
@@ -130,6 +134,23 @@ test('opens version 1 of the widget language', async () => {
 
 test('opens version 1 of a redraw request', async () => {
   expect(await isRedrawRequested(await createServicesWithFixtures())).toBe(true);
+});
+
+test('opens version 1 of a template key', async () => {
+  const services = await createServicesWithFixtures();
+  const target = { provider: 'gsheets', templateKey: 'toDoList' } as const;
+
+  expect(await acquireIdempotencyKey(services, target, () => 'new-key')).toBe(IDEMPOTENCY_KEY);
+});
+
+test('opens version 1 of an unconfirmed template attempt', async () => {
+  const api = { findFile: async () => null, createFile: async () => 'second-file' };
+  const createFile = deduplicateFileCreation(await createServicesWithFixtures(), api);
+  const { table } = createTemplate('toDoList');
+
+  const creation = createFile({ table, parentRef: null, idempotencyKey: IDEMPOTENCY_KEY });
+
+  await expect(creation).rejects.toMatchObject({ code: 'unconfirmed' });
 });
 
 test('sends version 1 of a pending toggle', async () => {
