@@ -4,12 +4,14 @@ const prettierConfig = require('eslint-config-prettier');
 
 // A layer imports only from the layers after it.
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'engine'];
-const PRODUCTION_PATHS = ['index.ts', ...LAYERS, 'widgets', 'config', 'constants', 'locales'];
+const REACT_LAYERS = ['app', 'components', 'hooks', 'stores'];
+const SHARED_PATHS = ['config', 'constants', 'locales', 'types'];
+const PRODUCTION_PATHS = ['index.ts', ...LAYERS, ...SHARED_PATHS, 'widgets', 'plugins'];
 const REACT_AND_NATIVE_MODULES = ['react*', '@react-native*', 'expo*', '@expo*', '@bacons/*'];
 
 const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
-  { target: 'widgets', from: ['app', 'components', 'hooks', 'stores'] },
+  { target: ['widgets', ...SHARED_PATHS], from: REACT_LAYERS },
   { target: LAYERS.slice(1), from: 'widgets' },
   { target: PRODUCTION_PATHS, from: ['dev', 'test', 'e2e', 'benchmarks', 'scripts'] },
 ];
@@ -57,7 +59,12 @@ module.exports = defineConfig([
     // This code also runs in the iOS extension, which has no React and no native modules.
     files: ['services/**', 'widgets/ios/**'],
     ignores: ['services/device/**', 'services/app-services.ts'],
-    rules: { 'no-restricted-imports': ['error', { patterns: REACT_AND_NATIVE_MODULES }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...REACT_AND_NATIVE_MODULES, '@/services/device/*'] },
+      ],
+    },
   },
   {
     files: ['engine/**'],

@@ -6,7 +6,7 @@ const DEFAULT_DATABASE_URL = 'postgresql://localhost/pinrow';
 export class SetupError extends Error {}
 
 export function getDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 function runServerCommand(command: string[], databaseUrl: string, failureMessage: string): void {
