@@ -49,7 +49,7 @@ function buildConfiguration(sample: SampleProject, files: FileSummary[]): Projec
   };
 }
 
-/** Registers the test logins, and gives the owner the sample projects unless it has projects. */
+/** Registers the test logins, and gives the owner the sample projects unless it has them. */
 export async function registerLogins(apiUrl: string, providersUrl: string): Promise<void> {
   await registerLogin(apiUrl, TEST_LOGINS.free);
   const ownerApi = await registerLogin(apiUrl, TEST_LOGINS.owner);

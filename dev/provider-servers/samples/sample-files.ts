@@ -134,11 +134,11 @@ function createPeopleSheet(): SheetInput {
     formats: { Email: { type: 'email' }, Phone: { type: 'phone' }, Group: SELECT },
     rows: [
       ['Name', 'Birthday', 'Phone', 'Email', 'Group'],
-      ['Maya', getDay(0, 34), '+44 7700 900101', 'maya@example.com', 'Friends'],
-      ['Tom', getDay(2, 41), '+44 7700 900102', 'tom@example.com', 'Family'],
-      ['Priya', getDay(9, 29), '+44 7700 900103', 'priya@example.com', 'Work'],
+      ['Best friend', getDay(0, 34), '+44 7700 900101', 'friend@example.com', 'Friends'],
+      ['Brother', getDay(2, 41), '+44 7700 900102', 'brother@example.com', 'Family'],
+      ['Colleague', getDay(9, 29), '+44 7700 900103', 'colleague@example.com', 'Work'],
       ['Grandma', getDay(23, 82), '+44 7700 900104', 'grandma@example.com', 'Family'],
-      ['Luis', getDay(71, 37), '+44 7700 900105', 'luis@example.com', 'Friends'],
+      ['Neighbour', getDay(71, 37), '+44 7700 900105', 'neighbour@example.com', 'Friends'],
     ],
   };
 }
