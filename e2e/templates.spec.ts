@@ -89,7 +89,7 @@ test.describe('Stock Portfolio', () => {
     await expect(widget.getByText('-£703.50')).toHaveCSS('color', RED);
   });
 
-  test('the total admits a missing price', async ({ device }) => {
+  test('the total reports a missing price', async ({ device }) => {
     const project = await createTemplateProject(device, 'stockPortfolio');
     const { sourceRef, sheetId } = project;
     await providers.setCell({ sourceRef, sheetId, rowIndex: 2, columnIndex: 3, cell: null });

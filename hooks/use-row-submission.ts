@@ -10,7 +10,7 @@ import { hasSourceErrorCode } from '@/services/sources/source-error';
 
 export type ArrivalStatus = 'checking' | 'found' | 'missing' | 'unknown';
 
-export interface RowSubmission {
+interface RowSubmission {
   readonly submitRow: (cells: readonly NewCell[], onSuccess: () => void) => void;
   readonly isPending: boolean;
   /** Why the latest attempt certainly added no row. */

@@ -16,7 +16,7 @@ import { type Snapshot, writeFullSnapshot } from '@/services/storage/snapshots';
 import { getSourceLocation } from '@/services/storage/source-location';
 import { fetchSnapshot } from '@/services/sync/fetch-snapshot';
 
-export interface SourceTable {
+interface SourceTable {
   readonly query: UseQueryResult<Snapshot>;
   readonly fetchedRowCount: number;
   /** Leaves the query idle and without data. Unmounting and a change of location also cancel. */

@@ -1,4 +1,4 @@
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 export const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
 
@@ -27,7 +27,7 @@ export function resolveLanguage(preference: string | null, deviceLocale: string)
 }
 
 // Intl ignores a region that it has no data for in a language (fr-US), and its hour cycle with it.
-const getHourCycleExtension = memoize((locale: string): string => {
+const getHourCycleExtension = memoizeByKey((locale: string): string => {
   const { hourCycle } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
   return hourCycle ? `-u-hc-${hourCycle}` : '';
 });

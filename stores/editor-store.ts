@@ -18,7 +18,7 @@ import { isSameLocation } from '@/services/storage/source-location';
 
 export type SheetSettings = Pick<ProjectSettings, 'sheetId' | 'sheetName' | 'headerRowIndex'>;
 
-export interface EditorDraft {
+interface EditorDraft {
   readonly widget: Widget;
   /** The saved version that the edit began from; null for a new widget. */
   readonly baseWidget: Widget | null;

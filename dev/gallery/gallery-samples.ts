@@ -10,7 +10,7 @@ import type { SceneEnvironment, SceneInput } from '@/engine/scene/scene-input';
 import { INITIAL_WIDGET_STATE } from '@/engine/scene/widget-state';
 import labels from '@/locales/en/widget.json';
 
-export interface GalleryScene {
+interface GalleryScene {
   readonly name: string;
   readonly scene: Scene;
 }

@@ -2,7 +2,7 @@ import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 
 import type { Provider } from '@/engine/configuration';
 
-export type IdKind = 'file' | 'sheet' | 'row' | 'column';
+type IdKind = 'file' | 'sheet' | 'row' | 'column';
 
 export function createHexString(length: number): string {
   return randomBytes(length).toString('hex').slice(0, length);

@@ -1,12 +1,12 @@
 import type { StoredCell } from '@/dev/provider-servers/store';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { evaluateFormula, parseFormula } from '@/engine/templates/template-formula';
 import { parseColumnLetters } from '@/services/sources/spreadsheet/a1-notation';
 
 const TEMPLATE_FORMULA_PATTERN = /^=IF\(COUNT\([^)]*\)=\d+[,;](.+)[,;]NA\(\)\)$/;
 const CELL_ADDRESS_PATTERN = /(?<!:)\b([A-Z]{1,2})\d+\b(?!:)/g;
 
-const getNumberFormatter = memoize(
+const getNumberFormatter = memoizeByKey(
   (digitCount: number) =>
     new Intl.NumberFormat('en-GB', {
       minimumFractionDigits: digitCount,

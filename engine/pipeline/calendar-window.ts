@@ -2,7 +2,7 @@ import { getMonthRange, getWeekRange } from '@/engine/pipeline/date-ranges';
 import { groupRows } from '@/engine/pipeline/group-rows';
 import { allocateEvenly } from '@/engine/pipeline/row-quotas';
 import { getCalendarDay } from '@/engine/table/cell-values';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { Column, Row } from '@/engine/table/table';
 
 /** More than the largest widget lists as its next items. */
@@ -22,7 +22,7 @@ export function selectCalendarWindow(
   if (rows.length <= rowLimit) {
     return { rows, rowOffset: 0 };
   }
-  const getDay = memoize(getCalendarDay);
+  const getDay = memoizeByKey(getCalendarDay);
   const days = rows.map((row) => getDay(row.cells[dateColumn.name]) ?? '');
   const countRowsBefore = (bound: string): number => {
     const index = days.findIndex((day) => day >= bound);

@@ -6,11 +6,11 @@ import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
 import type { CellValue, Column, Row, Table } from '@/engine/table/table';
 
 /** One point of a chart. Without a sort or a format rule to read them, `rows` is only the first. */
-export interface ChartGroup extends Group {
+interface ChartGroup extends Group {
   readonly summary: Summary;
 }
 
-export interface ChartGroups {
+interface ChartGroups {
   readonly groups: readonly ChartGroup[];
   readonly excludedTotalRowCount: number;
   readonly possibleTotalRowCount: number;

@@ -1,7 +1,7 @@
 import type { SortRule } from '@/engine/configuration';
 import { getTimestamp, isChecked } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { CellValue, Column, ColumnType, Row, Table } from '@/engine/table/table';
 
@@ -16,7 +16,7 @@ const RANK_SAMPLE_SIZE = 31;
 const keepOrder: RowComparator = () => 0;
 
 // Texts that differ only in letter case tie, so the next rule orders them.
-const getCollator = memoize(
+const getCollator = memoizeByKey(
   (locale: string) => new Intl.Collator(locale, { numeric: true, sensitivity: 'accent' }),
 );
 
@@ -39,7 +39,7 @@ function createValueComparator(type: ColumnType, sign: number, locale: string): 
   if (!getUncachedKey) {
     return compareAsText;
   }
-  const getKey = memoize(getUncachedKey);
+  const getKey = memoizeByKey(getUncachedKey);
   return (first, second) => {
     const firstKey = getKey(first);
     const secondKey = getKey(second);

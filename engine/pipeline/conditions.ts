@@ -5,7 +5,7 @@ import { addDays, getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import { foldText } from '@/engine/table/fold-text';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { parseDateText } from '@/engine/table/parse-date';
 import { parseNumberText } from '@/engine/table/parse-number';
 import type { CellValue, Column, Row } from '@/engine/table/table';
@@ -65,7 +65,7 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
   const number = parseNumberOperand(operand, locale);
   const day = getCalendarDay(parseDateText(operand, locale));
   const checkboxState = parseCheckboxText(operand);
-  const matchesText = memoize(
+  const matchesText = memoizeByKey(
     (value: string) => foldText(value) === text || (day !== null && getCalendarDay(value) === day),
   );
   return (row) => {

@@ -2,7 +2,7 @@ import type { Aggregation } from '@/engine/configuration';
 import { getMonthStart, getWeekStart } from '@/engine/table/calendar-days';
 import { getCalendarDay, getCell, getDisplayText } from '@/engine/table/cell-values';
 import { foldText } from '@/engine/table/fold-text';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 
 export interface Group {
@@ -43,7 +43,7 @@ export function getGroupKey(
 /** Returns the groups in order of first appearance. Dates group by day. */
 export function groupRows(rows: readonly Row[], column: Column): Group[] {
   const partitions = new Map<string | null, Row[]>();
-  const getPartition = memoize((value: CellValue) => {
+  const getPartition = memoizeByKey((value: CellValue) => {
     const key = getGroupKey(value, column, 'day');
     const partition = partitions.get(key) ?? [];
     partitions.set(key, partition);

@@ -9,12 +9,12 @@ import { selectFirstRows, sortGroups, sortRows } from '@/engine/pipeline/sort-ro
 import { getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { Column, Row, Table } from '@/engine/table/table';
 import { canGroup, isPagedLayout } from '@/engine/views/layout-features';
 
 /** The sorted rows that reach a layout. See `PipelineResult` for the fields. */
-export interface RowWindow {
+interface RowWindow {
   readonly rows: readonly Row[];
   readonly groups: readonly (Group & { readonly rowCount: number })[] | null;
   readonly rowOffset: number;
@@ -56,7 +56,7 @@ function selectCalendarRows(
   dateColumn: Column,
   { now, locale }: PipelineContext,
 ): Pick<RowWindow, 'rows' | 'rowOffset' | 'filteredRowCount'> {
-  const getDay = memoize(getCalendarDay);
+  const getDay = memoizeByKey(getCalendarDay);
   const datedRows = rows.filter((row) => getDay(row.cells[dateColumn.name]) !== null);
   const sorts = [{ column: dateColumn.name, dir: 'asc' as const }, ...view.sorts];
   const sortedRows = sortRows({ columns, rows: datedRows }, sorts, locale);

@@ -19,7 +19,7 @@ export const CHECKED_TEXT = 'checked';
 export type FieldKind =
   'text' | 'email' | 'phone' | 'url' | 'code' | 'number' | 'date' | 'checkbox' | 'select';
 
-export type FieldError = 'invalidNumber' | 'tooLong';
+type FieldError = 'invalidNumber' | 'tooLong';
 
 /** An input of the form. Every kind holds text; a date holds a calendar day. */
 export interface NewRowField {

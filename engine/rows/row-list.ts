@@ -3,7 +3,7 @@ import { formatGroupLabel } from '@/engine/scene/cell-format';
 import type { FormatContext } from '@/engine/scene/scene-input';
 import { getCell, getDisplayText } from '@/engine/table/cell-values';
 import { foldAccents } from '@/engine/table/fold-text';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 
 export interface GroupItem {
@@ -32,10 +32,10 @@ export type RowSearch = (rows: readonly FormattedRow[], query: string) => readon
 export function createRowSearch(columns: readonly Column[], context: FormatContext): RowSearch {
   const searchedColumns = columns.filter(({ type }) => type !== 'boolean' && type !== 'image');
   const dateColumns = columns.filter(({ type }) => type === 'date');
-  const formatDate = memoize((value: CellValue) =>
+  const formatDate = memoizeByKey((value: CellValue) =>
     value === null ? '' : formatGroupLabel({ value, label: '' }, context),
   );
-  const getSearchText = memoize((row: Row) => {
+  const getSearchText = memoizeByKey((row: Row) => {
     const texts = searchedColumns.map(({ name }) => getDisplayText(row, name));
     const dateTexts = dateColumns.map(({ name }) => formatDate(getCell(row, name)));
     return foldAccents([...texts, ...dateTexts].join('\n'));

@@ -23,7 +23,7 @@ export interface RowOutline {
   readonly speechSlot?: string;
 }
 
-export type RowTexts = Readonly<Record<'title' | 'subtitle' | 'value', string>>;
+type RowTexts = Readonly<Record<'title' | 'subtitle' | 'value', string>>;
 
 const MAX_SUBTITLE_COLUMN_COUNT = 3;
 

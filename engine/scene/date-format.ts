@@ -1,7 +1,7 @@
 import { fillLabel } from '@/engine/scene/labels';
 import type { FormatContext } from '@/engine/scene/scene-input';
 import { countDaysBetween, getLocalDay, splitDay } from '@/engine/table/calendar-days';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 const DATE_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
@@ -23,8 +23,8 @@ const NEAR_DAY_COUNT = 6;
 
 // Constructing a formatter costs far more than building a whole scene. A formatter keeps the time
 // zone of its construction, so these work in UTC and stay right when the device's zone changes.
-const getFormatters = memoize((locale: string) =>
-  memoize(
+const getFormatters = memoizeByKey((locale: string) =>
+  memoizeByKey(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   ),

@@ -31,7 +31,7 @@ export interface FooterStatus extends Omissions {
   readonly paging?: Paging;
 }
 
-export interface FooterFrames {
+interface FooterFrames {
   readonly bodyFrame: Frame;
   readonly statusFrame: Frame;
   readonly warningFrame: Frame | null;

@@ -4,7 +4,7 @@ import { clampNumber } from '@/engine/scene/frames';
 import { formatNumber, formatTotal, PERCENT_FORMAT } from '@/engine/scene/number-format';
 import { getCell, isEmptyCell } from '@/engine/table/cell-values';
 
-export interface GaugeReading {
+interface GaugeReading {
   readonly value: number;
   readonly max: number;
   /** From 0 to 1. */

@@ -33,7 +33,7 @@ interface HeaderContext {
   readonly size: Size;
 }
 
-export interface Header {
+interface Header {
   readonly nodes: readonly SceneNode[];
   /** The part of the content frame below the header. */
   readonly remainingFrame: Frame;

@@ -1,5 +1,5 @@
 import type { Aggregation } from '@/engine/configuration';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { Column, NumberFormat } from '@/engine/table/table';
 
 export const PERCENT_FORMAT: NumberFormat = {
@@ -27,9 +27,9 @@ const COMPACT_UNITS = [
 ];
 
 // Constructing a formatter costs far more than building a whole scene.
-const getFormatters = memoize((locale: string) =>
-  memoize((minDecimals: number) =>
-    memoize(
+const getFormatters = memoizeByKey((locale: string) =>
+  memoizeByKey((minDecimals: number) =>
+    memoizeByKey(
       (maxDecimals: number) =>
         new Intl.NumberFormat(locale, {
           minimumFractionDigits: Math.min(minDecimals, MAX_DECIMAL_COUNT),

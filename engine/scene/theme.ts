@@ -12,7 +12,7 @@ import {
 } from '@/engine/scene/colors';
 import { isCompact } from '@/engine/scene/frames';
 import type { SceneEnvironment } from '@/engine/scene/scene-input';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 /** A view's style, resolved for one colour scheme and system text size. */
 export interface Theme extends Pick<Style, 'fontFamily' | 'fontSize' | 'align' | 'lineLimit'> {
@@ -54,7 +54,7 @@ function assembleTheme(
     fontSize: style.fontSize * (environment.fontScale ?? 1) * sizeScale,
     align: style.align,
     lineLimit: style.lineLimit,
-    getReadableColor: memoize((color: string) => ensureContrast(color, backdrop)),
+    getReadableColor: memoizeByKey((color: string) => ensureContrast(color, backdrop)),
   };
 }
 
@@ -79,7 +79,7 @@ export function createImageTheme(style: Style, environment: SceneEnvironment): T
   };
   return {
     ...assembleTheme(style, environment, colors, backdrop),
-    getReadableColor: memoize((color: string) =>
+    getReadableColor: memoizeByKey((color: string) =>
       ensureContrast(color, backdrop, MIN_IMAGE_RULE_CONTRAST),
     ),
   };

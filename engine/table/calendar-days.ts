@@ -17,7 +17,7 @@ export function formatDay(year: number, month: number, dayOfMonth: number): stri
 }
 
 /** `month` is 1 to 12. */
-export function getMonthDayCount(year: number, month: number): number {
+function getMonthDayCount(year: number, month: number): number {
   return new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 

@@ -9,7 +9,7 @@ import type { Grid, GridCell, GridOptions, GridRow } from '@/engine/table/grid';
 import { hashRow, isRepeatedRowId } from '@/engine/table/row-ids';
 import { createSheetReader, type SheetColumn } from '@/engine/table/sheet-reader';
 
-export interface LocatedCell {
+interface LocatedCell {
   readonly status: 'found';
   /** Zero-based, in the sheet. */
   readonly rowIndex: number;
@@ -18,10 +18,10 @@ export interface LocatedCell {
   readonly vocabulary: CheckboxVocabulary;
 }
 
-export type CellLocation =
+type CellLocation =
   LocatedCell | { readonly status: 'rowMissing' | 'rowAmbiguous' | 'columnMissing' };
 
-export interface CellLocator {
+interface CellLocator {
   /** Pages arrive in order, blank rows included. */
   appendRows(rows: Grid): void;
   getResult(): CellLocation;

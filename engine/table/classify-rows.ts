@@ -4,9 +4,9 @@ import { getContentCells, hasContent } from '@/engine/table/grid-cells';
 import { getTotalEvidence, isAmountCell, isLabelCell } from '@/engine/table/total-rows';
 
 /** An `unused` row holds only formulas that were filled down beyond the data. */
-export type RowKind = 'data' | 'total' | 'possibleTotal' | 'unused';
+type RowKind = 'data' | 'total' | 'possibleTotal' | 'unused';
 
-export interface RowClassifier {
+interface RowClassifier {
   /** Takes the non-blank rows below the header, in order. */
   classifyRow(row: GridRow): RowKind;
   /** Tests whether a sheet of amounts alone ends with their sum, which no label can confirm. */

@@ -17,9 +17,9 @@ interface ColumnSum {
 }
 
 /** `near` is a row of which only some amounts are sums, or whose sums may be out of date. */
-export type SumMatch = 'equal' | 'near' | 'none';
+type SumMatch = 'equal' | 'near' | 'none';
 
-export interface ColumnSums {
+interface ColumnSums {
   addRow(row: GridRow): void;
   endSection(): void;
   /** Compares the amounts of `row` with the sums of the rows added so far. */

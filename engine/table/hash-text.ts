@@ -1,5 +1,5 @@
 /** Two 32-bit lanes that hold the sum of the hashes added so far. */
-export interface HashSum {
+interface HashSum {
   low: number;
   high: number;
 }

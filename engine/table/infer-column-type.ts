@@ -1,5 +1,5 @@
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { ColumnType } from '@/engine/table/table';
 import { getTextType, isPlaceholder } from '@/engine/table/text-types';
@@ -18,7 +18,7 @@ function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (Co
   const texts = rowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
   // One postcode with a leading zero shows that the other digit strings are codes too.
   const hasCodes = texts.some((text) => LEADING_ZERO_CODE.test(text));
-  const classifyText = memoize((text: string) => {
+  const classifyText = memoizeByKey((text: string) => {
     if (isPlaceholder(text) || DATE_OR_VERSION.test(text)) {
       return null;
     }

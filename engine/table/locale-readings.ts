@@ -1,17 +1,19 @@
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import type { AssumedReading } from '@/engine/table/table';
 
 export type DecimalReading = Extract<AssumedReading, 'decimalPoint' | 'decimalComma'>;
 export type DateOrder = Extract<AssumedReading, 'dayFirst' | 'monthFirst'>;
 
 /** Returns both readings, the locale's own first. */
-export const getDecimalReadings = memoize((locale: string): [DecimalReading, DecimalReading] => {
-  const usesComma = new Intl.NumberFormat(locale).format(1.5).includes(',');
-  return usesComma ? ['decimalComma', 'decimalPoint'] : ['decimalPoint', 'decimalComma'];
-});
+export const getDecimalReadings = memoizeByKey(
+  (locale: string): [DecimalReading, DecimalReading] => {
+    const usesComma = new Intl.NumberFormat(locale).format(1.5).includes(',');
+    return usesComma ? ['decimalComma', 'decimalPoint'] : ['decimalPoint', 'decimalComma'];
+  },
+);
 
 /** Returns both orders, the locale's own first. */
-export const getDateOrders = memoize((locale: string): [DateOrder, DateOrder] => {
+export const getDateOrders = memoizeByKey((locale: string): [DateOrder, DateOrder] => {
   const format = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'numeric' });
   const november22 = format.format(new Date(2000, 10, 22, 12));
   const isMonthFirst = november22.indexOf('11') < november22.indexOf('22');

@@ -1,5 +1,5 @@
 /** Caches `compute` by its argument for the lifetime of the returned function. */
-export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+export function memoizeByKey<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
   const results = new Map<Key, Result>();
   return (key) => {
     let result = results.get(key);

@@ -8,18 +8,18 @@ import {
 import { createRowClassifier } from '@/engine/table/classify-rows';
 import type { Grid, GridCell, GridOptions, GridRow } from '@/engine/table/grid';
 import { getContentCells, hasContent } from '@/engine/table/grid-cells';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { createSheetReader } from '@/engine/table/sheet-reader';
 import { isTotalRow } from '@/engine/table/total-rows';
 
-export interface SheetLayoutColumn {
+interface SheetLayoutColumn {
   readonly name: string;
   /** Zero-based, in the sheet. */
   readonly columnIndex: number;
   readonly vocabulary: CheckboxVocabulary;
 }
 
-export interface SheetLayout {
+interface SheetLayout {
   readonly columns: readonly SheetLayoutColumn[];
   readonly headerRowIndex: number;
   /** The zero-based index after the last data row. */
@@ -28,7 +28,7 @@ export interface SheetLayout {
   readonly totalRowIndexes: readonly number[];
 }
 
-export interface SheetLayoutReader {
+interface SheetLayoutReader {
   /** Pages arrive in order, blank rows included. */
   appendRows(rows: Grid): void;
   getResult(): SheetLayout;
@@ -46,7 +46,7 @@ function staysTotalAfterInsertion(totalRow: GridRow): boolean {
 
 /** Finds where a new row belongs in a sheet. */
 export function createSheetLayoutReader(options: GridOptions): SheetLayoutReader {
-  const getColumnSample = memoize<number, VocabularySample>(createVocabularySample);
+  const getColumnSample = memoizeByKey<number, VocabularySample>(createVocabularySample);
   let lastDataRowIndex = -1;
   const totalRowIndexes: number[] = [];
   const { classifyRow } = createRowClassifier(options.locale);

@@ -25,9 +25,9 @@ export interface SheetColumn extends HashedColumn {
 }
 
 /** `columns` includes every column in which `row` has a filled cell. */
-export type RowVisitor = (row: GridRow, rowIndex: number, columns: readonly SheetColumn[]) => void;
+type RowVisitor = (row: GridRow, rowIndex: number, columns: readonly SheetColumn[]) => void;
 
-export interface SheetReader {
+interface SheetReader {
   /** Pages arrive in order, blank rows included. */
   appendRows(rows: Grid): void;
   /** Provisional while the header row is undecided. */

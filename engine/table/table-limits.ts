@@ -1,6 +1,6 @@
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
 
-export type TableLimit = 'rows' | 'columns';
+type TableLimit = 'rows' | 'columns';
 
 const MAX_COUNTS: Record<TableLimit, number> = { rows: MAX_ROW_COUNT, columns: MAX_COLUMN_COUNT };
 

@@ -25,7 +25,7 @@ const PERIOD_WORD = /^(?:q[1-4]|20\d\d|week|month|year)$/;
  * How clearly a label marks a total: `Subtotal`, `Total` beside other words, `Total January` and
  * `Total Recall`, in that order. All but the first need the sum of the rows above to confirm them.
  */
-export type TotalEvidence = 'conclusive' | 'strong' | 'moderate' | 'weak' | 'none';
+type TotalEvidence = 'conclusive' | 'strong' | 'moderate' | 'weak' | 'none';
 
 export function isAmountCell(cell: GridCell): boolean {
   const type = getGridCellType(cell);

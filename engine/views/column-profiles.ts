@@ -2,7 +2,7 @@ import type { RenderType } from '@/engine/configuration';
 import { getTextKey } from '@/engine/pipeline/group-rows';
 import { getCell, getImageUrl, MAX_RATING } from '@/engine/table/cell-values';
 import { findCurrencies } from '@/engine/table/currencies';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { CellValue, Column, ColumnType, Table } from '@/engine/table/table';
 import { type ColumnRole, hasRole } from '@/engine/views/column-roles';
@@ -78,7 +78,7 @@ function createProfile(column: Column, values: readonly CellValue[]): ColumnProf
     name,
     type,
     renderType: getRenderType(name, type, numbers),
-    hasRole: memoize((role) => hasRole(name, role)),
+    hasRole: memoizeByKey((role) => hasRole(name, role)),
     isEmpty: values.length === 0,
     hasRepeats: distinctCount < values.length,
     isCategory: type === 'text' && distinctCount > 1 && hasFewValues,

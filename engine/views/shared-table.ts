@@ -36,8 +36,8 @@ function removeUnusedOptions(column: Column, rows: readonly Row[]): Column {
 }
 
 /**
- * Returns what collaborators receive: the columns that the views use, and the rows that pass some
- * view's filters. Filters that depend on today's date are left to the collaborator's device.
+ * Returns what collaborators receive: `table` without unused columns, or rows that every view
+ * filters out. Filters that depend on today's date are left to the collaborator's device.
  */
 export function getSharedTable(
   table: Table,

@@ -5,7 +5,7 @@ import pytest
 from pinrow.app import create_api
 from tests.factories import build_configuration, build_image_upload, build_snapshot
 
-ROLES = ("anonymous", "stranger", "viewer", "editor", "owner")
+ROLES = ("anonymous", "non_member", "viewer", "editor", "owner")
 PUBLIC_ROUTES = {
     "GET /health": 200,
     "POST /auth/users": 422,

@@ -15,7 +15,7 @@ def test_current_revision_returns_304(owner, project_path, etag):
     assert owner.get(project_path, {"If-None-Match": etag}).status_code == 304
 
 
-def test_stranger_with_current_revision_gets_404(user, project_path):
+def test_non_member_with_current_revision_gets_404(user, project_path):
     assert user.get(project_path, {"If-None-Match": '"1"'}).status_code == 404
 
 

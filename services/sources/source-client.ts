@@ -42,7 +42,7 @@ export interface Failure {
   readonly retryAfterMs?: number;
 }
 
-export interface SourceApi {
+interface SourceApi {
   readonly provider: Provider;
   /** Sent with every request. */
   readonly headers?: Readonly<Record<string, string>>;
@@ -53,11 +53,11 @@ export interface SourceApi {
 /** Authorised requests to one provider. Every method rejects with a `SourceError`. */
 export interface SourceClient {
   /** Retries a transient failure with backoff. */
-  read<Body>(request: SourceRequest, limits?: RequestLimits): Promise<Body>;
+  sendRead<Body>(request: SourceRequest, limits?: RequestLimits): Promise<Body>;
   /** One attempt, for a write that the caller can safely repeat. */
-  write<Body>(request: SourceRequest, limits?: RequestLimits): Promise<Body>;
+  sendWrite<Body>(request: SourceRequest, limits?: RequestLimits): Promise<Body>;
   /** One attempt. Rejects with `unconfirmed` when the request may have taken effect. */
-  append<Body>(request: SourceRequest): Promise<Body>;
+  sendAppend<Body>(request: SourceRequest): Promise<Body>;
 }
 
 /** Whether the failed request may have taken effect. */
@@ -136,7 +136,7 @@ export function createSourceClient(platform: PlatformServices, api: SourceApi): 
     throw new SourceResponseError(failure.code, response);
   }
 
-  async function read<Body>(request: SourceRequest, limits: RequestLimits = {}): Promise<Body> {
+  async function sendRead<Body>(request: SourceRequest, limits: RequestLimits = {}): Promise<Body> {
     const windowEnd = clock.getNow().getTime() + RETRY_WINDOW_MS;
     const retryLimits = { deadline: Math.min(windowEnd, limits.deadline ?? Infinity) };
     for (const delayMs of RETRY_DELAYS_MS) {
@@ -152,7 +152,7 @@ export function createSourceClient(platform: PlatformServices, api: SourceApi): 
     return sendOnce<Body>(request, limits);
   }
 
-  async function append<Body>(request: SourceRequest): Promise<Body> {
+  async function sendAppend<Body>(request: SourceRequest): Promise<Body> {
     try {
       return await sendOnce<Body>(request);
     } catch (error) {
@@ -163,5 +163,5 @@ export function createSourceClient(platform: PlatformServices, api: SourceApi): 
     }
   }
 
-  return { read, write: sendOnce, append };
+  return { sendRead, sendWrite: sendOnce, sendAppend };
 }

@@ -2,7 +2,7 @@ import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/engine/table/table';
 import { SourceError } from '@/services/sources/source-error';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
 
-export interface TableSize {
+interface TableSize {
   readonly rowCount: number;
   readonly columnCount: number;
   /** The number of columns that `keepColumns` leaves. */

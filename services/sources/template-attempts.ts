@@ -8,7 +8,7 @@ import type { PlatformServices } from '@/services/widget-services';
 /** Neither Drive nor Notion states how long a new file takes to appear in its search results. */
 const MAX_SEARCH_INDEX_DELAY_MS = 5 * 60_000;
 
-export interface TemplateFileApi<File> {
+interface TemplateFileApi<File> {
   /** Searches for the file of an earlier request with the same `idempotencyKey`. */
   findFile(request: TemplateTableRequest): Promise<File | null>;
   createFile(request: TemplateTableRequest): Promise<File>;

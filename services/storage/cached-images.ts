@@ -6,7 +6,7 @@ import type { PlatformServices } from '@/services/widget-services';
 type ImageServices = Pick<PlatformServices, 'fileStorage' | 'imageCache'>;
 
 /** Accompanies each file of the image cache, so that drawing a widget decodes no image. */
-export interface ImageMetadata extends Size {
+interface ImageMetadata extends Size {
   /** Epoch milliseconds. */
   readonly savedAt: number;
 }

@@ -2,7 +2,7 @@ import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/sto
 import type { Endpoints, FileStorage, PlatformServices } from '@/services/widget-services';
 
 /** What the iOS extension takes from the app, so that its script is the same in every build. */
-export interface ExtensionSettings {
+interface ExtensionSettings {
   readonly endpoints: Endpoints;
   readonly fontScale: number;
 }

@@ -2,7 +2,7 @@ import { type FileServices, listFilesWithPrefix } from '@/services/storage/proje
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
 
 /** A background image that the user picked and that the server does not have yet. */
-export interface PendingBackground {
+interface PendingBackground {
   /** A JPEG file. */
   readonly base64: string;
   /** Epoch milliseconds. */

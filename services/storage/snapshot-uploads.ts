@@ -2,7 +2,7 @@ import { type FileServices, getProjectFileName } from '@/services/storage/projec
 import { readStoredFile, type StoredFile, writeStoredFile } from '@/services/storage/stored-file';
 
 /** What the owner's device last uploaded for a shared project. */
-export interface SnapshotUpload {
+interface SnapshotUpload {
   readonly contentHash: string;
   /** The uploaded snapshot's `fetchedAt`. */
   readonly fetchedAt: number;

@@ -16,7 +16,7 @@ import { downloadImages, selectMissingImages } from '@/services/sync/widget-imag
 import { loadWidgetLocale } from '@/services/sync/widget-locale';
 import type { WidgetServices } from '@/services/widget-services';
 
-export interface WidgetActionOptions extends Pick<SyncOptions, 'mode' | 'maxCellCount'> {
+interface WidgetActionOptions extends Pick<SyncOptions, 'mode' | 'maxCellCount'> {
   /** Called once the action is stored, before any request, and again after its requests. */
   readonly redraw: () => Promise<void>;
 }

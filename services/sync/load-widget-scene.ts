@@ -15,7 +15,7 @@ import { listViewImages, loadImages } from '@/services/sync/widget-images';
 import { loadWidgetLocale } from '@/services/sync/widget-locale';
 import type { PlatformServices } from '@/services/widget-services';
 
-export interface SceneOptions {
+interface SceneOptions {
   readonly size: Size;
   readonly colorScheme: ColorScheme;
   /** Defaults to the time at which the files were read. */

@@ -13,7 +13,7 @@ import { coversWidgets } from '@/services/sync/snapshot-coverage';
 import type { PlatformServices } from '@/services/widget-services';
 
 /** The small files that a tap can change. */
-export interface WidgetActivity {
+interface WidgetActivity {
   readonly state: WidgetState;
   readonly writes: readonly CellWrite[];
   readonly status: RefreshStatus;
@@ -28,7 +28,7 @@ export interface WidgetContent {
   readonly fetchedAt: string | null;
 }
 
-export type WidgetData = WidgetActivity & WidgetContent;
+type WidgetData = WidgetActivity & WidgetContent;
 
 export async function loadWidgetActivity(
   services: PlatformServices,

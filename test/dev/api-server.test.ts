@@ -38,10 +38,10 @@ test('refuses a request without a session', async () => {
   expect(await response.json()).toMatchObject({ code: 'unauthenticated' });
 });
 
-test('hides a project from a stranger', async () => {
-  const requestAsStranger = await signUp('stranger@example.com');
+test('hides a project from a non-member', async () => {
+  const requestAsNonMember = await signUp('non-member@example.com');
 
-  const response = await requestAsStranger('GET', projectPath);
+  const response = await requestAsNonMember('GET', projectPath);
 
   expect(await response.json()).toMatchObject({ code: 'project_not_found' });
 });

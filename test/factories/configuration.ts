@@ -4,6 +4,7 @@ import {
   DEFAULT_VIEW,
   type FilterRule,
   type FormatRule,
+  type Layout,
   type Mapping,
   type Operator,
   type PlanLimits,
@@ -13,6 +14,22 @@ import {
   type View,
   type Widget,
 } from '@/engine/configuration';
+
+export const LAYOUTS: Layout[] = [
+  'grid',
+  'list',
+  'card',
+  'flipCard',
+  'chart',
+  'flow',
+  'table',
+  'form',
+  'kanban',
+  'gauge',
+  'calendar',
+  'photo',
+  'qrCode',
+];
 
 export const FREE_LIMITS: PlanLimits = {
   maxProjectCount: 1,

@@ -3,7 +3,7 @@ import { AppRegistry, NativeModules, PixelRatio } from 'react-native';
 import type { WidgetInfo, WidgetTaskHandlerProps } from 'react-native-android-widget';
 
 /** A node of the payload that the library's Java code receives. */
-export interface NativeNode {
+interface NativeNode {
   readonly type: string;
   readonly props: Readonly<Record<string, unknown>> & {
     readonly clickActionData?: { readonly uri?: string };

@@ -30,7 +30,7 @@ export function createFakeFileStorage(): FileStorage {
   };
 }
 
-export function createFakeSecureStorage(): SecureStorage {
+function createFakeSecureStorage(): SecureStorage {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
@@ -39,7 +39,7 @@ export function createFakeSecureStorage(): SecureStorage {
   };
 }
 
-export function createFakeImageCache(): ImageCache {
+function createFakeImageCache(): ImageCache {
   const keys = new Set<string>();
   return {
     saveImage: async (key, request) => {

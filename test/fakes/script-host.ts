@@ -1,7 +1,7 @@
 import type { FakePlatformServices } from '@/test/fakes/platform-services';
 import type { HostCalls, HostErrorCode } from '@/widgets/ios/call-host';
 
-export interface HostReply {
+interface HostReply {
   readonly errorCode: HostErrorCode | null;
   readonly resultJson: string;
   readonly body: string | null;

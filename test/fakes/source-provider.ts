@@ -19,9 +19,9 @@ const DEFAULT_TABLE: Table = {
   ],
 };
 
-export type FakeFailure = 401 | 'timeout' | SourceErrorCode;
+type FakeFailure = 401 | 'timeout' | SourceErrorCode;
 
-export interface FakeSourceProvider extends SourceProvider {
+interface FakeSourceProvider extends SourceProvider {
   getTable(): Table;
   setTable(table: Table): void;
   /** Every later request fails in this way, until it is called with null. */
@@ -56,7 +56,7 @@ export function createFakeSourceProvider(initialTable = DEFAULT_TABLE): FakeSour
   let table = initialTable;
   let failure: FakeFailure | null = null;
 
-  async function respond<Result>(getResult: () => Result): Promise<Result> {
+  async function handleRequest<Result>(getResult: () => Result): Promise<Result> {
     if (failure !== null) {
       throw new SourceError(getErrorCode(failure), `The fake provider fails with ${failure}`);
     }
@@ -67,13 +67,13 @@ export function createFakeSourceProvider(initialTable = DEFAULT_TABLE): FakeSour
     getTable: () => table,
     setTable: (nextTable) => void (table = nextTable),
     failWith: (nextFailure) => void (failure = nextFailure),
-    listFiles: () => respond(() => ({ files: [FAKE_FILE], nextCursor: null })),
-    getFileByLink: () => respond(() => FAKE_FILE),
-    listSheets: () => respond(() => [FAKE_SHEET]),
-    createTemplateTable: () => respond(() => ({ file: FAKE_FILE, sheet: FAKE_SHEET })),
+    listFiles: () => handleRequest(() => ({ files: [FAKE_FILE], nextCursor: null })),
+    getFileByLink: () => handleRequest(() => FAKE_FILE),
+    listSheets: () => handleRequest(() => [FAKE_SHEET]),
+    createTemplateTable: () => handleRequest(() => ({ file: FAKE_FILE, sheet: FAKE_SHEET })),
     getSourceUrl: async ({ sourceRef }) => `https://source.test/${sourceRef}`,
     fetchRows: (_location, options = {}) =>
-      respond(() => {
+      handleRequest(() => {
         const result = selectColumns(table, options.keepColumns);
         const size = {
           rowCount: table.rows.length,
@@ -85,7 +85,7 @@ export function createFakeSourceProvider(initialTable = DEFAULT_TABLE): FakeSour
         return result;
       }),
     updateCell: (_location, { rowId, column, value }) =>
-      respond(() => {
+      handleRequest(() => {
         if (!table.rows.some((row) => row.id === rowId)) {
           throw new SourceError('rowMissing', `No row has id ${rowId}`);
         }
@@ -95,7 +95,7 @@ export function createFakeSourceProvider(initialTable = DEFAULT_TABLE): FakeSour
         table = { ...table, rows };
       }),
     appendRow: (_location, newCells) =>
-      respond(() => {
+      handleRequest(() => {
         const getValue = (name: string) => newCells.find((cell) => cell.column === name)?.value;
         const cells = Object.fromEntries(
           table.columns.map(({ name }) => [name, getValue(name) ?? null]),

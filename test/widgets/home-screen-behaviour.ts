@@ -8,7 +8,7 @@ import {
 } from '@/test/support/widget-fixture';
 
 /** One platform's placed widget, as the system and the user operate it. */
-export interface WidgetDriver {
+interface WidgetDriver {
   /** The system's periodic update. */
   update(): Promise<void>;
   tap(accessibilityLabel: RegExp): Promise<void>;
@@ -181,7 +181,7 @@ export function testHomeScreenBehaviour(
     expect(driver.getText()).toContain('Buy milk');
   });
 
-  test('hands the system a light and a dark drawing at once', async () => {
+  test('renders the light and dark variants in one update', async () => {
     const { driver } = await arrangeWidget();
 
     expect(driver.getColors('light')).toEqual({ background: '#FFFFFF', text: '#14191C' });

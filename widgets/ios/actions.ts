@@ -5,7 +5,7 @@ import { handleWidgetAction } from '@/services/sync/handle-widget-action';
 import type { WidgetServices } from '@/services/widget-services';
 import { loadRefreshOptions, refreshMutex } from '@/widgets/ios/refresh-limits';
 
-export interface ActionRequest {
+interface ActionRequest {
   readonly widget: WidgetReference;
   readonly actionJson: string;
 }

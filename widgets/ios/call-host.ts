@@ -46,7 +46,7 @@ export type HostFunction = (
 /** The one global that WidgetScript.swift adds to the context. */
 declare const pinrowHost: HostFunction;
 
-export class HostError extends Error {
+class HostError extends Error {
   constructor(
     callName: string,
     readonly code: HostErrorCode,

@@ -19,7 +19,7 @@ const FORMULA_SYNTAX: FormulaSyntax = {
   referencePattern: /\{(.+?)\}/,
 };
 
-export interface RecordFormat {
+interface RecordFormat {
   columns: StoredColumn[];
   keyField: 'id' | 'name';
   origin: string;

@@ -30,14 +30,14 @@ const NUMBER_FORMATS: Partial<Record<StoredType, string>> = {
   percent: '0%',
 };
 
-export interface RangeBounds {
+interface RangeBounds {
   rowIndex: number;
   columnIndex: number;
   rowCount: number;
   columnCount: number;
 }
 
-export interface RangeUpdate {
+interface RangeUpdate {
   values?: CellValue[][];
   formulas?: CellValue[][];
   formulasR1C1?: CellValue[][];

@@ -70,30 +70,30 @@ export function createAirtableApi(platform: PlatformServices): AirtableApi {
   }
 
   return {
-    listBases: (offset) => client.read({ url: getUrl('meta', 'bases'), params: { offset } }),
+    listBases: (offset) => client.sendRead({ url: getUrl('meta', 'bases'), params: { offset } }),
 
     listTables: async (baseId, limits) => {
       const url = getUrl('meta', 'bases', baseId, 'tables');
-      const { tables } = await client.read<{ tables: TableSchema[] }>({ url }, limits);
+      const { tables } = await client.sendRead<{ tables: TableSchema[] }>({ url }, limits);
       return tables;
     },
 
     createTable: (baseId, data) =>
-      client.write({ method: 'POST', url: getUrl('meta', 'bases', baseId, 'tables'), data }),
+      client.sendWrite({ method: 'POST', url: getUrl('meta', 'bases', baseId, 'tables'), data }),
 
     updateDescription: ({ sourceRef, sheetId }, description) => {
       const url = getUrl('meta', 'bases', sourceRef, 'tables', sheetId);
-      return client.write({ method: 'PATCH', url, data: { description } });
+      return client.sendWrite({ method: 'PATCH', url, data: { description } });
     },
 
     createField: ({ sourceRef, sheetId }, data) => {
       const url = getUrl('meta', 'bases', sourceRef, 'tables', sheetId, 'fields');
-      return client.write({ method: 'POST', url, data });
+      return client.sendWrite({ method: 'POST', url, data });
     },
 
     listRecords: ({ sourceRef, sheetId }, query, limits) => {
       const url = getUrl(sourceRef, sheetId, 'listRecords');
-      return client.read(
+      return client.sendRead(
         { method: 'POST', url, data: { ...query, returnFieldsByFieldId: true } },
         limits,
       );
@@ -101,13 +101,13 @@ export function createAirtableApi(platform: PlatformServices): AirtableApi {
 
     createRecords: async ({ sourceRef, sheetId }, records) => {
       const data = { records: records.map((fields) => ({ fields })) };
-      await client.append({ method: 'POST', url: getUrl(sourceRef, sheetId), data });
+      await client.sendAppend({ method: 'POST', url: getUrl(sourceRef, sheetId), data });
     },
 
     // The batch form names a missing record; the single-record form answers as for no access.
     updateRecord: async ({ sourceRef, sheetId }, record, limits) => {
       const data = { records: [record] };
-      await client.write({ method: 'PATCH', url: getUrl(sourceRef, sheetId), data }, limits);
+      await client.sendWrite({ method: 'PATCH', url: getUrl(sourceRef, sheetId), data }, limits);
     },
   };
 }

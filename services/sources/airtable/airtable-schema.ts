@@ -18,7 +18,7 @@ interface CachedSchema {
   readonly fields: readonly FieldSchema[];
 }
 
-export interface SchemaRequest {
+interface SchemaRequest {
   readonly location: TableLocation;
   /** The columns that the operation uses. Undefined means every column, which bypasses the cache. */
   readonly columnNames: readonly string[] | undefined;

@@ -20,7 +20,7 @@ const TEXT_FORMAT = { cellFormat: 'string', timeZone: 'utc', userLocale: 'en-gb'
 /** A linked record's name is quoted as in CSV when it holds a comma or a quotation mark. */
 const QUOTED_NAME = /"((?:[^"]|"")*)"/g;
 
-export interface RowsRequest {
+interface RowsRequest {
   readonly location: TableLocation;
   readonly options: FetchRowsOptions;
   readonly locale: string;

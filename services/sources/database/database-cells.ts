@@ -1,7 +1,7 @@
 import { createNumberFormatter } from '@/engine/scene/number-format';
 import type { GridCell } from '@/engine/table/grid';
 import { getGridCellText, isFilledCell } from '@/engine/table/grid-cells';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 /** Fewer digits than a double holds, so that 0.1 + 0.2 displays as 0.3. */
 const SIGNIFICANT_DIGIT_COUNT = 14;
@@ -40,7 +40,7 @@ export function createNumberReader(style: NumberStyle | undefined, locale: strin
   }
   const { symbol: prefix = '', isPercent = false, decimalCount } = style;
   const suffix = isPercent ? '%' : '';
-  const getFormatter = memoize((count: number) =>
+  const getFormatter = memoizeByKey((count: number) =>
     createNumberFormatter({ prefix, suffix, decimalCount: count, isPercent }, locale),
   );
   return (value) => {

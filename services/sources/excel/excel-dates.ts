@@ -1,4 +1,4 @@
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 import { convertSerialToIso } from '@/services/sources/spreadsheet/serial-date';
 
 /** A workbook in the 1904 date system has serials that are lower by this many days. */
@@ -36,7 +36,7 @@ export type DateReader = (serial: number, numberFormat: string, text: string) =>
 
 /** One reader serves one worksheet, because it remembers the workbook's date system. */
 export function createDateReader(): DateReader {
-  const isCachedDateFormat = memoize(isDateFormat);
+  const isCachedDateFormat = memoizeByKey(isDateFormat);
   let serialOffset: number | null = null;
 
   return (serial, numberFormat, text) => {

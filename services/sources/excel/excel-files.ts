@@ -45,7 +45,7 @@ export function readDriveItem(item: DriveItem): SourceFile {
 }
 
 async function fetchWorkbookPage(api: GraphApi, url: string): Promise<FilePage> {
-  const page = await api.client.read<Collection<DriveItem>>({ url });
+  const page = await api.client.sendRead<Collection<DriveItem>>({ url });
   const files = page.value.filter(isWorkbook).map(readDriveItem);
   const nextCursor = page['@odata.nextLink'] ?? null;
   // Directories and other documents can fill a whole page.
@@ -84,7 +84,7 @@ export async function getExcelFileByLink(api: GraphApi, link: string): Promise<S
     // Redeeming the link lets later requests reach the file by its id.
     headers: { Prefer: 'redeemSharingLink' },
   };
-  const item = await api.client.read<DriveItem>(request).catch((error: unknown) => {
+  const item = await api.client.sendRead<DriveItem>(request).catch((error: unknown) => {
     const isInvalidLink = error instanceof SourceResponseError && error.status === 400;
     throw isInvalidLink ? new SourceError('notFound', 'link is not a sharing link') : error;
   });
@@ -95,7 +95,7 @@ export async function getExcelFileByLink(api: GraphApi, link: string): Promise<S
 }
 
 export async function listExcelSheets(api: GraphApi, sourceRef: string): Promise<SourceSheet[]> {
-  const sheets = await api.client.read<
+  const sheets = await api.client.sendRead<
     Collection<{ id: string; name: string; visibility: string }>
   >({
     url: `${getItemUrl(api, sourceRef)}/workbook/worksheets`,
@@ -108,5 +108,5 @@ export async function listExcelSheets(api: GraphApi, sourceRef: string): Promise
 
 export async function fetchWorkbookUrl(api: GraphApi, sourceRef: string): Promise<string> {
   const request = { url: getItemUrl(api, sourceRef), params: { $select: 'webUrl' } };
-  return (await api.client.read<{ webUrl: string }>(request)).webUrl;
+  return (await api.client.sendRead<{ webUrl: string }>(request)).webUrl;
 }

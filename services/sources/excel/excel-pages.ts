@@ -89,7 +89,7 @@ export async function readExcelPages(
     url: `${getWorksheetUrl(api, location)}/usedRange(valuesOnly=true)`,
     params: { $select: 'rowIndex,columnIndex,rowCount,columnCount' },
   };
-  const bounds = await api.client.read<RangeBounds>(boundsRequest, limits);
+  const bounds = await api.client.sendRead<RangeBounds>(boundsRequest, limits);
   assertReadable(bounds);
 
   // Pages start at column A, so that a cell's index in its row is its column in the sheet.
@@ -108,7 +108,7 @@ export async function readExcelPages(
     const address = `${getCellAddress(startIndex, 0)}:${getCellAddress(lastRowIndex, columnCount - 1)}`;
     const params = { $select: 'values,valueTypes,text,numberFormat,formulas' };
     const url = getRangeUrl(api, location, address);
-    const range = await api.client.read<RangeCells>({ url, params }, limits);
+    const range = await api.client.sendRead<RangeCells>({ url, params }, limits);
     const rows = range.values.map((_, pageRowIndex) =>
       readRow(range, { pageRowIndex, sheetRowIndex: startIndex + pageRowIndex }, readDate),
     );

@@ -25,7 +25,7 @@ async function uploadWorkbook(
   content: Uint8Array,
 ): Promise<SourceFile | null> {
   try {
-    const item = await api.client.write<DriveItem>({
+    const item = await api.client.sendWrite<DriveItem>({
       method: 'PUT',
       url: `${pathUrl}:/content`,
       params: { '@microsoft.graph.conflictBehavior': 'fail' },
@@ -47,9 +47,9 @@ async function findEarlierAttempt(
   pathUrl: string,
   markerName: string,
 ): Promise<SourceFile | null> {
-  const file = readDriveItem(await api.client.read<DriveItem>({ url: pathUrl }));
+  const file = readDriveItem(await api.client.sendRead<DriveItem>({ url: pathUrl }));
   try {
-    const names = await api.client.read<{ value: { name: string }[] }>({
+    const names = await api.client.sendRead<{ value: { name: string }[] }>({
       url: `${getItemUrl(api, file.sourceRef)}/workbook/names`,
       params: { $select: 'name' },
     });

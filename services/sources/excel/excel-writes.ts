@@ -26,5 +26,8 @@ export async function writeExcelCell(
   limits: RequestLimits,
 ): Promise<void> {
   const url = getRangeUrl(api, location, getCellAddress(cell.rowIndex, cell.columnIndex));
-  await api.client.write({ method: 'PATCH', url, data: { values: [[encodeValue(cell)]] } }, limits);
+  await api.client.sendWrite(
+    { method: 'PATCH', url, data: { values: [[encodeValue(cell)]] } },
+    limits,
+  );
 }

@@ -38,7 +38,7 @@ async function fetchRow(
   rowIndex: number,
   notation: 'formulas' | 'formulasR1C1' = 'formulas',
 ): Promise<RowCell[]> {
-  const range = await context.api.client.read<RangeMatrices>({
+  const range = await context.api.client.sendRead<RangeMatrices>({
     url: getRowsUrl(context, rowIndex),
     params: { $select: `values,${notation}` },
   });
@@ -68,7 +68,7 @@ async function extendTotalRanges(context: InsertionContext, totalRowIndex: numbe
   });
   if (formulas.some((formula) => formula !== null)) {
     const url = getRowsUrl(context, totalRowIndex);
-    await context.api.client.write({ method: 'PATCH', url, data: { formulas: [formulas] } });
+    await context.api.client.sendWrite({ method: 'PATCH', url, data: { formulas: [formulas] } });
   }
 }
 
@@ -77,7 +77,7 @@ async function insertEmptyRow(context: InsertionContext): Promise<RowCell[]> {
   const { api, location, rowIndex, totalRowIndexes } = context;
   const url = `${getRangeUrl(api, location, `${rowIndex + 1}:${rowIndex + 1}`)}/insert`;
   for (let attemptCount = 1; attemptCount <= MAX_INSERT_ATTEMPT_COUNT; attemptCount += 1) {
-    await api.client.write({ method: 'POST', url, data: { shift: 'Down' } });
+    await api.client.sendWrite({ method: 'POST', url, data: { shift: 'Down' } });
     for (const totalRowIndex of totalRowIndexes) {
       await extendTotalRanges(context, totalRowIndex + attemptCount);
     }
@@ -98,7 +98,7 @@ async function isRowPresent(
   context: InsertionContext,
   expectedValues: readonly CellValue[],
 ): Promise<boolean> {
-  const { values } = await context.api.client.read<RangeMatrices>({
+  const { values } = await context.api.client.sendRead<RangeMatrices>({
     url: getRowsUrl(context, context.rowIndex, READ_BACK_ROW_COUNT),
     params: { $select: 'values' },
   });
@@ -128,7 +128,7 @@ export async function insertExcelRow(
     // Null skips a cell. Clearing the others keeps two simultaneous rows from merging into one.
     return formula || copiedFormulas?.[index] ? null : '';
   });
-  const writtenRange = await api.client.append<RangeMatrices>({
+  const writtenRange = await api.client.sendAppend<RangeMatrices>({
     method: 'PATCH',
     url: getRowsUrl(context, insertion.rowIndex),
     data: { values: [values], formulasR1C1: copiedFormulas && [copiedFormulas] },

@@ -107,7 +107,7 @@ export function getSpreadsheetUrl({ platform }: GoogleApi, spreadsheetId: string
   return `${platform.endpoints.gsheets.sheetsUrl}/${encodeURIComponent(spreadsheetId)}`;
 }
 
-export interface RowRange {
+interface RowRange {
   /** Omits the range's trailing empty rows. */
   readonly rows: readonly RowData[];
   /** The capacity of the sheet's grid. */
@@ -124,7 +124,7 @@ export async function fetchRowRange(
   limits?: RequestLimits,
 ): Promise<RowRange> {
   const sheetId = Number(location.sheetId);
-  const { properties, sheets = [] } = await api.client.read<Partial<Spreadsheet>>(
+  const { properties, sheets = [] } = await api.client.sendRead<Partial<Spreadsheet>>(
     {
       method: 'POST',
       url: `${getSpreadsheetUrl(api, location.sourceRef)}:getByDataFilter`,

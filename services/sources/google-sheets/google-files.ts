@@ -30,7 +30,7 @@ export async function searchSpreadsheets(
   terms: readonly string[],
   parameters: QueryParameters,
 ): Promise<FilePage> {
-  const { files, nextPageToken } = await client.read<FileList>({
+  const { files, nextPageToken } = await client.sendRead<FileList>({
     url: `${platform.endpoints.gsheets.driveUrl}/files`,
     params: {
       q: [...SPREADSHEET_TERMS, ...terms].join(' and '),
@@ -72,13 +72,13 @@ export async function getGoogleFileByLink(api: GoogleApi, link: string): Promise
     url: getSpreadsheetUrl(api, sourceRef),
     params: { fields: 'properties/title' },
   };
-  const { properties } = await api.client.read<Spreadsheet>(request);
+  const { properties } = await api.client.sendRead<Spreadsheet>(request);
   return { sourceRef, name: properties.title, modifiedAt: null };
 }
 
 /** Leaves out hidden sheets, chart sheets and BigQuery data source sheets. */
 export async function listGoogleSheets(api: GoogleApi, sourceRef: string): Promise<SourceSheet[]> {
-  const { sheets } = await api.client.read<Spreadsheet>({
+  const { sheets } = await api.client.sendRead<Spreadsheet>({
     url: getSpreadsheetUrl(api, sourceRef),
     params: { fields: 'sheets/properties(sheetId,title,sheetType,hidden)' },
   });

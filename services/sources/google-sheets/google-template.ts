@@ -105,7 +105,7 @@ async function createSpreadsheet(
   { table, idempotencyKey }: TemplateTableRequest,
 ): Promise<SourceFile> {
   function sendRequest(region?: { locale: string; timeZone: string }): Promise<Spreadsheet> {
-    return client.write({
+    return client.sendWrite({
       method: 'POST',
       url: platform.endpoints.gsheets.sheetsUrl,
       params: { fields: 'spreadsheetId' },

@@ -62,7 +62,7 @@ export async function writeGoogleCell(
   limits: RequestLimits,
 ): Promise<void> {
   const update = createCellUpdate(Number(sheetId), cell.rowIndex, cell);
-  await api.client.write(createBatchRequest(api, sourceRef, [update]), limits);
+  await api.client.sendWrite(createBatchRequest(api, sourceRef, [update]), limits);
 }
 
 /** Resolves to the row's formulas by column index, with '' for a cell that has none. */
@@ -136,5 +136,5 @@ export async function insertGoogleRow(
     ...(await planRangeExtensions(api, location, insertion)),
     ...cells.map((cell) => createCellUpdate(sheetId, rowIndex, cell)),
   ];
-  await api.client.append(createBatchRequest(api, location.sourceRef, requests));
+  await api.client.sendAppend(createBatchRequest(api, location.sourceRef, requests));
 }

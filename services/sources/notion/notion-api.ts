@@ -95,7 +95,7 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
         sort: { timestamp: 'last_edited_time', direction: 'descending' },
         start_cursor: cursor ?? undefined,
       };
-      const list = await client.read<NotionList<NotionDataSource>>({
+      const list = await client.sendRead<NotionList<NotionDataSource>>({
         method: 'POST',
         url: getUrl('search'),
         data,
@@ -108,7 +108,7 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
 
     getDatabase: async (databaseId) => {
       const database = await mapFailure(
-        client.read<NotionDatabase>({ url: getUrl('databases', databaseId) }),
+        client.sendRead<NotionDatabase>({ url: getUrl('databases', databaseId) }),
         // A database that holds only linked views fails validation.
         ({ status }) => (status === 400 ? 'unsupportedFile' : null),
       );
@@ -116,10 +116,10 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
       return database;
     },
 
-    createDatabase: (data) => client.write({ method: 'POST', url: getUrl('databases'), data }),
+    createDatabase: (data) => client.sendWrite({ method: 'POST', url: getUrl('databases'), data }),
 
     getDataSource: async (dataSourceId, limits) => {
-      const dataSource = await client.read<NotionDataSource>(
+      const dataSource = await client.sendRead<NotionDataSource>(
         { url: getUrl('data_sources', dataSourceId) },
         limits,
       );
@@ -137,7 +137,10 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
         page_size: Math.min(MAX_PAGE_SIZE, Math.floor(MAX_PAGE_CELL_COUNT / propertyIds.length)),
         start_cursor: cursor ?? undefined,
       };
-      const list = await client.read<NotionList<NotionPage>>({ method: 'POST', url, data }, limits);
+      const list = await client.sendRead<NotionList<NotionPage>>(
+        { method: 'POST', url, data },
+        limits,
+      );
       return {
         items: list.results.filter((result) => 'properties' in result),
         nextCursor: list.next_cursor,
@@ -148,7 +151,7 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
     createPage: async (dataSourceId, properties) => {
       const data = { parent: { data_source_id: dataSourceId }, properties };
       await mapFailure(
-        client.append({ method: 'POST', url: getUrl('pages'), data }),
+        client.sendAppend({ method: 'POST', url: getUrl('pages'), data }),
         ({ status }) => (status === 400 ? 'valueRejected' : null),
       );
     },
@@ -159,7 +162,7 @@ export function createNotionApi(platform: PlatformServices): NotionApi {
         url: getUrl('pages', pageId),
         data: { properties },
       } as const;
-      await mapFailure(client.write(request, limits), getUpdateFailureCode);
+      await mapFailure(client.sendWrite(request, limits), getUpdateFailureCode);
     },
   };
 }

@@ -23,7 +23,7 @@ export interface NotionUser {
   readonly person?: { readonly email?: string };
 }
 
-export interface NotionDate {
+interface NotionDate {
   readonly start: string;
   readonly end: string | null;
 }

@@ -5,7 +5,7 @@ import { hasSourceErrorCode } from '@/services/sources/source-error';
 import type { RequestLimits } from '@/services/sources/source-provider';
 
 /** A relation holds only page ids, so its titles come from the related data source. */
-export interface RelatedTitleLoader {
+interface RelatedTitleLoader {
   /** By page id. */
   readonly titles: ReadonlyMap<string, string>;
   /** Reads on in the related data source until it has every title that `pages` refer to. */

@@ -1,5 +1,5 @@
 import { padNumber } from '@/engine/table/calendar-days';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
@@ -12,10 +12,10 @@ const ISO_DAY_LENGTH = 10;
 const ISO_TIME_LENGTH = 19;
 
 // `toISOString` is slow, and sheets repeat their days.
-const formatEpochDay = memoize((epochDay: number) =>
+const formatEpochDay = memoizeByKey((epochDay: number) =>
   new Date(epochDay * SECONDS_PER_DAY * 1000).toISOString().slice(0, ISO_DAY_LENGTH),
 );
-const formatMinuteOfDay = memoize(
+const formatMinuteOfDay = memoizeByKey(
   (minute: number) =>
     `${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
 );

@@ -1,7 +1,7 @@
 /** A range on the formula's own sheet, with its delimiters: `(B2:B9)`, but not `(Tax!B2:B9)`. */
 const RANGE_PATTERN = /([^\w$!]\$?[A-Z]{1,3}\$?\d+:\$?[A-Z]{1,3}\$?)(\d+)(?=(\W))/g;
 
-export interface TextReplacement {
+interface TextReplacement {
   readonly find: string;
   readonly replacement: string;
 }

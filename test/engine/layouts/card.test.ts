@@ -72,7 +72,7 @@ test('lists the distinct values of a text column beside totals', () => {
   expect(getBodyTexts(scene)).toEqual(['SHOP', 'Deli, Mart']);
 });
 
-test('counts a row that spoils two totals once', () => {
+test('counts a row that two totals skip once', () => {
   const scene = createScene({
     ...TOTAL_OPTIONS,
     cells: { Gain: [5, ERROR_CELL], Value: [50, ERROR_CELL] },

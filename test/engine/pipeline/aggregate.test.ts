@@ -49,7 +49,7 @@ test('covers the rows beyond the cap', () => {
   expect(getCardTotal(repeatValue(2, 500))?.value).toBe(1000);
 });
 
-test('rounds away binary error', () => {
+test('rounds off floating-point error', () => {
   expect(getCardTotal([0.1, 0.2])?.value).toBe(0.3);
 });
 

@@ -31,7 +31,7 @@ test('an image that several rows share is needed once', () => {
   expect(listNeeds('grid', [URLS[0], URLS[0]])).toHaveLength(1);
 });
 
-test('a cell that is not a web address is not needed', () => {
+test('a cell that is not a URL is not needed', () => {
   expect(listNeeds('photo', ['file:///private/photo.jpg', 'none'])).toEqual([]);
 });
 

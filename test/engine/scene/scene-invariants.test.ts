@@ -4,25 +4,11 @@ import { createGalleryScenes } from '@/dev/gallery/gallery-samples';
 import type { Layout } from '@/engine/configuration';
 import { buildScene } from '@/engine/scene/build-scene';
 import type { Frame, Scene, SceneNode, Size } from '@/engine/scene/scene';
-import { memoize } from '@/engine/table/memoize';
+import { memoizeByKey } from '@/engine/table/memoize';
+import { LAYOUTS } from '@/test/factories/configuration';
 import { getNodes } from '@/test/factories/scene';
 import { createSceneInputArbitrary } from '@/test/factories/scene-arbitraries';
 
-const LAYOUTS: Layout[] = [
-  'grid',
-  'list',
-  'card',
-  'flipCard',
-  'chart',
-  'flow',
-  'table',
-  'form',
-  'kanban',
-  'gauge',
-  'calendar',
-  'photo',
-  'qrCode',
-];
 const SAMPLE_OPTIONS = { seed: 20_270_109, numRuns: 100 };
 const TOLERANCE = 0.05;
 
@@ -109,7 +95,7 @@ const INVARIANTS: [string, (scene: Scene) => unknown[]][] = [
   ],
 ];
 
-const sampleInputs = memoize((layout: Layout) =>
+const sampleInputs = memoizeByKey((layout: Layout) =>
   fc.sample(createSceneInputArbitrary(layout), SAMPLE_OPTIONS),
 );
 

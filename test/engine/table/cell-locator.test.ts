@@ -25,7 +25,7 @@ test('finds a row that moved, counting blank rows', () => {
   expect(result).toMatchObject({ status: 'found', rowIndex: 3, columnIndex: 1, cell: null });
 });
 
-test('tells rows apart by a column that the widget does not keep', () => {
+test('distinguishes rows by a column that the widget does not keep', () => {
   const january = ['Rent', false, 'January'];
   const february = ['Rent', false, 'February'];
 

@@ -8,25 +8,11 @@ import {
   createMapping,
   createSort,
   createView,
+  LAYOUTS,
 } from '@/test/factories/configuration';
 import { createAggregation, getMappedColumns, runView } from '@/test/factories/pipeline';
 import { createTable } from '@/test/factories/table';
 
-const LAYOUTS: Layout[] = [
-  'grid',
-  'list',
-  'card',
-  'flipCard',
-  'chart',
-  'flow',
-  'table',
-  'form',
-  'kanban',
-  'gauge',
-  'calendar',
-  'photo',
-  'qrCode',
-];
 const TASKS = createTable({
   Task: ['Mop', 'Dust', 'Paint'],
   Note: ['Hall', 'Shelf', 'Door'],

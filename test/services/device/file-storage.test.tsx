@@ -33,7 +33,7 @@ test('lets only the first of two concurrent exclusive creations succeed', async 
   expect(await storage.readFile('lease')).toBe('first');
 });
 
-test('leaves no temporary file behind', async () => {
+test('deletes its temporary file', async () => {
   const storage = createFileStorage();
 
   await storage.writeFile('rows.json', 'rows');

@@ -4,7 +4,7 @@ import { createIosHomeScreen } from '@/services/device/ios-home-screen';
 import { isRedrawRequested, readExtensionSettings } from '@/services/storage/extension-files';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
 
-test("hands the app's endpoints to the extension", async () => {
+test("passes the app's endpoints to the extension", async () => {
   const services = createFakePlatformServices();
 
   await createIosHomeScreen(services).redrawWidgets();

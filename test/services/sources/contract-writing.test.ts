@@ -56,7 +56,7 @@ describe.each(PROVIDERS)('%s', (provider) => {
     expect(await readCheckedItems()).toEqual(['Rice']);
   });
 
-  test('tells rows apart by a column that the widget does not use', async () => {
+  test('distinguishes rows by a column that the widget does not use', async () => {
     const rows = [
       ['Bill', 'Month', 'Paid'],
       ['Rent', 'January', false],

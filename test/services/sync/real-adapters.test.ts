@@ -58,7 +58,7 @@ describe.each(PROVIDERS)('%s', (provider) => {
     expect(await readCheckedStates(fixture)).toEqual([true, false]);
   });
 
-  test('a toggle tells two rows apart by a column that the widget does not use', async () => {
+  test('a toggle distinguishes two rows by a column that the widget does not use', async () => {
     const rows = [
       ['Task', 'Month', 'Done'],
       ['Rent', 'January', false],

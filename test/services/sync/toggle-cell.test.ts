@@ -53,7 +53,7 @@ describe('a toggle', () => {
     expect(await loadCheckboxLabels(device)).toContain('Untick Milk');
   });
 
-  test("gives way to someone else's later change", async () => {
+  test("is replaced by another user's later change", async () => {
     const device = await createListDevice();
     await device.tapWidget(TOGGLE_MILK);
     device.advanceMinutes(1);
@@ -108,7 +108,7 @@ describe('an offline toggle', () => {
     expect(device.fetchRows).not.toHaveBeenCalled();
   });
 
-  test('brings the next wake-up forward', async () => {
+  test('schedules the next wake-up earlier', async () => {
     const device = await createListDevice();
     await toggleOffline(device);
 
@@ -192,7 +192,7 @@ describe('a refused toggle', () => {
     expect((await device.loadStatus()).pendingWriteCount).toBe(expectedCount);
   });
 
-  test('is still reported when the user goes on toggling while the queue is sent', async () => {
+  test('is still reported when the user toggles more rows while the queue is sent', async () => {
     const device = await createListDevice();
     await toggleOffline(device);
     const toggleEggs = { ...TOGGLE_MILK, rowId: 'row-2' };
@@ -217,7 +217,7 @@ describe('a refused toggle', () => {
     ['a dismissal', ({ services, projectId }) => dismissWriteRefusals(services, projectId)],
     ['the next toggle', (device) => device.tapWidget(TOGGLE_MILK)],
     ['a refresh that proves the sign-in', (device) => device.refreshInApp()],
-  ])('is forgotten after %s', async (_name, resolveRefusal) => {
+  ])('is cleared after %s', async (_name, resolveRefusal) => {
     const device = await createListDevice();
     device.source.failWith('signInNeeded');
     await device.tapWidget(TOGGLE_MILK);

@@ -56,7 +56,7 @@ describe('getImageIdentity', () => {
     ],
     ['https://cdn.test/a#attachment=att1', 'https://other.test/a#attachment=att1', false],
     ['https://drive.test/uc?id=1', 'https://drive.test/uc?id=2', false],
-  ])('%s and %s are one picture: %s', (firstUrl, secondUrl, expected) => {
+  ])('%s and %s are one image: %s', (firstUrl, secondUrl, expected) => {
     expect(getImageIdentity(firstUrl) === getImageIdentity(secondUrl)).toBe(expected);
   });
 });
