@@ -67,7 +67,7 @@ async function replaceTokens(
 
 /**
  * Replaces the access token of `stale`. Notion's and Airtable's refresh tokens are single-use, so
- * one refresh runs at a time across the app and the widget process.
+ * a lease keeps two processes from sending the same one.
  */
 export async function refreshConnection(
   platform: PlatformServices,
