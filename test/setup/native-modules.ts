@@ -2,8 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import '@/config/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { hideToast } from '@/stores/toast-store';
@@ -58,6 +58,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Queries notify their components from a timer, which can fire between two steps of a test.
+notifyManager.setBatchNotifyFunction((notifyObservers) => act(notifyObservers));
 
 // These set state from their own timers after mounting, which no test can wrap in `act`.
 const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];

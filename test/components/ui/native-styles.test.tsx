@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/text';
 import { ThemeRoot } from '@/components/ui/theme-root';
 import { COLORS } from '@/constants/theme';
 import { updatePreferences } from '@/stores/preferences-store';
+import { saveDraft } from '@/test/support/render-editor';
+import { pressButtons, renderNewProject } from '@/test/support/render-new-project';
 
 // Other tests leave `className` unconverted, and the browser uses CSS. This runs the phone's path.
 const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
@@ -21,6 +23,9 @@ const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
 beforeEach(() => {
   setupAllComponents();
   registerCSS(css, { inlineRem: 16 });
+});
+
+function renderCard() {
   render(
     <ThemeRoot>
       <Card testID="card">
@@ -31,9 +36,11 @@ beforeEach(() => {
       </Card>
     </ThemeRoot>,
   );
-});
+}
 
 test.each(['light', 'dark'] as const)('colour classes follow the %s appearance', (appearance) => {
+  renderCard();
+
   act(() => updatePreferences({ appearance }));
 
   expect(screen.getByTestId('card')).toHaveStyle({ backgroundColor: COLORS[appearance].surface });
@@ -41,6 +48,8 @@ test.each(['light', 'dark'] as const)('colour classes follow the %s appearance',
 });
 
 test('a text variant selects a font family and no font weight', () => {
+  renderCard();
+
   expect(screen.getByText('Title')).toHaveStyle({
     fontFamily: 'Inter_700Bold',
     fontWeight: undefined,
@@ -50,11 +59,26 @@ test('a text variant selects a font family and no font weight', () => {
 });
 
 test('the smallest button has a 44-point touch target', () => {
+  renderCard();
+
   expect(screen.getByRole('button')).toHaveStyle({ minHeight: 44 });
 });
 
 test('a button fades while it is pressed', () => {
+  renderCard();
+
   fireEvent(screen.getByRole('button'), 'pressIn');
 
   expect(screen.getByRole('button').props.style.opacity).toBeCloseTo(0.7);
+});
+
+test('no class remounts a component on the way from a template to its project', async () => {
+  // nativewind reports each remount through console.log.
+  const log = jest.spyOn(console, 'log');
+  const services = await renderNewProject();
+
+  await pressButtons('To Do List', 'Google Sheets', 'Create in Google Sheets');
+  await saveDraft(services);
+
+  expect(log).not.toHaveBeenCalled();
 });
