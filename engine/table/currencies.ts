@@ -42,6 +42,11 @@ export function isCurrencyHeader(columnName: string): boolean {
   return CURRENCY_HEADER.test(foldAccents(columnName));
 }
 
+/** Tests for a column that a Currency column qualifies. */
+export function isAmountHeader(columnName: string): boolean {
+  return AMOUNT_HEADER.test(foldAccents(columnName));
+}
+
 /** Adds each row's entry of a Currency column to its displayed amount, if the entries differ. */
 export function appendCurrencies(
   columnName: string,
@@ -49,7 +54,7 @@ export function appendCurrencies(
   rowCurrencies: readonly string[],
 ): void {
   if (
-    !AMOUNT_HEADER.test(foldAccents(columnName)) ||
+    !isAmountHeader(columnName) ||
     findCurrencies(rowCurrencies).length < 2 ||
     findCurrencies(displayTexts).length > 0
   ) {

@@ -1,6 +1,8 @@
 import { buildColumn, type ColumnDefinition } from '@/engine/table/build-column';
 import { bufferCell, createColumnBuffer } from '@/engine/table/column-buffer';
+import { isCurrencyHeader } from '@/engine/table/currencies';
 import type { GridOptions, GridRow } from '@/engine/table/grid';
+import { getGridCellText } from '@/engine/table/grid-cells';
 import type { Row, Table } from '@/engine/table/table';
 import { assertWithinLimit } from '@/engine/table/table-limits';
 
@@ -31,8 +33,11 @@ export function normalizeRecords(
     }
     return { id, cells: {} };
   });
+  const currencyIndex = definitions.findIndex(({ name }) => isCurrencyHeader(name));
+  const rowCurrencies =
+    currencyIndex < 0 ? [] : records.map(({ cells }) => getGridCellText(cells[currencyIndex]));
   const columns = definitions.map((definition, columnIndex) =>
-    buildColumn(definition, buffers[columnIndex], rows, locale),
+    buildColumn({ ...definition, rowCurrencies }, buffers[columnIndex], rows, locale),
   );
   return { columns, rows };
 }

@@ -1,5 +1,6 @@
 import type { ColumnDefinition } from '@/engine/table/build-column';
 import { findColumn, selectColumns } from '@/engine/table/columns';
+import { isAmountHeader, isCurrencyHeader } from '@/engine/table/currencies';
 import type { GridOptions } from '@/engine/table/grid';
 import { isBlankRow } from '@/engine/table/grid-cells';
 import { normalizeRecords, type SourceRecord } from '@/engine/table/normalize-records';
@@ -16,8 +17,8 @@ export interface FieldTraits extends Pick<ColumnDefinition, 'type'> {
 export interface DatabaseField extends FieldTraits, Pick<ColumnDefinition, 'name' | 'options'> {}
 
 /**
- * The fields to request: those in `keepColumns`, and always the first, the primary field, which
- * shows whether a record is empty.
+ * The fields to request: those in `keepColumns`, the Currency field that qualifies any amount among
+ * them, and always the first, the primary field, which shows whether a record is empty.
  */
 export function selectFields<Field extends DatabaseField>(
   fields: readonly Field[],
@@ -27,10 +28,13 @@ export function selectFields<Field extends DatabaseField>(
     return fields;
   }
   const keptFields = new Set([fields[0], ...keepColumns.map((name) => findColumn(fields, name))]);
+  if (keepColumns.some(isAmountHeader)) {
+    keptFields.add(fields.find(({ name }) => isCurrencyHeader(name)) ?? null);
+  }
   return fields.filter((field) => keptFields.has(field));
 }
 
-/** Drops the empty records, and the primary field unless `keepColumns` has it. */
+/** Drops the empty records, and the fields that `selectFields` added to `keepColumns`. */
 export function buildTable(
   fields: readonly DatabaseField[],
   records: readonly SourceRecord[],

@@ -28,6 +28,30 @@ describe.each(['notion', 'airtable'] as const)('%s', (provider) => {
     expect(rows.map((row) => row.cells)).toEqual([{ Done: false }]);
   });
 
+  describe('with a Currency field', () => {
+    const rows = [
+      ['Item', 'Cost', 'Currency'],
+      ['Lamp', 20, 'EUR'],
+      ['Rug', 30, 'USD'],
+    ];
+
+    test.each([{}, { keepColumns: ['cost'] }])('marks mixed amounts under %j', async (options) => {
+      const { fetchRows } = await openSheet(provider, rows);
+
+      const { columns } = await fetchRows(options);
+
+      expect(columns).toContainEqual({ name: 'Cost', type: 'number', hasMixedCurrencies: true });
+    });
+
+    test('returns only the columns in keepColumns', async () => {
+      const { fetchRows } = await openSheet(provider, rows);
+
+      const table = await fetchRows({ keepColumns: ['Cost'] });
+
+      expect(table.rows.map((row) => row.cells)).toEqual([{ Cost: 20 }, { Cost: 30 }]);
+    });
+  });
+
   test.each([
     { type: 'text', values: ['Yes', 'No'], isChecked: true, expectedValue: 'Yes' },
     { type: 'text', values: ['x', 'x'], isChecked: false, expectedValue: null },
