@@ -92,8 +92,16 @@ export function computeChartData(
   }
   const aggregatedColumn = view.aggregation ? yColumn : null;
   const addRow = yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
+  const isSummed = aggregation.function === 'sum' || aggregation.function === 'average';
+  const summedColumnName = yColumn && isSummed ? yColumn.name : null;
   const summarizeRows = view.aggregation ? summarizeByValue : summarizeByRow;
-  const { groups, ...counts } = summarizeRows(table, { view, xColumn, addRow, locale });
+  const { groups, ...counts } = summarizeRows(table, {
+    view,
+    xColumn,
+    addRow,
+    summedColumnName,
+    locale,
+  });
 
   const points: ChartPoint[] = [];
   let chartSummary = createSummary();

@@ -20,18 +20,20 @@ interface ChartGroupOptions {
   readonly view: ResolvedView;
   readonly xColumn: Column;
   readonly addRow: RowAccumulator;
+  /** The column that `addRow` sums, or null when it counts or finds an extreme. */
+  readonly summedColumnName: string | null;
   readonly locale: string;
 }
 
-interface GroupEntry {
+interface GroupEntry extends Summary {
+  readonly firstRow: Row;
   readonly rows: Row[];
-  readonly summary: Summary;
 }
 
 /** Returns one group for each x value. A second pass over a large table would double the time. */
 export function summarizeByValue(
   table: Table,
-  { view, xColumn, addRow, locale }: ChartGroupOptions,
+  { view, xColumn, addRow, summedColumnName, locale }: ChartGroupOptions,
 ): ChartGroups {
   const entriesByKey = new Map<string | null, GroupEntry>();
   const entriesByValue = new Map<CellValue, GroupEntry>();
@@ -39,10 +41,7 @@ export function summarizeByValue(
 
   function assignEntry(value: CellValue, row: Row): GroupEntry {
     const key = getGroupKey(value, xColumn, view.aggregation?.dateBucket ?? null);
-    const entry = entriesByKey.get(key) ?? {
-      rows: keepsAllRows ? [] : [row],
-      summary: createSummary(),
-    };
+    const entry = entriesByKey.get(key) ?? { firstRow: row, rows: [], ...createSummary() };
     entriesByKey.set(key, entry);
     entriesByValue.set(value, entry);
     return entry;
@@ -50,9 +49,10 @@ export function summarizeByValue(
 
   const { name } = xColumn;
   const { rows } = table;
+  const rowCount = rows.length;
   let excludedTotalRowCount = 0;
   let possibleTotalRowCount = 0;
-  for (let index = 0; index < rows.length; index++) {
+  for (let index = 0; index < rowCount; index++) {
     const row = rows[index];
     if (row.isTotal) {
       excludedTotalRowCount++;
@@ -61,16 +61,24 @@ export function summarizeByValue(
     if (row.isPossibleTotal) {
       possibleTotalRowCount++;
     }
-    const value = row.cells[name];
+    const { cells } = row;
+    const value = cells[name];
     const entry = entriesByValue.get(value) ?? assignEntry(value, row);
     if (keepsAllRows) {
       entry.rows.push(row);
     }
-    addRow(entry.summary, row);
+    // A call to `addRow` costs more than the addition itself.
+    const amount = summedColumnName === null ? null : cells[summedColumnName];
+    if (typeof amount === 'number') {
+      entry.accumulator += amount;
+      entry.count++;
+    } else {
+      addRow(entry, row);
+    }
   }
   const groups = Array.from(entriesByKey.values(), (entry) => ({
-    ...createGroup(entry.rows, name),
-    summary: entry.summary,
+    ...createGroup(keepsAllRows ? entry.rows : [entry.firstRow], name),
+    summary: entry,
   }));
   const compare = createRowComparator(table, view.sorts, locale);
   return { groups: sortGroups(groups, compare), excludedTotalRowCount, possibleTotalRowCount };

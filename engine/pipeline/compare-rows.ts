@@ -1,4 +1,5 @@
 import type { SortRule } from '@/engine/configuration';
+import { MAX_DATE_KEY, MIN_DATE_KEY } from '@/engine/pipeline/date-ranges';
 import { getTimestamp, isChecked } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
 import { memoizeByKey } from '@/engine/table/memoize';
@@ -29,7 +30,11 @@ const SORT_KEY_GETTERS: Partial<Record<ColumnType, (value: CellValue) => number 
 };
 
 /** Orders cells of the column's type, then other cells as text, then empty cells. */
-function createValueComparator(type: ColumnType, sign: number, locale: string): ValueComparator {
+export function createValueComparator(
+  type: ColumnType,
+  sign: number,
+  locale: string,
+): ValueComparator {
   const { compare } = getCollator(locale);
   const compareAsText: ValueComparator = (first, second) =>
     first === null || second === null
@@ -51,7 +56,7 @@ function createValueComparator(type: ColumnType, sign: number, locale: string): 
 }
 
 /** Tests whether the filled cells are all local dates or all UTC dates, which order as strings. */
-function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
+export function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
   const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
     rows.every((row) => {
       const value = row.cells[columnName];
@@ -125,8 +130,8 @@ function createRuleComparator(
     };
   }
   if (type === 'date' && hasOneTimeZone(rows, name)) {
-    // '~' follows every ISO string and '' precedes it, so an empty cell is last either way.
-    const emptyKey = sign > 0 ? '~' : '';
+    // An empty cell is last in both directions.
+    const emptyKey = sign > 0 ? MAX_DATE_KEY : MIN_DATE_KEY;
     return (firstRow, secondRow) => {
       const first = firstRow.cells[name] ?? emptyKey;
       const second = secondRow.cells[name] ?? emptyKey;

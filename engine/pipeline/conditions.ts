@@ -1,5 +1,11 @@
 import type { FilterRule } from '@/engine/configuration';
-import { type DayRange, RELATIVE_DAY_RANGES } from '@/engine/pipeline/date-ranges';
+import {
+  type DayRange,
+  MAX_DATE_KEY,
+  MAX_ZONE_SHIFT_DAYS,
+  MIN_DATE_KEY,
+  RELATIVE_DAY_RANGES,
+} from '@/engine/pipeline/date-ranges';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import { addDays, getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
@@ -14,8 +20,6 @@ export type RowPredicate = (row: Row) => boolean;
 
 /** Absorbs binary rounding, so that a formula's 0.1 + 0.2 equals 0.3. */
 const RELATIVE_TOLERANCE = 4 * Number.EPSILON;
-/** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
-const MAX_ZONE_SHIFT_DAYS = 2;
 
 /** Returns a number cell's value, or the number that a text cell spells. */
 export function readNumber(value: CellValue, locale: string): number | null {
@@ -32,31 +36,30 @@ function parseNumberOperand(operand: string, locale: string): number | null {
   return isCanonical ? number : parseNumberText(operand, locale);
 }
 
-function compileDayRange({ name, type }: Column, { start, end }: DayRange): RowPredicate {
-  const isInRange = (value: CellValue): boolean => {
-    const day = getCalendarDay(value);
-    return day !== null && (!start || day >= start) && (!end || day < end);
-  };
+function isInDayRange(value: CellValue, { start, end }: DayRange): boolean {
+  const day = getCalendarDay(value);
+  return day !== null && (!start || day >= start) && (!end || day < end);
+}
+
+function compileDayRange({ name, type }: Column, range: DayRange): RowPredicate {
   if (type !== 'date') {
-    return (row) => isInRange(row.cells[name]);
+    return (row) => isInDayRange(row.cells[name], range);
   }
   // ISO strings compare in date order, so only the dates near a bound are parsed.
-  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : '';
-  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : '';
-  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : '';
-  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : '';
+  const { start, end } = range;
+  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : MIN_DATE_KEY;
+  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : MIN_DATE_KEY;
+  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : MAX_DATE_KEY;
+  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : MAX_DATE_KEY;
   return (row) => {
     const value = row.cells[name];
     if (typeof value !== 'string') {
       return false;
     }
-    if (start && value < innerStart) {
-      return value >= outerStart && isInRange(value);
+    if (value >= innerEnd) {
+      return value < outerEnd && isInDayRange(value, range);
     }
-    if (end && value >= innerEnd) {
-      return value < outerEnd && isInRange(value);
-    }
-    return true;
+    return !start || value >= innerStart || (value >= outerStart && isInDayRange(value, range));
   };
 }
 
@@ -85,14 +88,19 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
 
 function compileContains({ name, type }: Column, operand: string): RowPredicate {
   const text = operand.normalize('NFKC').trim().toLowerCase();
+  const matchesDisplayText: RowPredicate = (row) =>
+    getDisplayText(row, name).normalize('NFKC').toLowerCase().includes(text);
+  if (type !== 'text') {
+    return matchesDisplayText;
+  }
   // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
   const isCaseless = text === text.toUpperCase();
-  const isTextColumn = type === 'text';
   return (row) => {
-    const value = isTextColumn ? row.cells[name] : null;
-    const cellText = (typeof value === 'string' ? value : getDisplayText(row, name)).normalize(
-      'NFKC',
-    );
+    const value = row.cells[name];
+    if (typeof value !== 'string') {
+      return matchesDisplayText(row);
+    }
+    const cellText = value.normalize('NFKC');
     return (isCaseless ? cellText : cellText.toLowerCase()).includes(text);
   };
 }
@@ -100,7 +108,23 @@ function compileContains({ name, type }: Column, operand: string): RowPredicate 
 function compileCheckboxState(columnName: string, expectedState: boolean): RowPredicate {
   return (row) => {
     const value = row.cells[columnName];
-    return (typeof value === 'boolean' ? value : isChecked(value)) === expectedState;
+    return typeof value === 'boolean'
+      ? value === expectedState
+      : isChecked(value) === expectedState;
+  };
+}
+
+function compileGreaterThan(columnName: string, bound: number, locale: string): RowPredicate {
+  return (row) => {
+    const value = row.cells[columnName];
+    return typeof value === 'number' ? value > bound : (readNumber(value, locale) ?? NaN) > bound;
+  };
+}
+
+function compileLessThan(columnName: string, bound: number, locale: string): RowPredicate {
+  return (row) => {
+    const value = row.cells[columnName];
+    return typeof value === 'number' ? value < bound : (readNumber(value, locale) ?? NaN) < bound;
   };
 }
 
@@ -110,15 +134,11 @@ function compileComparison(
   operand: string,
   locale: string,
 ): RowPredicate {
-  const columnName = column.name;
   const isGreater = op === 'gt';
   const bound = parseNumberOperand(operand, locale);
   if (bound !== null) {
-    return (row) => {
-      const value = row.cells[columnName];
-      const number = typeof value === 'number' ? value : readNumber(value, locale);
-      return number !== null && (isGreater ? number > bound : number < bound);
-    };
+    const compileBound = isGreater ? compileGreaterThan : compileLessThan;
+    return compileBound(column.name, bound, locale);
   }
   const day = getCalendarDay(parseDateText(operand, locale));
   if (day === null) {

@@ -9,6 +9,11 @@ export interface DayRange {
 
 /** Keeps day arithmetic on a typed count within four-digit years. */
 export const MAX_DAY_COUNT = 365_000;
+/** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
+export const MAX_ZONE_SHIFT_DAYS = 2;
+// As strings, these precede and follow every ISO date.
+export const MIN_DATE_KEY = '';
+export const MAX_DATE_KEY = '~';
 
 export function getWeekRange(day: string): Required<DayRange> {
   const start = getWeekStart(day);

@@ -1,6 +1,8 @@
 import type { SortRule } from '@/engine/configuration';
 import { createRowComparator, type RowComparator } from '@/engine/pipeline/compare-rows';
+import { getSortedPartitions, narrowByDate } from '@/engine/pipeline/first-sort-rule';
 import type { Group } from '@/engine/pipeline/group-rows';
+import { findColumn } from '@/engine/table/columns';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { Row, Table } from '@/engine/table/table';
 
@@ -38,14 +40,42 @@ export function selectFirstRows(
   return firstRows.concat(selectFirstRows(laterRows, compare, limit - firstRows.length));
 }
 
+/** Sorts and joins the partitions that hold the first `limit` rows. */
+function joinPartitions(
+  partitions: readonly (readonly Row[])[],
+  compare: RowComparator | null,
+  limit: number,
+): Row[] {
+  const rows: Row[] = [];
+  for (let index = 0; index < partitions.length && rows.length < limit; index++) {
+    const partition = partitions[index];
+    if (partition.length === 1) {
+      rows.push(partition[0]);
+    } else {
+      rows.push(...selectFirstRows(partition, compare, limit - rows.length));
+    }
+  }
+  return rows;
+}
+
 /** Sorts stably and returns the first `limit` rows. A rule on a missing column is skipped. */
 export function sortRows(
-  table: Table,
+  { columns, rows }: Table,
   sorts: readonly Pick<SortRule, 'column' | 'dir'>[],
   locale: string,
   limit = Infinity,
 ): Row[] {
-  return selectFirstRows(table.rows, createRowComparator(table, sorts, locale), limit);
+  const column = sorts.length > 0 && limit > 0 ? findColumn(columns, sorts[0].column) : null;
+  if (!column) {
+    return selectFirstRows(rows, createRowComparator({ columns, rows }, sorts, locale), limit);
+  }
+  const firstSort = { column, dir: sorts[0].dir };
+  const canNarrow = column.type === 'date' && rows.length > limit * MAX_SURPLUS_FACTOR;
+  const table = { columns, rows: canNarrow ? narrowByDate(rows, firstSort, limit) : rows };
+  const partitions = getSortedPartitions(table.rows, firstSort, locale);
+  return partitions
+    ? joinPartitions(partitions, createRowComparator(table, sorts.slice(1), locale), limit)
+    : selectFirstRows(table.rows, createRowComparator(table, sorts, locale), limit);
 }
 
 /** Orders groups by the row of each that sorts first. The group of empty cells comes last. */
