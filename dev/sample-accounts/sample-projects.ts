@@ -1,5 +1,4 @@
 import {
-  DEFAULT_STYLE,
   DEFAULT_VIEW,
   type FilterRule,
   type Layout,
@@ -10,6 +9,7 @@ import {
   type WidgetSize,
 } from '@/engine/configuration';
 import { COLOR_PRESETS } from '@/engine/scene/colors';
+import { getDefaultStyle } from '@/engine/views/layout-style';
 
 export interface SampleProject {
   readonly name: string;
@@ -47,8 +47,12 @@ function createWidget(
   preset: keyof typeof COLOR_PRESETS | null,
   views: View[],
 ): Widget {
-  const style = { ...DEFAULT_STYLE, bgColor: preset && COLOR_PRESETS[preset].background };
-  return { id: crypto.randomUUID(), name, size, views: views.map((view) => ({ ...view, style })) };
+  const bgColor = preset && COLOR_PRESETS[preset].background;
+  const styledViews = views.map((view) => ({
+    ...view,
+    style: { ...getDefaultStyle(view.layout), bgColor },
+  }));
+  return { id: crypto.randomUUID(), name, size, views: styledViews };
 }
 
 const TASK_COLUMNS: ColumnsBySlot = { title: 'Task', value: 'Due', checkbox: ['Done', 'checkbox'] };
