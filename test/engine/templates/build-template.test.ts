@@ -5,7 +5,7 @@ import { FREE_LIMITS } from '@/test/factories/configuration';
 import { createTemplate } from '@/test/factories/template';
 
 describe.each(TEMPLATE_KEYS)('%s', (key) => {
-  const { table, widgets } = createTemplate(key);
+  const { widgets } = createTemplate(key);
   const views = widgets.flatMap((widget) => widget.views);
 
   test('has two widgets of one view on the free plan', () => {
