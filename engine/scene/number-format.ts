@@ -17,6 +17,10 @@ const MAX_DECIMAL_COUNT = 20;
 /** A smaller total is the floating-point error of amounts that cancel out. */
 const MIN_SIGNIFICANT_MAGNITUDE = 1e-8;
 const ZERO_DIGITS = /^[0.,]+$/;
+const SEPARATORS = /(\D+)/;
+// Within these bounds, floating-point error cannot make `Math.round` differ from Intl's rounding.
+const MAX_SCALED_MAGNITUDE = 1e12;
+const MAX_ROUNDING_DISTANCE = 0.49;
 
 // Hermes does not support Intl's compact notation on every platform.
 const COMPACT_UNITS = [
@@ -77,13 +81,46 @@ export function formatNumber(
   return addAffixes(digits, value, format);
 }
 
-/** Like `formatNumber`, for all the cells of a column. */
+/** `pattern` alternates digit groups and separators, as in `['1', ',', '000', '.', '00']`. */
+function fillPattern(pattern: readonly string[], digits: string): string {
+  let endIndex = pattern[0].length;
+  let text = digits.slice(0, endIndex);
+  for (let index = 1; index < pattern.length; index += 2) {
+    const startIndex = endIndex;
+    endIndex += pattern[index + 1].length;
+    text += pattern[index] + digits.slice(startIndex, endIndex);
+  }
+  return text;
+}
+
+/**
+ * Like `formatNumber`, for all the cells of a column. An Intl call is slow, so numbers of equal
+ * length share the separators of one call.
+ */
 export function createNumberFormatter(
   format: NumberFormat,
   locale: string,
 ): (value: number) => string {
-  const formatter = getFormatters(locale)(format.decimalCount)(format.decimalCount);
-  return (value) => addAffixes(formatter.format(getMagnitude(value, format)), value, format);
+  const { prefix, suffix, decimalCount } = format;
+  const formatter = getFormatters(locale)(decimalCount)(decimalCount);
+  const hasLatinDigits = formatter.format(1).startsWith('1');
+  if (!hasLatinDigits || decimalCount > MAX_DECIMAL_COUNT) {
+    return (value) => formatNumber(value, format, locale);
+  }
+  const getPattern = memoizeByKey((digitCount: number) =>
+    formatter.format(10 ** (digitCount - decimalCount - 1)).split(SEPARATORS),
+  );
+  const scale = getMagnitude(10 ** decimalCount, format);
+  return (value) => {
+    const scaled = Math.abs(value * scale);
+    const rounded = Math.round(scaled);
+    if (rounded < MAX_SCALED_MAGNITUDE && Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
+      const digits = `${rounded}`.padStart(decimalCount + 1, '0');
+      const sign = value < 0 && rounded > 0 ? '-' : '';
+      return sign + prefix + fillPattern(getPattern(digits.length), digits) + suffix;
+    }
+    return formatNumber(value, format, locale);
+  };
 }
 
 /** Formats a number in few characters (`€1.8k`), for axes and other narrow spaces. */

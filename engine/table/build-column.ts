@@ -4,7 +4,7 @@ import { appendCurrencies, findCurrencies } from '@/engine/table/currencies';
 import { inferColumnType } from '@/engine/table/infer-column-type';
 import { inferNumberFormat } from '@/engine/table/number-format';
 import { type ColumnReading, parseColumnTexts } from '@/engine/table/parse-column';
-import type { Column, ColumnType, Row } from '@/engine/table/table';
+import type { CellValue, Column, ColumnType, Row } from '@/engine/table/table';
 import { findColumnUnit } from '@/engine/table/units';
 import { isYearlessColumn } from '@/engine/table/yearless-dates';
 
@@ -28,7 +28,42 @@ function inferColumnReading(buffer: ColumnBuffer): ColumnReading {
     : { type: inferColumnType(buffer) };
 }
 
-/** Decides the column's type, parses the texts in `buffer` and writes its cells into `rows`. */
+/** Rows start as copies of the result, which is quicker than adding each property to each row. */
+export function createBlankCells(definitions: readonly ColumnDefinition[]): Row['cells'] {
+  return Object.fromEntries(
+    definitions.map((definition) => [definition.name, getBlankValue(definition)]),
+  );
+}
+
+/** Airtable omits an unchecked checkbox from its record. */
+function getBlankValue({ type }: ColumnDefinition): CellValue {
+  return type === 'boolean' ? false : null;
+}
+
+function writeCells(
+  rows: readonly Row[],
+  columnName: string,
+  { values, displayTexts }: ColumnBuffer,
+  blankValue: CellValue,
+): void {
+  if (columnName === '__proto__') {
+    // Babel compiles a spread to `Object.assign`, which does not copy a property of this name.
+    rows.forEach((row) => setOwnProperty(row.cells, columnName, blankValue));
+  }
+  values.forEach((value, rowIndex) => {
+    rows[rowIndex].cells[columnName] = value ?? null;
+  });
+  displayTexts.forEach((displayText, rowIndex) => {
+    if (displayText !== undefined) {
+      setOwnProperty((rows[rowIndex].displayText ??= {}), columnName, displayText);
+    }
+  });
+}
+
+/**
+ * Decides the column's type, parses the texts in `buffer` and writes its cells into `rows`,
+ * whose cells are copies of `createBlankCells`.
+ */
 export function buildColumn(
   definition: ColumnDefinition,
   buffer: ColumnBuffer,
@@ -44,20 +79,7 @@ export function buildColumn(
   appendCurrencies(name, buffer, rowCurrencies);
   const hasMixedCurrencies = type === 'number' && findCurrencies(buffer.displayTexts).length > 1;
   const numberFormat = type === 'number' && !hasMixedCurrencies ? inferNumberFormat(buffer) : null;
-
-  // Airtable omits an unchecked checkbox from its record.
-  const blankValue = definition.type === 'boolean' ? false : null;
-  const { values, displayTexts } = buffer;
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
-    const row = rows[rowIndex];
-    const value = values[rowIndex];
-    const displayText = displayTexts[rowIndex];
-    setOwnProperty(row.cells, name, value === undefined ? blankValue : value);
-    if (displayText !== undefined) {
-      row.displayText ??= {};
-      setOwnProperty(row.displayText, name, displayText);
-    }
-  }
+  writeCells(rows, name, buffer, getBlankValue(definition));
 
   return {
     name,

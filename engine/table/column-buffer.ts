@@ -2,7 +2,7 @@ import { formatCellValue } from '@/engine/table/cell-values';
 import type { GridCell } from '@/engine/table/grid';
 import type { CellValue, ColumnType } from '@/engine/table/table';
 
-const NUMBER_START = /^-?\d/;
+const NUMBER_START_CHARACTERS = '-0123456789';
 
 /** One column's cells before its type is known. Flat arrays need far less memory than cells. */
 export interface ColumnBuffer {
@@ -31,29 +31,31 @@ export function createColumnBuffer(): ColumnBuffer {
 
 /** Printing a fraction is slow, so a text that starts with a symbol is ruled out first. */
 function isValueText(text: string, value: CellValue): boolean {
-  const hasSymbol = typeof value === 'number' && !NUMBER_START.test(text);
-  return !hasSymbol && text === formatCellValue(value);
+  if (typeof value === 'number') {
+    return NUMBER_START_CHARACTERS.includes(text[0]) && text === `${value}`;
+  }
+  return text === (typeof value === 'string' ? value : formatCellValue(value));
 }
 
 export function bufferCell(buffer: ColumnBuffer, rowIndex: number, cell: GridCell): void {
   const { kind, text } = cell;
   let { value } = cell;
-  if (typeof value === 'number') {
+  if (typeof value === 'string') {
+    if (kind === undefined || kind === 'error') {
+      value = value.trim();
+      if (!value) {
+        return;
+      }
+      buffer.textRowIndexes.push(rowIndex);
+    } else {
+      buffer.typeCounts[kind]++;
+    }
+  } else if (typeof value === 'number') {
     buffer.typeCounts.number++;
   } else if (typeof value === 'boolean') {
     buffer.typeCounts.boolean++;
-  } else if (value === null) {
-    if (kind !== 'error') {
-      return;
-    }
-  } else if (kind === 'date' || kind === 'image') {
-    buffer.typeCounts[kind]++;
-  } else {
-    value = value.trim();
-    if (value === '') {
-      return;
-    }
-    buffer.textRowIndexes.push(rowIndex);
+  } else if (kind !== 'error') {
+    return;
   }
 
   buffer.values[rowIndex] = value;

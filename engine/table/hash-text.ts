@@ -32,12 +32,13 @@ export function addTextHash(sum: HashSum, text: string, seed: number): void {
 
 /** Like `addTextHash`, on the bits of `value`, which is much faster than printing it. */
 export function addNumberHash(sum: HashSum, value: number, seed: number): void {
+  const { imul } = Math;
   floatView[0] = value;
-  let low = Math.imul(seed ^ wordView[1], LOW_MULTIPLIER);
+  let low = imul(seed ^ wordView[1], LOW_MULTIPLIER);
   low ^= low >>> 15;
-  let high = Math.imul(low ^ wordView[0], HIGH_MULTIPLIER);
+  let high = imul(low ^ wordView[0], HIGH_MULTIPLIER);
   high ^= high >>> 13;
-  sum.low = (sum.low + Math.imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
+  sum.low = (sum.low + imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
   sum.high = (sum.high + high) | 0;
 }
 

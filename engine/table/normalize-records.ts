@@ -1,4 +1,4 @@
-import { buildColumn, type ColumnDefinition } from '@/engine/table/build-column';
+import { buildColumn, type ColumnDefinition, createBlankCells } from '@/engine/table/build-column';
 import { bufferCell, createColumnBuffer } from '@/engine/table/column-buffer';
 import { isCurrencyHeader } from '@/engine/table/currencies';
 import type { GridOptions, GridRow } from '@/engine/table/grid';
@@ -12,32 +12,59 @@ export interface SourceRecord {
   readonly cells: GridRow;
 }
 
+interface RecordTableBuilder {
+  appendRecord(record: SourceRecord): void;
+  /** Call it once, after the last record. Keeps the columns for which `isKept` is true. */
+  build(isKept?: (columnIndex: number) => boolean): Table;
+}
+
 /**
- * Converts a database's schema and records to a table. No record is dropped as blank or marked as a
- * total, because the result would depend on which fields were fetched.
+ * Converts a database's schema and records to a table, without retaining the records. None is
+ * dropped as blank or marked as a total, because that would depend on which fields were fetched.
  */
+export function createRecordTableBuilder(
+  definitions: readonly ColumnDefinition[],
+  locale: string,
+): RecordTableBuilder {
+  const columnCount = definitions.length;
+  assertWithinLimit('columns', columnCount);
+  const ids: string[] = [];
+  const buffers = definitions.map(createColumnBuffer);
+  const currencyIndex = definitions.findIndex(({ name }) => isCurrencyHeader(name));
+  const rowCurrencies: string[] = [];
+
+  return {
+    appendRecord: ({ id, cells }) => {
+      const rowIndex = ids.push(id) - 1;
+      for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+        const cell = cells[columnIndex];
+        if (cell) {
+          bufferCell(buffers[columnIndex], rowIndex, cell);
+        }
+      }
+      if (currencyIndex >= 0) {
+        rowCurrencies.push(getGridCellText(cells[currencyIndex]));
+      }
+    },
+    build: (isKept = () => true) => {
+      assertWithinLimit('rows', ids.length);
+      const keptIndexes = Array.from(definitions.keys()).filter(isKept);
+      const blankCells = createBlankCells(keptIndexes.map((index) => definitions[index]));
+      const rows = ids.map((id): Row => ({ id, cells: { ...blankCells } }));
+      const columns = keptIndexes.map((index) =>
+        buildColumn({ ...definitions[index], rowCurrencies }, buffers[index], rows, locale),
+      );
+      return { columns, rows };
+    },
+  };
+}
+
 export function normalizeRecords(
   definitions: readonly ColumnDefinition[],
   records: readonly SourceRecord[],
   { locale }: Pick<GridOptions, 'locale'>,
 ): Table {
-  assertWithinLimit('columns', definitions.length);
-  assertWithinLimit('rows', records.length);
-  const buffers = definitions.map(createColumnBuffer);
-  const rows = records.map(({ id, cells }, rowIndex): Row => {
-    for (let columnIndex = 0; columnIndex < buffers.length; columnIndex++) {
-      const cell = cells[columnIndex];
-      if (cell) {
-        bufferCell(buffers[columnIndex], rowIndex, cell);
-      }
-    }
-    return { id, cells: {} };
-  });
-  const currencyIndex = definitions.findIndex(({ name }) => isCurrencyHeader(name));
-  const rowCurrencies =
-    currencyIndex < 0 ? [] : records.map(({ cells }) => getGridCellText(cells[currencyIndex]));
-  const columns = definitions.map((definition, columnIndex) =>
-    buildColumn({ ...definition, rowCurrencies }, buffers[columnIndex], rows, locale),
-  );
-  return { columns, rows };
+  const builder = createRecordTableBuilder(definitions, locale);
+  records.forEach(builder.appendRecord);
+  return builder.build();
 }

@@ -9,6 +9,8 @@ const MAX_TEXT_LENGTH = 60;
 /** A two-digit year below this is in the 2000s; any other is in the 1900s. */
 const CENTURY_PIVOT = 50;
 
+/** A complete date has a day and a year. This test rejects most other text before it is folded. */
+const TWO_NUMBERS = /[\d０-９][^\d０-９]+[\d０-９]/;
 const YEAR_FIRST_DATE = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[.日]?$/;
 const YEAR_LAST_DATE = /^(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)$/;
 const LEADING_WORD = /^([a-z]+)[.,]* /;
@@ -83,7 +85,7 @@ function formatTime(match: RegExpExecArray): string | null {
 
 /** Returns an ISO string, or null when `text` is not a complete date under `order`. */
 export function parseDateWithOrder(text: string, order: DateOrder): string | null {
-  if (text.length > MAX_TEXT_LENGTH || !/[\d０-９]{2}/.test(text)) {
+  if (text.length > MAX_TEXT_LENGTH || !TWO_NUMBERS.test(text)) {
     return null;
   }
   if (getCalendarDay(text) === text) {

@@ -41,16 +41,16 @@ export function normalizePunctuation(text: string): string {
     .replace(/’/g, "'");
 }
 
-/** Returns null when `text` is not a number under `reading`. `50%` is 0.5 and `(5)` is -5. */
-export function parseNumberWithReading(text: string, reading: DecimalReading): number | null {
+function matchAffixedNumber(text: string): RegExpExecArray | null {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
   const normalizedText = normalizePunctuation(text).trim().replace(/ {2,}/g, ' ');
   const match = AFFIXED_NUMBER.exec(normalizedText);
-  if (!match || INTERNATIONAL_PHONE_NUMBER.test(normalizedText)) {
-    return null;
-  }
+  return match && !INTERNATIONAL_PHONE_NUMBER.test(normalizedText) ? match : null;
+}
+
+function parseAffixedNumber(match: RegExpExecArray, reading: DecimalReading): number | null {
   const [, outerPrefix, innerPrefix, digits, exponent, innerSuffix, percent, outerSuffix] = match;
   const sign = SIGNS.get(outerPrefix + innerPrefix + innerSuffix + outerSuffix);
   const parts = DIGIT_PATTERNS[reading].exec(digits.trim());
@@ -68,8 +68,18 @@ export function parseNumberWithReading(text: string, reading: DecimalReading): n
   return magnitude === 0 ? 0 : sign * magnitude;
 }
 
+/** Returns null when `text` is not a number under `reading`. `50%` is 0.5 and `(5)` is -5. */
+export function parseNumberWithReading(text: string, reading: DecimalReading): number | null {
+  const match = matchAffixedNumber(text);
+  return match && parseAffixedNumber(match, reading);
+}
+
 /** Parses one value. `locale` decides only when the text fits both decimal separators. */
 export function parseNumberText(text: string, locale: string): number | null {
+  const match = matchAffixedNumber(text);
+  if (!match) {
+    return null;
+  }
   const [reading, otherReading] = getDecimalReadings(locale);
-  return parseNumberWithReading(text, reading) ?? parseNumberWithReading(text, otherReading);
+  return parseAffixedNumber(match, reading) ?? parseAffixedNumber(match, otherReading);
 }

@@ -26,22 +26,23 @@ function hashCells(
 ): string | null {
   const sum = { low: 0, high: 0 };
   let hasCell = false;
-  for (let index = 0; index < columns.length; index++) {
+  const columnCount = columns.length;
+  for (let index = 0; index < columnCount; index++) {
     const { columnIndex, hashSeed } = columns[index];
     const cell = row[columnIndex];
     if (!cell || hashSeed === null || (cell.isFormula && !includesFormulas)) {
       continue;
     }
     const { value } = cell;
-    if (value === null || value === '') {
-      continue;
-    }
     if (typeof value === 'string') {
-      addTextHash(sum, value, hashSeed);
-    } else {
-      addNumberHash(sum, Number(value), hashSeed);
+      if (value) {
+        addTextHash(sum, value, hashSeed);
+        hasCell = true;
+      }
+    } else if (value !== null) {
+      addNumberHash(sum, +value, hashSeed);
+      hasCell = true;
     }
-    hasCell = true;
   }
   return hasCell ? formatHash(sum) : null;
 }

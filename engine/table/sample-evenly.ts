@@ -4,5 +4,9 @@ export function sampleEvenly<Item>(items: readonly Item[], sampleSize: number): 
     return items.slice();
   }
   const stride = items.length / sampleSize;
-  return Array.from({ length: sampleSize }, (_, index) => items[Math.floor(index * stride)]);
+  const sample: Item[] = [];
+  for (let index = 0; index < sampleSize; index++) {
+    sample.push(items[Math.floor(index * stride)]);
+  }
+  return sample;
 }

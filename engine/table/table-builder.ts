@@ -1,4 +1,4 @@
-import { buildColumn } from '@/engine/table/build-column';
+import { buildColumn, createBlankCells } from '@/engine/table/build-column';
 import { createRowClassifier } from '@/engine/table/classify-rows';
 import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
 import { isCurrencyHeader } from '@/engine/table/currencies';
@@ -19,6 +19,9 @@ export interface TableBuilder {
   build(): Table;
 }
 
+/** Every row shares it until the columns are known. */
+const NO_CELLS = Object.freeze({});
+
 /** Builds a table page by page, retaining only the cells of `options.keepColumns`. */
 export function createTableBuilder(options: GridOptions): TableBuilder {
   const rows: Row[] = [];
@@ -34,7 +37,7 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     if (kind === 'unused') {
       return;
     }
-    const row: Row = { id: hashRow(gridRow, columns), cells: {} };
+    const row: Row = { id: hashRow(gridRow, columns), cells: NO_CELLS };
     if (kind === 'total') {
       row.isTotal = true;
     } else if (kind === 'possibleTotal') {
@@ -44,12 +47,14 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     if (currencyColumnIndex >= 0) {
       rowCurrencies.push(getGridCellText(gridRow[currencyColumnIndex]));
     }
-    for (let index = 0; index < columns.length; index++) {
+    const rowIndex = rows.length;
+    const columnCount = columns.length;
+    for (let index = 0; index < columnCount; index++) {
       const { columnIndex, isKept } = columns[index];
       const cell = gridRow[columnIndex];
       if (cell && isKept) {
         const buffer = (buffers[columnIndex] ??= createColumnBuffer());
-        bufferCell(buffer, rows.length, cell);
+        bufferCell(buffer, rowIndex, cell);
         if (cell.isFormula && !row.isTotal) {
           buffer.hasFormula = true;
         }
@@ -71,15 +76,18 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
       if (endsWithPossibleTotal()) {
         rows[rows.length - 1].isPossibleTotal = true;
       }
-      const columns = sheetColumns
-        .filter((column) => column.isKept)
-        .map(({ name, columnIndex }) => {
-          const buffer = buffers[columnIndex] ?? createColumnBuffer();
-          // Releasing each buffer as it is copied lowers the peak memory.
-          buffers[columnIndex] = undefined;
-          const isComputed = buffer.hasFormula && !buffer.hasLiteral;
-          return buildColumn({ name, isComputed, rowCurrencies }, buffer, rows, options.locale);
-        });
+      const keptColumns = sheetColumns.filter((column) => column.isKept);
+      const blankCells = createBlankCells(keptColumns);
+      rows.forEach((row) => {
+        row.cells = { ...blankCells };
+      });
+      const columns = keptColumns.map(({ name, columnIndex }) => {
+        const buffer = buffers[columnIndex] ?? createColumnBuffer();
+        // Releasing each buffer as it is copied lowers the peak memory.
+        buffers[columnIndex] = undefined;
+        const isComputed = buffer.hasFormula && !buffer.hasLiteral;
+        return buildColumn({ name, isComputed, rowCurrencies }, buffer, rows, options.locale);
+      });
       return { columns, rows, headerRowIndex };
     },
   };

@@ -11,6 +11,7 @@ const UNIT_LABEL = new RegExp(
   'i',
 );
 const QUANTITY = new RegExp(`^(-?[\\d.,]*\\d)\\s?(${MEASURE})$`);
+const DIGIT = /\d/;
 const SAMPLE_SIZE = 31;
 
 /** Tests for text such as `kg`, `(EUR)` or `dd/mm/yyyy`. */
@@ -32,9 +33,11 @@ export function findColumnUnit({
   textRowIndexes,
   typeCounts,
 }: ColumnBuffer): string | null {
+  if (Object.values(typeCounts).some((count) => count > 0)) {
+    return null;
+  }
   const texts = sampleEvenly(textRowIndexes, SAMPLE_SIZE).map((index) => String(values[index]));
-  const units = texts.filter((text) => /\d/.test(text)).map((text) => splitQuantity(text).unit);
-  const isUniform = units.length > texts.length / 2 && new Set(units).size === 1;
-  const hasTypedCells = Object.values(typeCounts).some((count) => count > 0);
-  return isUniform && !hasTypedCells ? units[0] : null;
+  const quantities = texts.filter((text) => DIGIT.test(text));
+  const unit = quantities.length > texts.length / 2 ? splitQuantity(quantities[0]).unit : null;
+  return unit && quantities.every((text) => splitQuantity(text).unit === unit) ? unit : null;
 }

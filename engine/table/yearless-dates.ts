@@ -26,8 +26,12 @@ function isMonthSeries(texts: readonly string[]): boolean {
 /** Tests whether most of a column's filled cells are dates without a year. */
 export function isYearlessColumn({ values, textRowIndexes, typeCounts }: ColumnBuffer): boolean {
   const sample = sampleEvenly(textRowIndexes, SAMPLE_SIZE).map((index) => String(values[index]));
+  // A majority has at least one member in the first half.
+  if (!sample.slice(0, Math.ceil(sample.length / 2)).some(parseYearlessDay)) {
+    return false;
+  }
   const yearlessTexts = sample.filter(parseYearlessDay);
-  if (yearlessTexts.length === 0 || isMonthSeries(yearlessTexts)) {
+  if (isMonthSeries(yearlessTexts)) {
     return false;
   }
   const typedCount = Object.values(typeCounts).reduce((sum, count) => sum + count);

@@ -8,10 +8,16 @@ import type {
 import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
 import type { RecordPage } from '@/services/sources/airtable/airtable-types';
 import { type AirtableField, getValueType } from '@/services/sources/airtable/field-types';
-import { getFieldValue, getRequiredFieldIds } from '@/services/sources/airtable/local-formulas';
+import {
+  createRecordReader,
+  getRequiredFieldIds,
+} from '@/services/sources/airtable/local-formulas';
 import { createFieldReader } from '@/services/sources/airtable/read-field';
 import { createTextCell } from '@/services/sources/database/database-cells';
-import { buildTable, selectFields } from '@/services/sources/database/database-field';
+import {
+  createDatabaseTableBuilder,
+  selectFields,
+} from '@/services/sources/database/database-field';
 import { assertWithinLimits } from '@/services/sources/source-limits';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
 
@@ -59,20 +65,20 @@ async function fetchRecords(
   const requiredFields = allFields.filter(({ schema }) => fieldIds.has(schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
   const query = { fields: requiredFields.map(({ name }) => name) };
-  const readers = fields.map(({ schema }) => createFieldReader(schema, locale));
+  const readers = fields.map(({ schema }) =>
+    createRecordReader(schema, createFieldReader(schema, locale)),
+  );
   const records: FetchedRecord[] = [];
   await visitPages(api, request, query, (page) => {
-    for (const record of page.records) {
+    page.records.forEach((record) => {
       for (const fieldId in record.fields) {
         if (!fieldIds.has(fieldId)) {
           throw new StaleSchemaError();
         }
       }
-      const cells = fields.map(({ schema }, index) =>
-        readers[index](getFieldValue(record, schema)),
-      );
+      const cells = readers.map((readCell) => readCell(record));
       records.push({ id: record.id, createdAt: Date.parse(record.createdTime), cells });
-    }
+    });
     const columnCount = fields.length;
     assertWithinLimits(
       { rowCount: records.length, columnCount, retainedColumnCount: columnCount },
@@ -130,5 +136,7 @@ export async function fetchAirtableRows(
   });
   const records = await fetchRecords(api, request, fields, allFields);
   await resolveLinks(api, request, fields, records);
-  return buildTable(fields, records, { ...request.options, locale: request.locale });
+  const builder = createDatabaseTableBuilder(fields, request.locale);
+  records.forEach(builder.appendRecord);
+  return builder.build(request.options.keepColumns);
 }

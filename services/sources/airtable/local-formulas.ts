@@ -46,17 +46,19 @@ export function getAllFields({ fields, description = '' }: TableSchema): FieldSc
   return [...fields, ...localFields];
 }
 
-/** The ids of the fields that a listing must include for `getFieldValue` to read `field`. */
+/** The ids of the fields that a listing must include for `createRecordReader` to read `field`. */
 export function getRequiredFieldIds({ id, localFormula }: FieldSchema): string[] {
   return localFormula ? getFormulaColumns(localFormula) : [id];
 }
 
-export function getFieldValue(
-  record: AirtableRecord,
+/** Returns a function that passes a record's value of `field` to `readValue`. */
+export function createRecordReader<Cell>(
   { id, localFormula }: FieldSchema,
-): AirtableValue | undefined {
+  readValue: (value: AirtableValue | undefined) => Cell,
+): (record: AirtableRecord) => Cell {
   if (!localFormula) {
-    return record.fields[id];
+    return (record) => readValue(record.fields[id]);
   }
-  return evaluateFormula(localFormula, record.fields) ?? { error: '#ERROR!' };
+  return (record) =>
+    readValue(evaluateFormula(localFormula, record.fields) ?? { error: '#ERROR!' });
 }

@@ -13,10 +13,14 @@ export interface NumberStyle {
   readonly decimalCount?: number;
 }
 
+/** A quick test for most of the values that need no rounding: at most 8 digits and 6 decimals. */
+function hasFewDigits(value: number): boolean {
+  return Math.abs(value) < 1e8 && Math.round(value * 1e6) / 1e6 === value;
+}
+
 function formatPlainNumber(value: number): string {
-  return String(
-    Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)),
-  );
+  const isExact = hasFewDigits(value) || Number.isInteger(value);
+  return String(isExact ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
 }
 
 function countDecimals(value: number): number {
@@ -36,19 +40,19 @@ export type NumberReader = (value: number) => GridCell;
 /** Without a `style`, a number displays without grouping. */
 export function createNumberReader(style: NumberStyle | undefined, locale: string): NumberReader {
   if (style === undefined) {
-    return (value) => ({ value, text: formatPlainNumber(value) });
+    return (value) => (hasFewDigits(value) ? { value } : { value, text: formatPlainNumber(value) });
   }
   const { symbol: prefix = '', isPercent = false, decimalCount } = style;
   const suffix = isPercent ? '%' : '';
   const getFormatter = memoizeByKey((count: number) =>
     createNumberFormatter({ prefix, suffix, decimalCount: count, isPercent }, locale),
   );
-  return (value) => {
-    const formatValue = getFormatter(
-      decimalCount ?? countDecimals(isPercent ? value * 100 : value),
-    );
-    return { value, text: formatValue(value) };
-  };
+  const formatValue =
+    decimalCount === undefined
+      ? (value: number): string =>
+          getFormatter(countDecimals(isPercent ? value * 100 : value))(value)
+      : getFormatter(decimalCount);
+  return (value) => ({ value, text: formatValue(value) });
 }
 
 /** Flattens a list: one item keeps its type, images give the first, and others join as text. */

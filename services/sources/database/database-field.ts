@@ -1,9 +1,8 @@
 import type { ColumnDefinition } from '@/engine/table/build-column';
-import { findColumn, selectColumns } from '@/engine/table/columns';
+import { findColumn } from '@/engine/table/columns';
 import { isAmountHeader, isCurrencyHeader } from '@/engine/table/currencies';
-import type { GridOptions } from '@/engine/table/grid';
 import { isBlankRow } from '@/engine/table/grid-cells';
-import { normalizeRecords, type SourceRecord } from '@/engine/table/normalize-records';
+import { createRecordTableBuilder, type SourceRecord } from '@/engine/table/normalize-records';
 import type { Table } from '@/engine/table/table';
 
 export type InputType = 'text' | 'select' | 'number' | 'date' | 'checkbox';
@@ -15,6 +14,11 @@ export interface FieldTraits extends Pick<ColumnDefinition, 'type'> {
 
 /** A Notion property or an Airtable field. */
 export interface DatabaseField extends FieldTraits, Pick<ColumnDefinition, 'name' | 'options'> {}
+
+interface DatabaseTableBuilder {
+  appendRecord(record: SourceRecord): void;
+  build(keepColumns: readonly string[] | undefined): Table;
+}
 
 /**
  * The fields to request: those in `keepColumns`, the Currency field that qualifies any amount among
@@ -35,16 +39,24 @@ export function selectFields<Field extends DatabaseField>(
 }
 
 /** Drops the empty records, and the fields that `selectFields` added to `keepColumns`. */
-export function buildTable(
+export function createDatabaseTableBuilder(
   fields: readonly DatabaseField[],
-  records: readonly SourceRecord[],
-  { locale, keepColumns }: Pick<GridOptions, 'locale' | 'keepColumns'>,
-): Table {
+  locale: string,
+): DatabaseTableBuilder {
   const definitions = fields.map((field) => ({
     ...field,
     isComputed: field.inputType === undefined,
   }));
-  const filledRecords = records.filter(({ cells }) => !isBlankRow(cells));
-  const table = normalizeRecords(definitions, filledRecords, { locale });
-  return keepColumns ? selectColumns(table, keepColumns) : table;
+  const { appendRecord, build } = createRecordTableBuilder(definitions, locale);
+  return {
+    appendRecord: (record) => {
+      if (!isBlankRow(record.cells)) {
+        appendRecord(record);
+      }
+    },
+    build: (keepColumns) => {
+      const keptFields = keepColumns?.map((name) => findColumn(fields, name)) ?? fields;
+      return build((columnIndex) => keptFields.includes(fields[columnIndex]));
+    },
+  };
 }

@@ -2,7 +2,10 @@ import { findColumn, isSameColumnName } from '@/engine/table/columns';
 import type { GridCell } from '@/engine/table/grid';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
 import { createNumberReader } from '@/services/sources/database/database-cells';
-import { buildTable, selectFields } from '@/services/sources/database/database-field';
+import {
+  createDatabaseTableBuilder,
+  selectFields,
+} from '@/services/sources/database/database-field';
 import type { NotionApi } from '@/services/sources/notion/notion-api';
 import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
 import type { NotionPage, PropertyValue } from '@/services/sources/notion/notion-types';
@@ -10,8 +13,6 @@ import { type ReadContext, readFile, readProperty } from '@/services/sources/not
 import { createRelatedTitleLoader } from '@/services/sources/notion/related-titles';
 import { assertWithinLimits } from '@/services/sources/source-limits';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
-
-type Cells = (GridCell | null)[];
 
 interface PageField {
   readonly name: string;
@@ -74,36 +75,35 @@ export async function fetchNotionRows(
 
   const propertyIds = properties.map(({ schema }) => schema.id);
   const { titles: relatedTitles, loadTitles } = createRelatedTitleLoader(api, options);
-  const readers = properties.map((property) =>
-    createPropertyReader(property, { relatedTitles, locale }),
-  );
-  const records: { id: string; cells: Cells }[] = [];
-  const pageCells: Record<PageField['key'], Cells> = { cover: [], icon: [] };
+  // Most databases have no covers or icons, and their empty columns would only clutter the editor.
+  const defaultColumnNames = new Set(properties.map(({ name }) => name));
+  const readers = [
+    ...properties.map((property) => createPropertyReader(property, { relatedTitles, locale })),
+    ...pageFields.map((field) => (page: NotionPage) => readFile(page[field.key])),
+  ];
+  const builder = createDatabaseTableBuilder([...properties, ...pageFields], locale);
+  let recordCount = 0;
   let cursor: string | null = null;
   do {
     const result = await api.queryPages({ dataSourceId, propertyIds, cursor }, options);
+    recordCount += result.items.length;
     // Notion's own limit equals MAX_ROW_COUNT, and the first page already reports exceeding it.
-    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : records.length + result.items.length;
+    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : recordCount;
     assertWithinLimits({ ...columnCounts, rowCount }, options);
     for (const { schema } of properties) {
       await loadTitles(schema, result.items);
     }
     for (const page of result.items) {
-      records.push({ id: page.id, cells: readers.map((readCell) => readCell(page)) });
+      builder.appendRecord({ id: page.id, cells: readers.map((readCell) => readCell(page)) });
     }
-    for (const { key } of pageFields) {
-      pageCells[key].push(...result.items.map((page) => readFile(page[key])));
+    for (const { name, key } of pageFields) {
+      if (result.items.some((page) => page[key] && readFile(page[key]))) {
+        defaultColumnNames.add(name);
+      }
     }
-    options.onProgress?.(records.length);
+    options.onProgress?.(recordCount);
     cursor = result.nextCursor;
   } while (cursor !== null);
 
-  // Most databases have no covers or icons, and their empty columns would only clutter the editor.
-  const keptPageFields = pageFields.filter(
-    ({ key }) => options.keepColumns || pageCells[key].some(Boolean),
-  );
-  for (const { key } of keptPageFields) {
-    records.forEach(({ cells }, rowIndex) => cells.push(pageCells[key][rowIndex]));
-  }
-  return buildTable([...properties, ...keptPageFields], records, { ...options, locale });
+  return builder.build(options.keepColumns ?? Array.from(defaultColumnNames));
 }

@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import {
+  createNumberFormatter,
   formatCompactNumber,
   formatNumber,
   formatTotal,
@@ -20,6 +23,37 @@ test.each([
 ])('formats %d as %s', (value, expected, format, locale) => {
   expect(formatNumber(value, format, locale)).toBe(expected);
 });
+
+test.each(['en-GB', 'es-ES', 'fr-FR', 'de-CH', 'en-IN', 'ar-EG'])(
+  "a column's formatter agrees with formatNumber in %s",
+  (locale) => {
+    const values = fc.oneof(
+      fc.double(),
+      fc.tuple(fc.integer(), fc.nat(9)).map(([digits, exponent]) => digits / 10 ** exponent),
+    );
+    const property = fc.property(
+      values,
+      fc.nat(8),
+      fc.boolean(),
+      (value, decimalCount, isPercent) => {
+        const format = { prefix: '€', suffix: ' net', decimalCount, isPercent };
+
+        expect(createNumberFormatter(format, locale)(value)).toBe(
+          formatNumber(value, format, locale),
+        );
+      },
+    );
+
+    fc.assert(property, {
+      seed: 20270109,
+      numRuns: 500,
+      examples: [
+        [1.005, 2, false],
+        [-0.001, 2, false],
+      ],
+    });
+  },
+);
 
 test.each([
   [950, '€950'],
