@@ -2,6 +2,9 @@ import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 import { prepareDatabase } from '@/scripts/dev-stack/database';
 
+// Uvicorn's default keep-alive timeout equals Node's, so it could close a connection that Node reuses.
+const UVICORN_OPTIONS = '--no-access-log --timeout-keep-alive 75';
+
 export interface StackSettings {
   readonly appUrl: string;
   readonly apiUrl: string;
@@ -26,7 +29,7 @@ function getApiCommand(settings: StackSettings): ConcurrentlyCommandInput {
   const isBrowser = settings.target === 'browser';
   return {
     name: 'api',
-    command: `poetry run uvicorn dev.main:app --host ${HOST} --port ${PORT} --no-access-log`,
+    command: `poetry run uvicorn dev.main:app --host ${HOST} --port ${PORT} ${UVICORN_OPTIONS}`,
     cwd: 'server',
     env: {
       DATABASE_URL: settings.databaseUrl,
