@@ -56,7 +56,7 @@ export function createValueComparator(
 }
 
 /** Tests whether the filled cells are all local dates or all UTC dates, which order as strings. */
-export function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
+function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
   const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
     rows.every((row) => {
       const value = row.cells[columnName];

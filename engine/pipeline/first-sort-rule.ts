@@ -1,7 +1,7 @@
 // Comparator calls dominate a sort, so these functions apply its first rule with few or none.
 
 import type { SortRule } from '@/engine/configuration';
-import { createValueComparator, hasOneTimeZone } from '@/engine/pipeline/compare-rows';
+import { createValueComparator } from '@/engine/pipeline/compare-rows';
 import { MAX_DATE_KEY, MAX_ZONE_SHIFT_DAYS, MIN_DATE_KEY } from '@/engine/pipeline/date-ranges';
 import { addDays } from '@/engine/table/calendar-days';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
@@ -70,11 +70,6 @@ export function getSortedPartitions(
   locale: string,
 ): Row[][] | null {
   const { name } = column;
-  if (column.type === 'date' && hasOneTimeZone(rows, name)) {
-    const partitions = partitionByValue(rows, name);
-    const dates = sortDateStrings(Array.from(partitions.keys()), dir);
-    return [...dates, null].map((date) => partitions.get(date) ?? []);
-  }
   const sample = sampleEvenly(rows, VALUE_SAMPLE_SIZE).map((row) => row.cells[name]);
   if (new Set(sample).size > sample.length / 2) {
     return null;
