@@ -28,7 +28,7 @@ Pinrow is running. Ctrl-C stops it.
   API               ${settings.apiUrl}
   Source data       ${settings.providersUrl}
 
-Test logins (password: ${TEST_PASSWORD}). Connect Google Sheets under Sources to load their rows.
+Test logins (password: ${TEST_PASSWORD}):
 
 ${logins.join('\n')}
 `);

@@ -15,19 +15,21 @@ import { createDevEndpoints } from '@/dev/endpoints';
 import { createFakeBilling } from '@/dev/fake-billing';
 import { GalleryScreen } from '@/dev/gallery/gallery-screen';
 import { createFakeHomeScreen } from '@/dev/home-screen/fake-home-screen';
+import { addSampleConnection } from '@/dev/sample-accounts/sample-connection';
 import type { AppServices } from '@/services/app-services';
 import { createWidgetServices } from '@/services/create-widget-services';
 
 const MIN_WORKBENCH_WIDTH = 860;
 
 function createBrowserServices(): AppServices {
+  const http = axios.create({ adapter: 'fetch' });
   const fileStorage = createFakeFileStorage();
   const returnUrl = `${location.origin}/oauth.html`;
   return {
     ...createWidgetServices({
-      http: axios.create({ adapter: 'fetch' }),
+      http,
       endpoints: createDevEndpoints({ apiUrl: API_URL, providersUrl: PROVIDERS_URL, returnUrl }),
-      secureStorage: createFakeSecureStorage(),
+      secureStorage: addSampleConnection(createFakeSecureStorage(), http),
       fileStorage,
       imageCache: createFakeImageCache(),
       clock: {

@@ -66,9 +66,12 @@ export async function registerLogins(apiUrl: string, providersUrl: string): Prom
   }
 
   await buyPremium(ownerApi);
-  const [sharedProject] = await Promise.all(
-    SAMPLE_PROJECTS.map((sample) => putProject(ownerApi, buildConfiguration(sample, files))),
-  );
+  // The app lists the newest project first.
+  const [sharedSample, ...otherSamples] = SAMPLE_PROJECTS;
+  for (const sample of otherSamples.reverse()) {
+    await putProject(ownerApi, buildConfiguration(sample, files));
+  }
+  const sharedProject = await putProject(ownerApi, buildConfiguration(sharedSample, files));
   await addMember({ ownerApi, memberApi }, sharedProject.id, 'editor');
   const { sourceRef } = sharedProject;
   await providers.setAccess({ sourceRef, email: TEST_LOGINS.editor.email, access: 'write' });
