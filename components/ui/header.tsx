@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -31,9 +32,11 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // Equal widths on both sides centre the title.
+  const sideWidthClass = trailing ? 'min-w-16' : 'min-w-8';
   return (
     <View className="min-h-[52px] flex-row items-center gap-2 px-4">
-      <View className="min-w-16">
+      <View className={sideWidthClass}>
         <IconButton
           icon={LEADING_ICONS[leading]}
           label={t(leading)}
@@ -55,7 +58,9 @@ export function Header({
           </Text>
         )}
       </View>
-      <View className="min-w-16 flex-row items-center justify-end gap-1">{trailing}</View>
+      <View className={clsx(sideWidthClass, 'flex-row items-center justify-end gap-1')}>
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, Pressable, View } from 'react-native';
+import { type AccessibilityProps, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
 const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 px-3.5';
+/** Below this window width, divided by the font scale, a value beside the title breaks mid-word. */
+const MIN_WIDTH_FOR_INLINE_VALUE = 280;
 
 const VARIANTS = {
   plain: { textVariant: 'body', weight: 'regular', color: 'text', iconColor: 'primary' },
@@ -17,7 +19,7 @@ const VARIANTS = {
 export interface ListRowProps extends AccessibilityProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** Muted text before `trailing`. */
+  /** Muted text before `trailing`, or below the title when the text is large. */
   readonly value?: string;
   readonly variant?: keyof typeof VARIANTS;
   readonly icon?: IconName;
@@ -46,6 +48,19 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { textVariant, weight, color, iconColor } = VARIANTS[variant];
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_VALUE;
+  const valueText = Boolean(value) && (
+    <Text
+      variant="label"
+      weight="regular"
+      color="textMuted"
+      numberOfLines={2}
+      className={clsx(isValueInline && 'max-w-[40%] text-right')}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
@@ -59,18 +74,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {!isValueInline && valueText}
       </View>
-      {Boolean(value) && (
-        <Text
-          variant="label"
-          weight="regular"
-          color="textMuted"
-          numberOfLines={2}
-          className="max-w-[40%] text-right"
-        >
-          {value}
-        </Text>
-      )}
+      {isValueInline && valueText}
       {trailing}
     </>
   );
