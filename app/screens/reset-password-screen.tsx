@@ -15,7 +15,11 @@ export function ResetPasswordScreen({
 
   if (recipientEmail === null) {
     return (
-      <AuthLayout title={t('reset.title')} message={t('reset.message')}>
+      <AuthLayout
+        title={t('reset.title')}
+        message={t('reset.message')}
+        offlineMessage={t('reset.offline')}
+      >
         <ResetRequestForm initialEmail={route.params?.email ?? ''} onCodeSent={setRecipientEmail} />
       </AuthLayout>
     );
@@ -24,6 +28,7 @@ export function ResetPasswordScreen({
     <AuthLayout
       title={t('reset.codeTitle')}
       message={t('reset.codeMessage', { email: recipientEmail })}
+      offlineMessage={t('reset.offline')}
     >
       <ResetConfirmationForm email={recipientEmail} />
     </AuthLayout>

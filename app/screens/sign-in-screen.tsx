@@ -7,7 +7,11 @@ import { SignInForm } from '@/components/auth/sign-in-form';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   return (
-    <AuthLayout title={t('signIn.title')} message={t('signIn.message')}>
+    <AuthLayout
+      title={t('signIn.title')}
+      message={t('signIn.message')}
+      offlineMessage={t('offline')}
+    >
       <SignInForm />
     </AuthLayout>
   );

@@ -7,7 +7,11 @@ import { SignUpForm } from '@/components/auth/sign-up-form';
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
   return (
-    <AuthLayout title={t('signUp.title')} message={t('signUp.message')}>
+    <AuthLayout
+      title={t('signUp.title')}
+      message={t('signUp.message')}
+      offlineMessage={t('signUp.offline')}
+    >
       <SignUpForm />
     </AuthLayout>
   );

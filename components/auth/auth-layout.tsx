@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Header } from '@/components/ui/header';
@@ -10,11 +9,16 @@ import { Text } from '@/components/ui/text';
 interface AuthLayoutProps {
   readonly title: string;
   readonly message: string;
+  readonly offlineMessage: string;
   readonly children: ReactNode;
 }
 
-export function AuthLayout({ title, message, children }: AuthLayoutProps): ReactElement {
-  const { t } = useTranslation('auth');
+export function AuthLayout({
+  title,
+  message,
+  offlineMessage,
+  children,
+}: AuthLayoutProps): ReactElement {
   return (
     <Screen>
       <Header />
@@ -26,7 +30,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
             </Text>
             <Text color="textMuted">{message}</Text>
           </View>
-          <OfflineNotice message={t('offline')} />
+          <OfflineNotice message={offlineMessage} />
           {children}
         </View>
       </ScreenScrollView>

@@ -6,7 +6,6 @@ import { ConnectionLabel } from '@/components/sources/connection-label';
 import { ConnectionList } from '@/components/sources/connection-list';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { OfflineNotice } from '@/components/ui/offline-notice';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Spinner } from '@/components/ui/spinner';
 import type { Provider } from '@/engine/configuration';
@@ -68,7 +67,6 @@ export function ProviderStep({
         ) : (
           <StepHeading title={t('provider.myDataTitle')} subtitle={t('provider.myDataHint')} />
         )}
-        <OfflineNotice message={t('provider.offline')} className="mb-3" />
         <ConnectionList renderConnection={renderConnection} />
       </ScreenScrollView>
     </StepLayout>

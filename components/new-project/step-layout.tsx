@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Header, MAX_HEADER_FONT_SCALE } from '@/components/ui/header';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -42,6 +43,7 @@ export function StepLayout({ remainingStepCount, children }: StepLayoutProps): R
         stepCount={stepCount}
         className="px-4 pb-1"
       />
+      <OfflineNotice message={t('offline')} className="mx-4 mt-2" />
       {children}
     </Screen>
   );

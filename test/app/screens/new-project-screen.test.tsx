@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { writeConnection } from '@/services/sources/connections';
 import { connectSource } from '@/services/sources/oauth/connect-source';
@@ -43,6 +44,15 @@ describe('provider step', () => {
 });
 
 describe('file step', () => {
+  test('shows a notice while offline', async () => {
+    await renderNewProject({ start: 'myData' });
+    await pressButtons('Google Sheets');
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(await screen.findByText(/Go online to start a project/)).toBeOnTheScreen();
+  });
+
   test('searches once for text that is typed without a pause', async () => {
     const { source } = await renderNewProject({ start: 'myData' });
     await pressButtons('Google Sheets');
