@@ -23,7 +23,7 @@ async function openProjectOffline(page: Page, { id }: Project) {
   await page.goto(`/projects/${id}`);
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText('This is the last data saved on this phone')).toBeVisible();
+  await expect(page.getByText('Connect to load your data')).toBeVisible();
 }
 
 /** Queues the widget name "Mine" on the device, while the server has "Theirs". */

@@ -1,10 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { DEVICE_KEY, SYNC_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
 import { usePublishFileChange } from '@/hooks/use-snapshot';
 import { refreshDueProjects } from '@/services/sync/refresh-project';
+
+const DUE_PROJECTS_KEY = [...SYNC_KEY, 'dueProjects'];
 
 /** Android skips the background task while the app is in front. */
 const CHECK_INTERVAL_MS = 5 * millisecondsInMinute;
@@ -14,7 +16,7 @@ export function useRefreshOnForeground(): void {
   const services = useServices();
   const publishFileChange = usePublishFileChange();
   useQuery({
-    queryKey: [...SYNC_KEY, 'dueProjects'],
+    queryKey: DUE_PROJECTS_KEY,
     queryFn: async () => {
       await refreshDueProjects(services, {
         mode: 'app',
@@ -25,4 +27,8 @@ export function useRefreshOnForeground(): void {
     refetchOnMount: 'always',
     refetchInterval: CHECK_INTERVAL_MS,
   });
+}
+
+export function useIsRefreshingDueProjects(): boolean {
+  return useIsFetching({ queryKey: DUE_PROJECTS_KEY }) > 0;
 }

@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/text';
 import type { Project } from '@/engine/configuration';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { useRefreshProject } from '@/hooks/use-refresh';
+import { useRefreshProject, useRefreshStatus } from '@/hooks/use-refresh';
 import { useWidgetGate } from '@/hooks/use-widget-gate';
 
 // Each mounted widget runs its pipeline, so fewer are mounted than by default.
@@ -25,9 +25,10 @@ const INITIAL_WIDGET_COUNT = 3;
 const RENDERED_SCREEN_COUNT = 5;
 
 export function ProjectContent({ project }: { readonly project: Project }): ReactElement {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const navigation = useAppNavigation();
   const refresh = useRefreshProject(project.id);
+  const lacksSnapshot = useRefreshStatus(project.id).data?.fetchedAt === null;
   const refreshProps = usePullToRefresh([project.id]);
   const runWidgetAddition = useWidgetGate(project);
   const canEdit = project.role !== 'viewer';
@@ -49,7 +50,9 @@ export function ProjectContent({ project }: { readonly project: Project }): Reac
               {project.name}
             </Text>
             <SourceCard project={project} refresh={refresh} />
-            <OfflineNotice message={t('offline.cached')} />
+            <OfflineNotice
+              message={t(lacksSnapshot ? 'common:offlineWithoutData' : 'offline.cached')}
+            />
             <SaveNotices project={project} />
             <SourceNotices project={project} refresh={refresh} />
           </View>

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { Project } from '@/engine/configuration';
 import { useFetchTime } from '@/hooks/use-fetch-time';
 import { type ProjectRefresh, useRefreshStatus } from '@/hooks/use-refresh';
+import { useIsRefreshingDueProjects } from '@/hooks/use-refresh-on-foreground';
 
 export interface SourceProps {
   readonly project: Project;
@@ -25,7 +26,10 @@ export function SourceCard({ project, refresh }: SourceProps): ReactElement {
   const { t } = useTranslation('projects', { keyPrefix: 'source' });
   const { data: status } = useRefreshStatus(project.id);
   const fetchTime = useFetchTime(status?.fetchedAt ?? null, 'long');
-  const { isRefreshing, canCancel, fetchedRowCount } = refresh;
+  const isRefreshingDueProjects = useIsRefreshingDueProjects();
+  const awaitsFirstFetch = status?.status === 'ok' && status.fetchedAt === null;
+  const isRefreshing = refresh.isRefreshing || (awaitsFirstFetch && isRefreshingDueProjects);
+  const { canCancel, fetchedRowCount } = refresh;
 
   const snapshotTexts = fetchTime
     ? [t('rowCount', { count: status?.rowCount ?? 0 }), t('updated', { time: fetchTime })]

@@ -42,7 +42,9 @@ export function StatusNotices({ project }: { readonly project: Project }): React
           message={t('status.pendingWrites', { count: pendingWriteCount })}
         />
       ) : (
-        <OfflineNotice message={t('status.offline')} />
+        <OfflineNotice
+          message={t(status.fetchedAt === null ? 'common:offlineWithoutData' : 'status.offline')}
+        />
       )}
       {isOwnerSnapshot && (
         <Notice

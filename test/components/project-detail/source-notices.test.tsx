@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { SourceError } from '@/services/sources/source-error';
@@ -35,6 +36,24 @@ async function startSlowRefresh() {
   });
   await pressButton('Refresh data');
 }
+
+test('the automatic first fetch shows as a refresh', async () => {
+  const owner = await createProjectOwner();
+  jest.spyOn(owner.services.source, 'fetchRows').mockReturnValue(new Promise(() => undefined));
+
+  await renderProjectDetail(owner);
+
+  expect(await screen.findByText('Refreshing…')).toBeOnTheScreen();
+});
+
+test('a project without a snapshot asks for a connection while offline', async () => {
+  const owner = await createProjectOwner();
+  onlineManager.setOnline(false);
+
+  await renderProjectDetail(owner);
+
+  expect(await screen.findByText(/Connect to load your data/)).toBeOnTheScreen();
+});
 
 test('a refresh shows its progress', async () => {
   await startSlowRefresh();
