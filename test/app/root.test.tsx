@@ -5,7 +5,7 @@ import { JoinScreen } from '@/app/screens/join-screen';
 import { Header } from '@/components/ui/header';
 import { getInviteLink } from '@/engine/links';
 import { createUser } from '@/services/api/accounts';
-import { fillFields, pressButton } from '@/test/support/interactions';
+import { fillFields, pressButton, submitAuthForm } from '@/test/support/interactions';
 import {
   createSignedInServices,
   createTestServices,
@@ -42,7 +42,7 @@ async function renderSignedOut() {
 async function signIn() {
   await pressButton('Sign in');
   fillFields({ Email: TEST_USER.email, Password: TEST_USER.password });
-  await pressButton('Sign in');
+  await submitAuthForm('Sign in');
 }
 
 test('Back leads to Projects after a cold start from a link', async () => {

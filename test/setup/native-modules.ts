@@ -63,7 +63,7 @@ timeoutManager.setTimeoutProvider({
 notifyManager.setBatchNotifyFunction((notifyObservers) => act(notifyObservers));
 
 // These set state from their own timers after mounting, which no test can wrap in `act`.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabBar', 'BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (message, ...args) => {
   if (!(

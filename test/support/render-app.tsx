@@ -43,8 +43,8 @@ export async function createSignedInServices({
   return services;
 }
 
-/** Renders the whole app and waits for its first screen. `routes` are stacked above the tabs. */
-export async function renderApp(services: AppServices, ...routes: Route[]) {
+/** Renders the whole app without waiting for a screen. `routes` are stacked above the tabs. */
+export function mountApp(services: AppServices, ...routes: Route[]) {
   const stackRoutes = routes[0]?.name === 'Tabs' ? routes : [{ name: 'Tabs' }, ...routes];
   render(
     <Root
@@ -52,6 +52,11 @@ export async function renderApp(services: AppServices, ...routes: Route[]) {
       initialState={routes.length > 0 ? { routes: stackRoutes } : undefined}
     />,
   );
+}
+
+/** Calls `mountApp` and waits for the first screen. */
+export async function renderApp(services: AppServices, ...routes: Route[]) {
+  mountApp(services, ...routes);
   await screen.findAllByRole('button');
   await act(async () => undefined);
 }

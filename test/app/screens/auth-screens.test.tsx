@@ -5,10 +5,11 @@ import { PASSWORD_RESET_CODE } from '@/dev/api-server/account-routes';
 import { readAccount, SESSION_TOKEN_KEY } from '@/services/account/session';
 import { createUser } from '@/services/api/accounts';
 import { createFakeAppServices } from '@/test/fakes/app-services';
-import { fillFields, pressButton } from '@/test/support/interactions';
+import { fillFields, pressButton, submitAuthForm } from '@/test/support/interactions';
 import {
   createSignedInServices,
   createTestServices,
+  mountApp,
   renderApp,
   TEST_USER,
 } from '@/test/support/render-app';
@@ -24,13 +25,13 @@ async function renderWelcome() {
 async function submitSignIn(email: string, password: string) {
   await pressButton('Sign in');
   fillFields({ Email: email, Password: password });
-  await pressButton('Sign in');
+  await submitAuthForm('Sign in');
 }
 
 async function submitSignUp(values: Record<string, string>) {
   await pressButton('Create an account');
   fillFields({ Name: 'Sam', Email: 'sam@example.com', Password: 'long-password', ...values });
-  await pressButton('Create account');
+  await submitAuthForm('Create account');
 }
 
 async function submitPasswordReset(code: string) {
@@ -40,7 +41,7 @@ async function submitPasswordReset(code: string) {
   await pressButton('Send code');
   await screen.findByText('Check your email');
   fillFields({ Code: code, 'New password': 'new-password' });
-  await pressButton('Set password and sign in');
+  await submitAuthForm('Set password and sign in');
 }
 
 function findProjectsHeading() {
@@ -60,7 +61,7 @@ describe('Welcome', () => {
     const services = await createSignedInServices();
     await services.secureStorage.setItem(SESSION_TOKEN_KEY, 'revoked-token');
 
-    await renderApp(services);
+    mountApp(services);
 
     expect(await screen.findByText(/Sign in again to carry on/)).toBeOnTheScreen();
   });

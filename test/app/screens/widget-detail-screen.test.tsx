@@ -9,7 +9,7 @@ import { createAggregation } from '@/test/factories/pipeline';
 import { createNames, RULE_COLOR } from '@/test/factories/scene';
 import { createTable } from '@/test/factories/table';
 import { pressButton } from '@/test/support/interactions';
-import { renderApp } from '@/test/support/render-app';
+import { mountApp, renderApp } from '@/test/support/render-app';
 import { arrangeProject } from '@/test/support/render-editor';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -147,7 +147,14 @@ test("a speech link speaks its cell once, in the mapping's language", async () =
 });
 
 test('a speech link to a deleted row says so', async () => {
-  await openDetail(DECK, { speakRowId: 'row-9', speakSlot: 'front' });
+  const { services, project } = await arrangeProject(DECK);
+  await refreshProject(services, project.id, { mode: 'app' });
+  const reference = { projectId: project.id, widgetId: project.widgets[0].id };
+
+  mountApp(services, {
+    name: 'WidgetDetail',
+    params: { ...reference, speakRowId: 'row-9', speakSlot: 'front' },
+  });
 
   expect(await screen.findByText('That text is no longer in the source.')).toBeOnTheScreen();
 });
