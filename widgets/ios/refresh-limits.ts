@@ -11,7 +11,7 @@ export const EXTENSION_LIMITS = {
   maxRowCount: 3_500,
   maxCellCount: 18_000,
   /** A page takes several times its size while it is parsed. Smaller ones need more requests. */
-  pageByteCount: 300_000,
+  pageByteCount: 200_000,
 };
 
 /** The limits hold for one source at a time. */
