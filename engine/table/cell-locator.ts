@@ -6,7 +6,7 @@ import {
 } from '@/engine/table/checkbox-vocabulary';
 import { findColumn } from '@/engine/table/columns';
 import type { Grid, GridCell, GridOptions, GridRow } from '@/engine/table/grid';
-import { hashRow, isRepeatedRowId } from '@/engine/table/row-ids';
+import { isRepeatedRowId } from '@/engine/table/row-ids';
 import { createSheetReader, type SheetColumn } from '@/engine/table/sheet-reader';
 
 interface LocatedCell {
@@ -39,7 +39,7 @@ export function createCellLocator(
   const reader = createSheetReader(options, (row, rowIndex, columns) => {
     column ??= findColumn(columns, target.column);
     addVocabularyCell(vocabularySample, column && row[column.columnIndex]);
-    if (matches.length < 2 && hashRow(row, columns) === target.rowId) {
+    if (matches.length < 2 && reader.getRowId(row) === target.rowId) {
       matches.push({ rowIndex, row });
     }
   });

@@ -1,4 +1,6 @@
-/** Two 32-bit lanes that hold the sum of the hashes added so far. */
+// Row ids and file names hold these hashes, so their values are a stored format.
+
+/** Two 32-bit lanes that combine the hashes added so far. Their order does not matter. */
 interface HashSum {
   low: number;
   high: number;
@@ -8,38 +10,58 @@ interface HashSum {
 const LOW_MULTIPLIER = 0x9e3779b1 | 0;
 const HIGH_MULTIPLIER = 0x85ebca6b | 0;
 const LANE_DIGIT_COUNT = 6;
+const BYTES_PER_WORD = 4;
 
-const floatView = new Float64Array(1);
-const wordView = new Int32Array(floatView.buffer);
+const { imul } = Math;
+const encoder = new TextEncoder();
+const numberBuffer = new Float64Array(1);
+const numberWords = new Int32Array(numberBuffer.buffer);
+// Two views of one buffer. Calls reuse it, because allocating it costs more than hashing a row.
+let textWords = new Int32Array(0);
+let textBytes = new Uint8Array(0);
 
-/** Adds the hash of `text` under `seed` to `sum`. The order of additions does not matter. */
+/** Writes `text` to `textWords` as UTF-8, zero-padded to a whole word. Returns its byte count. */
+function encodeText(text: string): number {
+  // A UTF-16 code unit takes at most three bytes, so one word for each is enough.
+  if (textWords.length <= text.length) {
+    textWords = new Int32Array(2 * text.length + 1);
+    textBytes = new Uint8Array(textWords.buffer);
+  }
+  const byteCount = encoder.encodeInto(text, textBytes).written;
+  textBytes[byteCount] = 0;
+  textBytes[byteCount + 1] = 0;
+  textBytes[byteCount + 2] = 0;
+  return byteCount;
+}
+
+/**
+ * Adds the hash of `text` under `seed` to `sum`. It reads four encoded bytes at a time, because
+ * `charCodeAt` takes three times as long without a JIT compiler.
+ */
 export function addTextHash(sum: HashSum, text: string, seed: number): void {
-  const { imul } = Math;
-  const { length } = text;
-  // The loop reads pairs of characters, so the first character of an odd length joins the seed.
-  let low = length % 2 === 0 ? seed : imul(seed ^ text.charCodeAt(0), HIGH_MULTIPLIER);
-  let high = imul(length, HIGH_MULTIPLIER);
-  for (let index = length % 2; index < length; index += 2) {
-    const pair = text.charCodeAt(index) | (text.charCodeAt(index + 1) << 16);
-    const mixed = imul(low ^ pair, LOW_MULTIPLIER);
+  const byteCount = encodeText(text);
+  const wordCount = Math.ceil(byteCount / BYTES_PER_WORD);
+  let low = seed;
+  let high = imul(byteCount, HIGH_MULTIPLIER);
+  for (let index = 0; index < wordCount; index++) {
+    const mixed = imul(low ^ textWords[index], LOW_MULTIPLIER);
     // The lanes feed each other, so a collision in one of them does not carry over.
-    low = high ^ mixed ^ (mixed >>> 15);
+    low = imul(high ^ mixed ^ (mixed >>> 15), HIGH_MULTIPLIER);
     high = mixed;
   }
-  sum.low = (sum.low + imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
-  sum.high = (sum.high + high) | 0;
+  sum.low ^= imul(low ^ (high >>> 16), HIGH_MULTIPLIER);
+  sum.high ^= high;
 }
 
 /** Like `addTextHash`, on the bits of `value`, which is much faster than printing it. */
 export function addNumberHash(sum: HashSum, value: number, seed: number): void {
-  const { imul } = Math;
-  floatView[0] = value;
-  let low = imul(seed ^ wordView[1], LOW_MULTIPLIER);
+  numberBuffer[0] = value;
+  let low = imul(seed ^ numberWords[1], LOW_MULTIPLIER);
   low ^= low >>> 15;
-  let high = imul(low ^ wordView[0], HIGH_MULTIPLIER);
+  let high = imul(low ^ numberWords[0], HIGH_MULTIPLIER);
   high ^= high >>> 13;
-  sum.low = (sum.low + imul(low ^ (high >>> 16), HIGH_MULTIPLIER)) | 0;
-  sum.high = (sum.high + high) | 0;
+  sum.low ^= imul(low ^ (high >>> 16), HIGH_MULTIPLIER);
+  sum.high ^= high;
 }
 
 function formatLane(lane: number): string {

@@ -3,55 +3,61 @@ import type { GridRow } from '@/engine/table/grid';
 import { addNumberHash, addTextHash, formatHash } from '@/engine/table/hash-text';
 import type { Row } from '@/engine/table/table';
 
+const TEXT_SEPARATOR = '\0';
 const REPEATED_ROW_ID = /^[0-9a-z]+-\d+$/;
 
-export interface HashedColumn {
+/** A column whose cells identify a row. */
+export interface IdColumn {
   /** Zero-based, in the sheet. */
   readonly columnIndex: number;
-  /** Null for a toggle column, which row ids ignore. */
-  readonly hashSeed: number | null;
+  readonly seed: number;
 }
 
-/** Seeding by name, not by index, keeps row ids stable when columns move. */
-export function getHashSeed(columnName: string): number {
+/** Seeds and order follow the names, not the indexes, so moving a column changes no row id. */
+export function addIdColumn(columns: IdColumn[], name: string, columnIndex: number): void {
   const sum = { low: 0, high: 0 };
-  addTextHash(sum, foldText(columnName), 1);
-  return sum.low;
+  addTextHash(sum, foldText(name), 1);
+  columns.push({ columnIndex, seed: sum.low });
+  columns.sort((first, second) => first.seed - second.seed);
 }
 
 function hashCells(
   row: GridRow,
-  columns: readonly HashedColumn[],
+  columns: readonly IdColumn[],
   includesFormulas: boolean,
 ): string | null {
   const sum = { low: 0, high: 0 };
-  let hasCell = false;
+  let hasNumber = false;
+  // Each text hash has a fixed cost, so the row's texts share one.
+  const texts: string[] = [];
+  let textSeed = 0;
   const columnCount = columns.length;
   for (let index = 0; index < columnCount; index++) {
-    const { columnIndex, hashSeed } = columns[index];
+    const { columnIndex, seed } = columns[index];
     const cell = row[columnIndex];
-    if (!cell || hashSeed === null || (cell.isFormula && !includesFormulas)) {
+    if (!cell || (cell.isFormula && !includesFormulas)) {
       continue;
     }
     const { value } = cell;
     if (typeof value === 'string') {
       if (value) {
-        addTextHash(sum, value, hashSeed);
-        hasCell = true;
+        texts.push(value);
+        textSeed ^= seed;
       }
     } else if (value !== null) {
-      addNumberHash(sum, +value, hashSeed);
-      hasCell = true;
+      addNumberHash(sum, +value, seed);
+      hasNumber = true;
     }
   }
-  return hasCell ? formatHash(sum) : null;
+  addTextHash(sum, texts.join(TEXT_SEPARATOR), textSeed);
+  return texts.length > 0 || hasNumber ? formatHash(sum) : null;
 }
 
 /**
- * Hashes the row's cells outside the toggle columns. Formula results can change without an edit, so
- * they count only in a row that has nothing else.
+ * Hashes the row's cells in `columns`. Formula results can change without an edit, so they count
+ * only in a row that has nothing else.
  */
-export function hashRow(row: GridRow, columns: readonly HashedColumn[]): string {
+export function hashRow(row: GridRow, columns: readonly IdColumn[]): string {
   return hashCells(row, columns, false) ?? hashCells(row, columns, true) ?? 'blank';
 }
 

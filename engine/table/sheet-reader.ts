@@ -15,11 +15,15 @@ import {
 } from '@/engine/table/detect-header';
 import type { Grid, GridOptions, GridRow } from '@/engine/table/grid';
 import { isBlankRow, isFilledCell } from '@/engine/table/grid-cells';
-import { getHashSeed, type HashedColumn } from '@/engine/table/row-ids';
+import { addIdColumn, hashRow, type IdColumn } from '@/engine/table/row-ids';
 import { assertWithinLimit } from '@/engine/table/table-limits';
 
-export interface SheetColumn extends HashedColumn {
+export interface SheetColumn {
   readonly name: string;
+  /** Zero-based, in the sheet. */
+  readonly columnIndex: number;
+  /** Whether `GridOptions.toggleColumns` names the column. */
+  readonly isToggled: boolean;
   /** Whether `GridOptions.keepColumns` retains the column. */
   readonly isKept: boolean;
 }
@@ -30,6 +34,8 @@ type RowVisitor = (row: GridRow, rowIndex: number, columns: readonly SheetColumn
 interface SheetReader {
   /** Pages arrive in order, blank rows included. */
   appendRows(rows: Grid): void;
+  /** Takes the row that is being visited. */
+  getRowId(row: GridRow): string;
   /** Provisional while the header row is undecided. */
   getProgress(): { rowCount: number; columns: readonly SheetColumn[] };
   /** Visits the rows that header detection still buffers. */
@@ -41,7 +47,7 @@ function createColumn(name: string, columnIndex: number, options: GridOptions): 
   return {
     name,
     columnIndex,
-    hashSeed: options.toggleColumns?.some(matchesName) ? null : getHashSeed(name),
+    isToggled: options.toggleColumns?.some(matchesName) ?? false,
     isKept: options.keepColumns?.some(matchesName) ?? true,
   };
 }
@@ -85,12 +91,16 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
   let nextRowIndex = 0;
   let rowCount = 0;
   const columns: SheetColumn[] = [];
+  const idColumns: IdColumn[] = [];
   const columnIndexes = new Set<number>();
   let firstUnusedIndex = 0;
 
   function addColumn(column: SheetColumn): void {
     assertWithinLimit('columns', column.columnIndex + 1);
     columns.push(column);
+    if (!column.isToggled) {
+      addIdColumn(idColumns, column.name, column.columnIndex);
+    }
     columnIndexes.add(column.columnIndex);
     while (columnIndexes.has(firstUnusedIndex)) {
       firstUnusedIndex++;
@@ -142,6 +152,7 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
 
   return {
     appendRows: (rows) => rows.forEach(appendRow),
+    getRowId: (row) => hashRow(row, idColumns),
     getProgress: () => {
       if (!sample) {
         return { rowCount, columns };

@@ -4,7 +4,7 @@ import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/tabl
 import { isCurrencyHeader } from '@/engine/table/currencies';
 import type { Grid, GridOptions } from '@/engine/table/grid';
 import { getGridCellText } from '@/engine/table/grid-cells';
-import { hashRow, suffixRepeatedIds } from '@/engine/table/row-ids';
+import { suffixRepeatedIds } from '@/engine/table/row-ids';
 import { createSheetReader } from '@/engine/table/sheet-reader';
 import type { Row, Table } from '@/engine/table/table';
 
@@ -37,7 +37,7 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     if (kind === 'unused') {
       return;
     }
-    const row: Row = { id: hashRow(gridRow, columns), cells: NO_CELLS };
+    const row: Row = { id: reader.getRowId(gridRow), cells: NO_CELLS };
     if (kind === 'total') {
       row.isTotal = true;
     } else if (kind === 'possibleTotal') {

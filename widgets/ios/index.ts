@@ -1,4 +1,6 @@
 // The entry of engine.js. WidgetScript.swift calls these exports as properties of `pinrow`.
+import '@/widgets/ios/install-globals';
+
 import { listWidgetChoices } from '@/services/sync/widget-choices';
 import { beginAction, settleActions } from '@/widgets/ios/actions';
 import { type ExtensionServices, loadExtensionServices } from '@/widgets/ios/host-services';

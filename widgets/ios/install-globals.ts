@@ -1,0 +1,3 @@
+import { Utf8Encoder } from '@/widgets/ios/text-encoder';
+
+Object.assign(globalThis, { TextEncoder: Utf8Encoder });

@@ -1,0 +1,12 @@
+/** The part of `TextEncoder` that the engine uses. JavaScriptCore has none. */
+export class Utf8Encoder {
+  /** `destination` must have room for all of `text`. */
+  encodeInto(text: string, destination: Uint8Array): TextEncoderEncodeIntoResult {
+    // Each character of the result is one UTF-8 byte.
+    const byteText = unescape(encodeURIComponent(text.toWellFormed()));
+    for (let index = 0; index < byteText.length; index++) {
+      destination[index] = byteText.charCodeAt(index);
+    }
+    return { read: text.length, written: byteText.length };
+  }
+}
