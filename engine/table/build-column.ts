@@ -1,10 +1,10 @@
 import { setOwnProperty } from '@/engine/table/cell-values';
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { appendCurrencies, findCurrencies } from '@/engine/table/currencies';
-import { inferColumnType } from '@/engine/table/infer-column-type';
+import { inferColumnType, isPlainTextColumn } from '@/engine/table/infer-column-type';
 import { inferNumberFormat } from '@/engine/table/number-format';
 import { type ColumnReading, parseColumnTexts } from '@/engine/table/parse-column';
-import type { CellValue, Column, ColumnType, Row } from '@/engine/table/table';
+import type { CellValue, Column, ColumnType, NumberFormat, Row } from '@/engine/table/table';
 import { findColumnUnit } from '@/engine/table/units';
 import { isYearlessColumn } from '@/engine/table/yearless-dates';
 
@@ -14,11 +14,17 @@ export interface ColumnDefinition {
   readonly type?: ColumnType;
   readonly isComputed?: boolean;
   readonly options?: readonly string[];
+  readonly isMultiSelect?: boolean;
+  /** The format of every cell. When omitted, the displayed cells decide it. */
+  readonly numberFormat?: NumberFormat;
   /** The cells of the table's Currency column, by row index. */
   readonly rowCurrencies?: readonly string[];
 }
 
 function inferColumnReading(buffer: ColumnBuffer): ColumnReading {
+  if (isPlainTextColumn(buffer)) {
+    return { type: 'text' };
+  }
   const unit = findColumnUnit(buffer);
   if (unit) {
     return { type: 'number', unit };
@@ -26,6 +32,20 @@ function inferColumnReading(buffer: ColumnBuffer): ColumnReading {
   return isYearlessColumn(buffer)
     ? { type: 'date', isYearless: true }
     : { type: inferColumnType(buffer) };
+}
+
+function describeNumbers(
+  { numberFormat, rowCurrencies = [] }: ColumnDefinition,
+  buffer: ColumnBuffer,
+): Pick<Column, 'numberFormat' | 'hasMixedCurrencies'> {
+  if (numberFormat && rowCurrencies.length === 0) {
+    return { numberFormat };
+  }
+  if (findCurrencies(buffer.displayTexts).length > 1) {
+    return { hasMixedCurrencies: true };
+  }
+  const inferredFormat = inferNumberFormat(buffer);
+  return inferredFormat ? { numberFormat: inferredFormat } : {};
 }
 
 /** Rows start as copies of the result, which is quicker than adding each property to each row. */
@@ -51,7 +71,9 @@ function writeCells(
     rows.forEach((row) => setOwnProperty(row.cells, columnName, blankValue));
   }
   values.forEach((value, rowIndex) => {
-    rows[rowIndex].cells[columnName] = value ?? null;
+    if (value !== undefined) {
+      rows[rowIndex].cells[columnName] = value;
+    }
   });
   displayTexts.forEach((displayText, rowIndex) => {
     if (displayText !== undefined) {
@@ -70,25 +92,23 @@ export function buildColumn(
   rows: readonly Row[],
   locale: string,
 ): Column {
-  const { name, isComputed, options, rowCurrencies = [] } = definition;
+  const { name, isComputed, options, isMultiSelect, rowCurrencies = [] } = definition;
   const reading: ColumnReading = definition.type
     ? { type: definition.type }
     : inferColumnReading(buffer);
   const { type, isYearless } = reading;
   const assumedReading = parseColumnTexts(buffer, reading, locale);
   appendCurrencies(name, buffer, rowCurrencies);
-  const hasMixedCurrencies = type === 'number' && findCurrencies(buffer.displayTexts).length > 1;
-  const numberFormat = type === 'number' && !hasMixedCurrencies ? inferNumberFormat(buffer) : null;
   writeCells(rows, name, buffer, getBlankValue(definition));
 
   return {
     name,
     type,
     ...(isComputed && { isComputed }),
-    ...(numberFormat && { numberFormat }),
+    ...(type === 'number' && describeNumbers(definition, buffer)),
     ...(assumedReading && { assumedReading }),
-    ...(hasMixedCurrencies && { hasMixedCurrencies }),
     ...(isYearless && { isYearless }),
     ...(options && { options: [...options] }),
+    ...(isMultiSelect && { isMultiSelect }),
   };
 }

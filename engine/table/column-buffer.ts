@@ -6,16 +6,14 @@ const NUMBER_START_CHARACTERS = '-0123456789';
 
 /** One column's cells before its type is known. Flat arrays need far less memory than cells. */
 export interface ColumnBuffer {
-  /** By row index. A blank cell has no entry. */
+  /** By row index. A blank cell is undefined. */
   readonly values: (CellValue | undefined)[];
-  /** By row index. Only a cell that displays something other than its value has an entry. */
+  /** By row index. A cell that displays its value needs no entry. */
   readonly displayTexts: (string | undefined)[];
   /** The rows whose cell the provider typed as plain text. */
   readonly textRowIndexes: number[];
-  /** The number of cells of each type other than plain text. */
+  /** The number of cells of each type other than plain text. Only type inference reads it. */
   readonly typeCounts: Record<Exclude<ColumnType, 'text'>, number>;
-  hasFormula: boolean;
-  hasLiteral: boolean;
 }
 
 export function createColumnBuffer(): ColumnBuffer {
@@ -24,8 +22,6 @@ export function createColumnBuffer(): ColumnBuffer {
     displayTexts: [],
     textRowIndexes: [],
     typeCounts: { number: 0, date: 0, boolean: 0, image: 0 },
-    hasFormula: false,
-    hasLiteral: false,
   };
 }
 
@@ -37,35 +33,51 @@ function isValueText(text: string, value: CellValue): boolean {
   return text === (typeof value === 'string' ? value : formatCellValue(value));
 }
 
+/** A text of spaces is a blank cell. */
+export function bufferText(buffer: ColumnBuffer, rowIndex: number, text: string): void {
+  const value = text.trim();
+  if (value) {
+    buffer.values[rowIndex] = value;
+    buffer.textRowIndexes.push(rowIndex);
+  }
+}
+
 export function bufferCell(buffer: ColumnBuffer, rowIndex: number, cell: GridCell): void {
-  const { kind, text } = cell;
-  let { value } = cell;
-  if (typeof value === 'string') {
-    if (kind === undefined || kind === 'error') {
-      value = value.trim();
-      if (!value) {
-        return;
-      }
-      buffer.textRowIndexes.push(rowIndex);
-    } else {
-      buffer.typeCounts[kind]++;
-    }
-  } else if (typeof value === 'number') {
+  const { value, text, kind } = cell;
+  const { values } = buffer;
+  if (typeof value === 'number') {
+    values[rowIndex] = value;
     buffer.typeCounts.number++;
   } else if (typeof value === 'boolean') {
+    values[rowIndex] = value;
     buffer.typeCounts.boolean++;
-  } else if (kind !== 'error') {
-    return;
+  } else if (value === null) {
+    values[rowIndex] = kind === 'error' ? null : undefined;
+  } else if (kind === undefined || kind === 'error') {
+    bufferText(buffer, rowIndex, value);
+  } else {
+    values[rowIndex] = value;
+    buffer.typeCounts[kind]++;
   }
 
-  buffer.values[rowIndex] = value;
   if (text !== undefined && text !== value) {
+    const storedValue = values[rowIndex];
     const displayText = text.trim();
-    if (displayText !== '' && !isValueText(displayText, value)) {
+    if (storedValue !== undefined && displayText && !isValueText(displayText, storedValue)) {
       buffer.displayTexts[rowIndex] = displayText;
     }
   }
-  if (!cell.isFormula) {
-    buffer.hasLiteral = true;
-  }
+}
+
+/** Stores `cells`, which belong to consecutive rows from `firstRowIndex` on. */
+export function bufferCells(
+  buffer: ColumnBuffer,
+  cells: readonly (GridCell | null)[],
+  firstRowIndex = 0,
+): void {
+  cells.forEach((cell, index) => {
+    if (cell) {
+      bufferCell(buffer, firstRowIndex + index, cell);
+    }
+  });
 }

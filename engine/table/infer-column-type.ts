@@ -2,7 +2,7 @@ import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { memoizeByKey } from '@/engine/table/memoize';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { ColumnType } from '@/engine/table/table';
-import { getTextType, isPlaceholder } from '@/engine/table/text-types';
+import { getTextType, isPlaceholder, startsWithOrdinaryWord } from '@/engine/table/text-types';
 
 /** A prime, so that a sheet's repeating row pattern is unlikely to align with the probe. */
 const PROBE_SIZE = 13;
@@ -43,6 +43,16 @@ function countTypes(buffer: ColumnBuffer): Record<ColumnType, number> {
     }
   }
   return counts;
+}
+
+/** A quick test for most text columns, which spares them the number, unit and date parsers. */
+export function isPlainTextColumn({ values, textRowIndexes }: ColumnBuffer): boolean {
+  return (
+    textRowIndexes.length > values.length / 2 &&
+    sampleEvenly(textRowIndexes, PROBE_SIZE).every((rowIndex) =>
+      startsWithOrdinaryWord(String(values[rowIndex])),
+    )
+  );
 }
 
 /** Returns the most frequent type among the filled cells; text when there are none. */

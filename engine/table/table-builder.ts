@@ -2,10 +2,10 @@ import { buildColumn, createBlankCells } from '@/engine/table/build-column';
 import { createRowClassifier } from '@/engine/table/classify-rows';
 import { bufferCell, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
 import { isCurrencyHeader } from '@/engine/table/currencies';
-import type { Grid, GridOptions } from '@/engine/table/grid';
-import { getGridCellText } from '@/engine/table/grid-cells';
+import type { Grid, GridOptions, GridRow } from '@/engine/table/grid';
+import { getGridCellText, isFilledCell } from '@/engine/table/grid-cells';
 import { suffixRepeatedIds } from '@/engine/table/row-ids';
-import { createSheetReader } from '@/engine/table/sheet-reader';
+import { createSheetReader, type SheetColumn } from '@/engine/table/sheet-reader';
 import type { Row, Table } from '@/engine/table/table';
 
 export interface TableBuilder {
@@ -25,14 +25,17 @@ const NO_CELLS = Object.freeze({});
 /** Builds a table page by page, retaining only the cells of `options.keepColumns`. */
 export function createTableBuilder(options: GridOptions): TableBuilder {
   const rows: Row[] = [];
+  /** The cells of the last of `rows`, which are not in `buffers` yet. */
+  let pendingRows: GridRow[] = [];
   /** By sheet column index. */
   const buffers: (ColumnBuffer | undefined)[] = [];
+  const formulaColumns = new Set<SheetColumn>();
+  const literalColumns = new Set<SheetColumn>();
   const { classifyRow, endsWithPossibleTotal } = createRowClassifier(options.locale);
   /** By row index. A Currency column qualifies the amounts even when it is not kept. */
   const rowCurrencies: string[] = [];
-  let currencyColumnIndex: number | undefined;
 
-  const reader = createSheetReader(options, (gridRow, _, columns) => {
+  const reader = createSheetReader(options, (gridRow) => {
     const kind = classifyRow(gridRow);
     if (kind === 'unused') {
       return;
@@ -43,28 +46,53 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     } else if (kind === 'possibleTotal') {
       row.isPossibleTotal = true;
     }
-    currencyColumnIndex ??= columns.find(({ name }) => isCurrencyHeader(name))?.columnIndex ?? -1;
-    if (currencyColumnIndex >= 0) {
-      rowCurrencies.push(getGridCellText(gridRow[currencyColumnIndex]));
-    }
-    const rowIndex = rows.length;
-    const columnCount = columns.length;
-    for (let index = 0; index < columnCount; index++) {
-      const { columnIndex, isKept } = columns[index];
-      const cell = gridRow[columnIndex];
-      if (cell && isKept) {
-        const buffer = (buffers[columnIndex] ??= createColumnBuffer());
-        bufferCell(buffer, rowIndex, cell);
-        if (cell.isFormula && !row.isTotal) {
-          buffer.hasFormula = true;
-        }
-      }
-    }
     rows.push(row);
+    pendingRows.push(gridRow);
   });
 
+  function bufferColumn({ columnIndex }: SheetColumn, firstRowIndex: number): void {
+    const buffer = (buffers[columnIndex] ??= createColumnBuffer());
+    pendingRows.forEach((gridRow, index) => {
+      const cell = gridRow[columnIndex];
+      if (cell) {
+        bufferCell(buffer, firstRowIndex + index, cell);
+      }
+    });
+  }
+
+  function detectFormulas(column: SheetColumn, firstRowIndex: number): void {
+    const { columnIndex } = column;
+    const hasLiteral = (gridRow: GridRow): boolean =>
+      isFilledCell(gridRow[columnIndex]) && !gridRow[columnIndex]?.isFormula;
+    const hasDataFormula = (gridRow: GridRow, index: number): boolean =>
+      gridRow[columnIndex]?.isFormula === true && !rows[firstRowIndex + index].isTotal;
+    if (pendingRows.some(hasLiteral)) {
+      literalColumns.add(column);
+    } else if (pendingRows.some(hasDataFormula)) {
+      formulaColumns.add(column);
+    }
+  }
+
+  function bufferPendingRows(columns: readonly SheetColumn[]): void {
+    const firstRowIndex = rows.length - pendingRows.length;
+    for (const column of columns.filter(({ isKept }) => isKept)) {
+      bufferColumn(column, firstRowIndex);
+      detectFormulas(column, firstRowIndex);
+    }
+    const currencyIndex = columns.find(({ name }) => isCurrencyHeader(name))?.columnIndex;
+    if (currencyIndex !== undefined) {
+      pendingRows.forEach((gridRow) => rowCurrencies.push(getGridCellText(gridRow[currencyIndex])));
+    }
+    pendingRows = [];
+  }
+
   return {
-    appendRows: reader.appendRows,
+    appendRows: (page) => {
+      reader.appendRows(page);
+      if (pendingRows.length > 0) {
+        bufferPendingRows(reader.getProgress().columns);
+      }
+    },
     getRowCount: () => reader.getProgress().rowCount,
     getCellCount: () => {
       const { rowCount, columns } = reader.getProgress();
@@ -72,6 +100,7 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     },
     build: () => {
       const { headerRowIndex, columns: sheetColumns } = reader.finish();
+      bufferPendingRows(sheetColumns);
       suffixRepeatedIds(rows);
       if (endsWithPossibleTotal()) {
         rows[rows.length - 1].isPossibleTotal = true;
@@ -81,11 +110,12 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
       rows.forEach((row) => {
         row.cells = { ...blankCells };
       });
-      const columns = keptColumns.map(({ name, columnIndex }) => {
+      const columns = keptColumns.map((column) => {
+        const { name, columnIndex } = column;
         const buffer = buffers[columnIndex] ?? createColumnBuffer();
         // Releasing each buffer as it is copied lowers the peak memory.
         buffers[columnIndex] = undefined;
-        const isComputed = buffer.hasFormula && !buffer.hasLiteral;
+        const isComputed = formulaColumns.has(column) && !literalColumns.has(column);
         return buildColumn({ name, isComputed, rowCurrencies }, buffer, rows, options.locale);
       });
       return { columns, rows, headerRowIndex };

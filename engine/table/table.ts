@@ -33,6 +33,8 @@ export interface Column {
   isYearless?: boolean;
   /** The values that a Notion or Airtable select column accepts. */
   options?: string[];
+  /** A cell can hold several of `options`. */
+  isMultiSelect?: boolean;
 }
 
 export interface Row {

@@ -1,6 +1,8 @@
-import { parseCheckboxText } from '@/engine/table/checkbox-words';
+import { CHECKBOX_WORD_PAIRS, parseCheckboxText } from '@/engine/table/checkbox-words';
+import { DATE_STOP_WORDS, MONTHS_BY_WORD, WEEKDAY_WORDS } from '@/engine/table/date-words';
+import { foldAccents } from '@/engine/table/fold-text';
 import { parseDateText } from '@/engine/table/parse-date';
-import { parseNumberText } from '@/engine/table/parse-number';
+import { CURRENCY, parseNumberText } from '@/engine/table/parse-number';
 import type { ColumnType } from '@/engine/table/table';
 
 const IMAGE_URL = /^https?:\/\/[^\s?#]+\.(?:png|jpe?g|gif|webp|avif|heic|bmp)(?:[?#]\S*)?$/i;
@@ -11,10 +13,30 @@ const MAX_CHECKBOX_WORD_LENGTH = 'verdadero'.length;
 const ANY_LOCALE = 'en';
 const PLACEHOLDER =
   /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
+/** Two or more letters of the Latin, Greek, Cyrillic, Arabic, Indic or East Asian scripts. */
+const LEADING_WORD = /^[A-Za-z\u00c0-\u0dff\u3040-\ud7a3]{2,}/;
+const VALUE_WORDS = new Set([
+  ...MONTHS_BY_WORD.keys(),
+  ...WEEKDAY_WORDS,
+  ...DATE_STOP_WORDS,
+  ...CHECKBOX_WORD_PAIRS.flat().map((word) => foldAccents(word ?? '')),
+]);
+const VALUE_PREFIX = new RegExp(`^(?:https?:|${CURRENCY})`, 'i');
 
 /** Tests for text such as `n/a` or `TBD`, which stands for a missing value of any type. */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER.test(text);
+}
+
+/** Tests for a first word with which no number, date, URL, checkbox or placeholder starts. */
+export function startsWithOrdinaryWord(text: string): boolean {
+  const word = LEADING_WORD.exec(text)?.[0];
+  return (
+    word !== undefined &&
+    !VALUE_WORDS.has(foldAccents(word)) &&
+    !VALUE_PREFIX.test(text) &&
+    !isPlaceholder(text)
+  );
 }
 
 /** Returns the type of value that the trimmed `text` spells. */

@@ -46,18 +46,20 @@ function isPeriodWord(word: string): boolean {
 /** The label can follow the name of its group, as in `January, Total`. */
 function findLabelIndex(row: GridRow): number {
   let textCount = 0;
-  for (let index = 0; index < row.length && textCount < MAX_LABEL_CELL_COUNT; index++) {
+  const cellCount = row.length;
+  for (let index = 0; index < cellCount && textCount < MAX_LABEL_CELL_COUNT; index++) {
     const cell = row[index];
-    const value = cell?.value;
-    if (typeof value === 'string' && value !== '' && !cell?.kind) {
-      const isLabel =
-        value.length <= MAX_LABEL_LENGTH &&
-        (TOTAL_STEM.test(value) || (textCount === 0 && AVERAGE_LABEL.test(value)));
-      if (isLabel) {
-        return index;
-      }
-      textCount++;
+    if (!cell || typeof cell.value !== 'string' || cell.kind || !cell.value) {
+      continue;
     }
+    const text = cell.value;
+    const isLabel =
+      text.length <= MAX_LABEL_LENGTH &&
+      (TOTAL_STEM.test(text) || (textCount === 0 && AVERAGE_LABEL.test(text)));
+    if (isLabel) {
+      return index;
+    }
+    textCount++;
   }
   return -1;
 }

@@ -1,3 +1,4 @@
+import { bufferCells, createColumnBuffer } from '@/engine/table/column-buffer';
 import type { GridCell } from '@/engine/table/grid';
 import type { Table } from '@/engine/table/table';
 import type {
@@ -6,18 +7,16 @@ import type {
   TableLocation,
 } from '@/services/sources/airtable/airtable-api';
 import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
-import type { RecordPage } from '@/services/sources/airtable/airtable-types';
+import type { AirtableRecord, RecordPage } from '@/services/sources/airtable/airtable-types';
+import { type AirtableColumn, createColumnWriter } from '@/services/sources/airtable/column-writer';
 import { type AirtableField, getValueType } from '@/services/sources/airtable/field-types';
-import {
-  createRecordReader,
-  getRequiredFieldIds,
-} from '@/services/sources/airtable/local-formulas';
-import { createFieldReader } from '@/services/sources/airtable/read-field';
+import { getRequiredFieldIds } from '@/services/sources/airtable/local-formulas';
 import { createTextCell } from '@/services/sources/database/database-cells';
+import { selectFields } from '@/services/sources/database/database-field';
 import {
-  createDatabaseTableBuilder,
-  selectFields,
-} from '@/services/sources/database/database-field';
+  buildDatabaseTable,
+  createBufferedColumn,
+} from '@/services/sources/database/database-table';
 import { assertWithinLimits } from '@/services/sources/source-limits';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
 
@@ -32,11 +31,12 @@ interface RowsRequest {
   readonly locale: string;
 }
 
-interface FetchedRecord {
-  readonly id: string;
-  /** Epoch milliseconds. */
-  readonly createdAt: number;
-  readonly cells: (GridCell | null)[];
+/** In the order of the listing. */
+interface FetchedRecords {
+  readonly ids: string[];
+  /** ISO timestamps in UTC, which compare as strings. */
+  readonly createdTimes: string[];
+  readonly columns: AirtableColumn[];
 }
 
 async function visitPages(
@@ -53,41 +53,58 @@ async function visitPages(
   } while (offset !== undefined);
 }
 
+function assertKnownFields(
+  records: readonly AirtableRecord[],
+  fieldIds: ReadonlySet<string>,
+): void {
+  const mergedFields = Object.assign({}, ...records.map((record) => record.fields));
+  if (Object.keys(mergedFields).some((fieldId) => !fieldIds.has(fieldId))) {
+    throw new StaleSchemaError();
+  }
+}
+
 async function fetchRecords(
   api: AirtableApi,
   request: RowsRequest,
   fields: readonly AirtableField[],
   allFields: readonly AirtableField[],
-): Promise<FetchedRecord[]> {
+): Promise<FetchedRecords> {
   const { options, locale } = request;
 
   const fieldIds = new Set(fields.flatMap(({ schema }) => getRequiredFieldIds(schema)));
   const requiredFields = allFields.filter(({ schema }) => fieldIds.has(schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
   const query = { fields: requiredFields.map(({ name }) => name) };
-  const readers = fields.map(({ schema }) =>
-    createRecordReader(schema, createFieldReader(schema, locale)),
-  );
-  const records: FetchedRecord[] = [];
-  await visitPages(api, request, query, (page) => {
-    page.records.forEach((record) => {
-      for (const fieldId in record.fields) {
-        if (!fieldIds.has(fieldId)) {
-          throw new StaleSchemaError();
-        }
-      }
-      const cells = readers.map((readCell) => readCell(record));
-      records.push({ id: record.id, createdAt: Date.parse(record.createdTime), cells });
-    });
+  const columns = fields.map(createBufferedColumn);
+  const writers = columns.map((column) => createColumnWriter(column, locale));
+  const ids: string[] = [];
+  const createdTimes: string[] = [];
+  await visitPages(api, request, query, ({ records }) => {
+    assertKnownFields(records, fieldIds);
+    writers.forEach((writeColumn) => writeColumn(records, ids.length));
+    ids.push(...records.map((record) => record.id));
+    createdTimes.push(...records.map((record) => record.createdTime));
     const columnCount = fields.length;
     assertWithinLimits(
-      { rowCount: records.length, columnCount, retainedColumnCount: columnCount },
+      { rowCount: ids.length, columnCount, retainedColumnCount: columnCount },
       options,
     );
-    options.onProgress?.(records.length);
+    options.onProgress?.(ids.length);
   });
-  // Airtable's own order is arbitrary, and a view would also apply its filters.
-  return records.sort((first, second) => first.createdAt - second.createdAt);
+  return { ids, createdTimes, columns };
+}
+
+/** Airtable's own order is arbitrary, and a view would also apply its filters. */
+function sortIndexesByCreation(createdTimes: readonly string[]): number[] {
+  const indexes = createdTimes.map((_, index) => index);
+  return indexes.sort((first, second) => {
+    const firstTime = createdTimes[first];
+    const secondTime = createdTimes[second];
+    if (firstTime === secondTime) {
+      return 0;
+    }
+    return firstTime < secondTime ? -1 : 1;
+  });
 }
 
 function readLinkedNames(text: unknown): GridCell | null {
@@ -101,26 +118,28 @@ function readLinkedNames(text: unknown): GridCell | null {
 async function resolveLinks(
   api: AirtableApi,
   request: RowsRequest,
-  fields: readonly AirtableField[],
-  records: readonly FetchedRecord[],
-): Promise<void> {
-  const links = fields
-    .map(({ schema }, columnIndex) => ({ schema, columnIndex }))
+  { ids, columns }: FetchedRecords,
+): Promise<AirtableColumn[]> {
+  const linkColumns = columns
     .filter(({ schema }) => getValueType(schema).type === 'multipleRecordLinks')
-    .filter(({ columnIndex }) => records.some(({ cells }) => cells[columnIndex] !== null));
-  if (links.length === 0) {
-    return;
+    .filter(({ buffer }) => buffer.values.length > 0);
+  if (linkColumns.length === 0) {
+    return columns;
   }
   const textsByRecordId = new Map<string, Readonly<Record<string, unknown>>>();
-  const query = { ...TEXT_FORMAT, fields: links.map(({ schema }) => schema.id) };
+  const query = { ...TEXT_FORMAT, fields: linkColumns.map(({ schema }) => schema.id) };
   await visitPages(api, request, query, (page) => {
     page.records.forEach((record) => textsByRecordId.set(record.id, record.fields));
   });
-  for (const { id, cells } of records) {
-    for (const { schema, columnIndex } of links) {
-      cells[columnIndex] = readLinkedNames(textsByRecordId.get(id)?.[schema.id]);
+  return columns.map((column) => {
+    if (!linkColumns.includes(column)) {
+      return column;
     }
-  }
+    const buffer = createColumnBuffer();
+    const cells = ids.map((id) => readLinkedNames(textsByRecordId.get(id)?.[column.schema.id]));
+    bufferCells(buffer, cells);
+    return { ...column, buffer };
+  });
 }
 
 export async function fetchAirtableRows(
@@ -135,8 +154,12 @@ export async function fetchAirtableRows(
     retainedColumnCount: fields.length,
   });
   const records = await fetchRecords(api, request, fields, allFields);
-  await resolveLinks(api, request, fields, records);
-  const builder = createDatabaseTableBuilder(fields, request.locale);
-  records.forEach(builder.appendRecord);
-  return builder.build(request.options.keepColumns);
+  const columns = await resolveLinks(api, request, records);
+  const sortedIndexes = sortIndexesByCreation(records.createdTimes);
+  const { options, locale } = request;
+  return buildDatabaseTable(
+    { ids: records.ids, columns, sortedIndexes },
+    options.keepColumns,
+    locale,
+  );
 }

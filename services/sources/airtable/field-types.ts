@@ -1,4 +1,6 @@
+import type { NumberFormat } from '@/engine/table/table';
 import type { FieldSchema, FieldType } from '@/services/sources/airtable/airtable-types';
+import { createNumberFormat, type NumberStyle } from '@/services/sources/database/database-cells';
 import type { DatabaseField, FieldTraits } from '@/services/sources/database/database-field';
 
 export interface AirtableField extends DatabaseField {
@@ -17,7 +19,7 @@ const TRAITS_BY_TYPE: Partial<Record<string, FieldTraits>> = {
   email: { type: 'text', inputType: 'text' },
   phoneNumber: { type: 'text', inputType: 'text' },
   singleSelect: { inputType: 'select' },
-  multipleSelects: { type: 'text', inputType: 'select' },
+  multipleSelects: { type: 'text', inputType: 'select', isMultiSelect: true },
   number: { type: 'number', inputType: 'number' },
   currency: { type: 'number', inputType: 'number' },
   percent: { type: 'number', inputType: 'number' },
@@ -37,12 +39,30 @@ export function getValueType(field: FieldType): FieldType {
   return field.options?.result ?? field;
 }
 
+export function getNumberStyle({ type, options = {} }: FieldType): NumberStyle | undefined {
+  const { precision: decimalCount, symbol } = options;
+  if (type === 'currency' || type === 'percent') {
+    return { symbol, decimalCount, isPercent: type === 'percent' };
+  }
+  // An integer field has no grouping, because it often holds a year or a code.
+  return decimalCount ? { decimalCount } : undefined;
+}
+
+function getNumberFormat(field: FieldType): NumberFormat | undefined {
+  const style = getNumberStyle(field);
+  return style?.decimalCount === undefined
+    ? undefined
+    : createNumberFormat(style, style.decimalCount);
+}
+
 function describeField(schema: FieldSchema): AirtableField {
   return {
     name: schema.name,
     type: TRAITS_BY_TYPE[getValueType(schema).type]?.type,
     inputType: TRAITS_BY_TYPE[schema.type]?.inputType,
+    isMultiSelect: TRAITS_BY_TYPE[schema.type]?.isMultiSelect,
     options: schema.options?.choices?.map(({ name }) => name),
+    numberFormat: getNumberFormat(schema),
     schema,
   };
 }

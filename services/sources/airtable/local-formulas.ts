@@ -46,19 +46,14 @@ export function getAllFields({ fields, description = '' }: TableSchema): FieldSc
   return [...fields, ...localFields];
 }
 
-/** The ids of the fields that a listing must include for `createRecordReader` to read `field`. */
+/** The ids of the fields that a listing must include to give a value of `field`. */
 export function getRequiredFieldIds({ id, localFormula }: FieldSchema): string[] {
   return localFormula ? getFormulaColumns(localFormula) : [id];
 }
 
-/** Returns a function that passes a record's value of `field` to `readValue`. */
-export function createRecordReader<Cell>(
-  { id, localFormula }: FieldSchema,
-  readValue: (value: AirtableValue | undefined) => Cell,
-): (record: AirtableRecord) => Cell {
-  if (!localFormula) {
-    return (record) => readValue(record.fields[id]);
-  }
-  return (record) =>
-    readValue(evaluateFormula(localFormula, record.fields) ?? { error: '#ERROR!' });
+export function computeLocalValue(
+  formula: TemplateFormula,
+  { fields }: AirtableRecord,
+): AirtableValue {
+  return evaluateFormula(formula, fields) ?? { error: '#ERROR!' };
 }

@@ -6,7 +6,7 @@ import type {
   FieldType,
   ObjectValue,
 } from '@/services/sources/airtable/airtable-types';
-import { getValueType } from '@/services/sources/airtable/field-types';
+import { getNumberStyle, getValueType } from '@/services/sources/airtable/field-types';
 import {
   createErrorCell,
   createNumberReader,
@@ -30,25 +30,21 @@ function formatDuration(value: number, durationFormat = 'h:mm'): string {
   return showsSeconds ? `${text}:${padNumber(seconds % SECONDS_PER_MINUTE)}` : text;
 }
 
-function createFieldNumberReader({ type, options = {} }: FieldType, locale: string): NumberReader {
-  const { precision: decimalCount, symbol, max = MAX_RATING } = options;
-  switch (type) {
+function createFieldNumberReader(field: FieldType, locale: string): NumberReader {
+  const { durationFormat, max = MAX_RATING } = field.options ?? {};
+  switch (field.type) {
     // A formula that is formatted as a checkbox gives 1 or 0.
     case 'checkbox':
       return (value) => ({ value: value !== 0 });
     case 'duration':
-      return (value) => ({ value, text: formatDuration(value, options.durationFormat) });
+      return (value) => ({ value, text: formatDuration(value, durationFormat) });
     // A widget draws five stars, whatever the field's own maximum.
     case 'rating': {
       const readStarCount = createNumberReader(undefined, locale);
       return (value) => readStarCount((value * MAX_RATING) / max);
     }
-    case 'currency':
-    case 'percent':
-      return createNumberReader({ symbol, decimalCount, isPercent: type === 'percent' }, locale);
     default:
-      // An integer field has no grouping, because it often holds a year or a code.
-      return createNumberReader(decimalCount ? { decimalCount } : undefined, locale);
+      return createNumberReader(getNumberStyle(field), locale);
   }
 }
 

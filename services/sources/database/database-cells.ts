@@ -2,6 +2,7 @@ import { createNumberFormatter } from '@/engine/scene/number-format';
 import type { GridCell } from '@/engine/table/grid';
 import { getGridCellText, isFilledCell } from '@/engine/table/grid-cells';
 import { memoizeByKey } from '@/engine/table/memoize';
+import type { NumberFormat } from '@/engine/table/table';
 
 /** Fewer digits than a double holds, so that 0.1 + 0.2 displays as 0.3. */
 const SIGNIFICANT_DIGIT_COUNT = 14;
@@ -37,22 +38,36 @@ export function createErrorCell(text: string): GridCell {
 
 export type NumberReader = (value: number) => GridCell;
 
-/** Without a `style`, a number displays without grouping. */
-export function createNumberReader(style: NumberStyle | undefined, locale: string): NumberReader {
+export function createNumberFormat(
+  { symbol: prefix = '', isPercent = false }: NumberStyle,
+  decimalCount: number,
+): NumberFormat {
+  return { prefix, suffix: isPercent ? '%' : '', decimalCount, isPercent };
+}
+
+/**
+ * Returns a function that gives a number's display text, or undefined when that is the number
+ * itself. Without a `style`, a number displays without grouping.
+ */
+export function createDisplayTextFormatter(
+  style: NumberStyle | undefined,
+  locale: string,
+): (value: number) => string | undefined {
   if (style === undefined) {
-    return (value) => (hasFewDigits(value) ? { value } : { value, text: formatPlainNumber(value) });
+    return (value) => (hasFewDigits(value) ? undefined : formatPlainNumber(value));
   }
-  const { symbol: prefix = '', isPercent = false, decimalCount } = style;
-  const suffix = isPercent ? '%' : '';
-  const getFormatter = memoizeByKey((count: number) =>
-    createNumberFormatter({ prefix, suffix, decimalCount: count, isPercent }, locale),
+  const getFormatter = memoizeByKey((decimalCount: number) =>
+    createNumberFormatter(createNumberFormat(style, decimalCount), locale),
   );
-  const formatValue =
-    decimalCount === undefined
-      ? (value: number): string =>
-          getFormatter(countDecimals(isPercent ? value * 100 : value))(value)
-      : getFormatter(decimalCount);
-  return (value) => ({ value, text: formatValue(value) });
+  if (style.decimalCount !== undefined) {
+    return getFormatter(style.decimalCount);
+  }
+  return (value) => getFormatter(countDecimals(style.isPercent ? value * 100 : value))(value);
+}
+
+export function createNumberReader(style: NumberStyle | undefined, locale: string): NumberReader {
+  const formatDisplayText = createDisplayTextFormatter(style, locale);
+  return (value) => ({ value, text: formatDisplayText(value) });
 }
 
 /** Flattens a list: one item keeps its type, images give the first, and others join as text. */

@@ -1,24 +1,17 @@
 import type { ColumnDefinition } from '@/engine/table/build-column';
 import { findColumn } from '@/engine/table/columns';
 import { isAmountHeader, isCurrencyHeader } from '@/engine/table/currencies';
-import { isBlankRow } from '@/engine/table/grid-cells';
-import { createRecordTableBuilder, type SourceRecord } from '@/engine/table/normalize-records';
-import type { Table } from '@/engine/table/table';
 
 export type InputType = 'text' | 'select' | 'number' | 'date' | 'checkbox';
 
-export interface FieldTraits extends Pick<ColumnDefinition, 'type'> {
+export interface FieldTraits extends Pick<ColumnDefinition, 'type' | 'isMultiSelect'> {
   /** What a write must supply. Absent when the provider computes the field or Pinrow cannot write it. */
   readonly inputType?: InputType;
 }
 
 /** A Notion property or an Airtable field. */
-export interface DatabaseField extends FieldTraits, Pick<ColumnDefinition, 'name' | 'options'> {}
-
-interface DatabaseTableBuilder {
-  appendRecord(record: SourceRecord): void;
-  build(keepColumns: readonly string[] | undefined): Table;
-}
+export interface DatabaseField
+  extends FieldTraits, Pick<ColumnDefinition, 'name' | 'options' | 'numberFormat'> {}
 
 /**
  * The fields to request: those in `keepColumns`, the Currency field that qualifies any amount among
@@ -36,27 +29,4 @@ export function selectFields<Field extends DatabaseField>(
     keptFields.add(fields.find(({ name }) => isCurrencyHeader(name)) ?? null);
   }
   return fields.filter((field) => keptFields.has(field));
-}
-
-/** Drops the empty records, and the fields that `selectFields` added to `keepColumns`. */
-export function createDatabaseTableBuilder(
-  fields: readonly DatabaseField[],
-  locale: string,
-): DatabaseTableBuilder {
-  const definitions = fields.map((field) => ({
-    ...field,
-    isComputed: field.inputType === undefined,
-  }));
-  const { appendRecord, build } = createRecordTableBuilder(definitions, locale);
-  return {
-    appendRecord: (record) => {
-      if (!isBlankRow(record.cells)) {
-        appendRecord(record);
-      }
-    },
-    build: (keepColumns) => {
-      const keptFields = keepColumns?.map((name) => findColumn(fields, name)) ?? fields;
-      return build((columnIndex) => keptFields.includes(fields[columnIndex]));
-    },
-  };
 }

@@ -40,7 +40,8 @@ export function isFormulaCell(formula: CellValue, value: CellValue): formula is 
 
 function readRow(
   range: RangeCells,
-  { pageRowIndex, sheetRowIndex }: { pageRowIndex: number; sheetRowIndex: number },
+  pageRowIndex: number,
+  sheetRowIndex: number,
   readDate: DateReader,
 ): GridRow {
   const values = range.values[pageRowIndex];
@@ -50,7 +51,7 @@ function readRow(
   const numberFormats = range.numberFormat[pageRowIndex];
   return values.map((value, columnIndex): GridCell | null => {
     const formula = formulas[columnIndex];
-    const isFormula = isFormulaCell(formula, value);
+    const isFormula = formula !== value && isFormulaCell(formula, value);
     const image = isFormula && readImageFormula(formula, sheetRowIndex, (index) => values[index]);
     if (image) {
       return image;
@@ -64,9 +65,12 @@ function readRow(
     }
     const isoDate =
       typeof value === 'number' ? readDate(value, numberFormats[columnIndex], text) : null;
-    return isoDate === null
-      ? { value, text, isFormula }
-      : { value: isoDate, text, kind: 'date', isFormula };
+    return {
+      value: isoDate ?? value,
+      text,
+      kind: isoDate === null ? undefined : 'date',
+      isFormula,
+    };
   });
 }
 
@@ -110,7 +114,7 @@ export async function readExcelPages(
     const url = getRangeUrl(api, location, address);
     const range = await api.client.sendRead<RangeCells>({ url, params }, limits);
     const rows = range.values.map((_, pageRowIndex) =>
-      readRow(range, { pageRowIndex, sheetRowIndex: startIndex + pageRowIndex }, readDate),
+      readRow(range, pageRowIndex, startIndex + pageRowIndex, readDate),
     );
     onPage({ rows, locale: null });
   }

@@ -1,11 +1,13 @@
+import { bufferCells } from '@/engine/table/column-buffer';
 import { findColumn, isSameColumnName } from '@/engine/table/columns';
 import type { GridCell } from '@/engine/table/grid';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
 import { createNumberReader } from '@/services/sources/database/database-cells';
+import { selectFields } from '@/services/sources/database/database-field';
 import {
-  createDatabaseTableBuilder,
-  selectFields,
-} from '@/services/sources/database/database-field';
+  buildDatabaseTable,
+  createBufferedColumn,
+} from '@/services/sources/database/database-table';
 import type { NotionApi } from '@/services/sources/notion/notion-api';
 import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
 import type { NotionPage, PropertyValue } from '@/services/sources/notion/notion-types';
@@ -81,29 +83,30 @@ export async function fetchNotionRows(
     ...properties.map((property) => createPropertyReader(property, { relatedTitles, locale })),
     ...pageFields.map((field) => (page: NotionPage) => readFile(page[field.key])),
   ];
-  const builder = createDatabaseTableBuilder([...properties, ...pageFields], locale);
-  let recordCount = 0;
+  const columns = [...properties, ...pageFields].map(createBufferedColumn);
+  const ids: string[] = [];
   let cursor: string | null = null;
   do {
     const result = await api.queryPages({ dataSourceId, propertyIds, cursor }, options);
-    recordCount += result.items.length;
     // Notion's own limit equals MAX_ROW_COUNT, and the first page already reports exceeding it.
-    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : recordCount;
+    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : ids.length + result.items.length;
     assertWithinLimits({ ...columnCounts, rowCount }, options);
     for (const { schema } of properties) {
       await loadTitles(schema, result.items);
     }
-    for (const page of result.items) {
-      builder.appendRecord({ id: page.id, cells: readers.map((readCell) => readCell(page)) });
-    }
+    columns.forEach(({ buffer }, index) => {
+      bufferCells(buffer, result.items.map(readers[index]), ids.length);
+    });
+    ids.push(...result.items.map(({ id }) => id));
     for (const { name, key } of pageFields) {
       if (result.items.some((page) => page[key] && readFile(page[key]))) {
         defaultColumnNames.add(name);
       }
     }
-    options.onProgress?.(recordCount);
+    options.onProgress?.(ids.length);
     cursor = result.nextCursor;
   } while (cursor !== null);
 
-  return builder.build(options.keepColumns ?? Array.from(defaultColumnNames));
+  const keepColumns = options.keepColumns ?? Array.from(defaultColumnNames);
+  return buildDatabaseTable({ ids, columns }, keepColumns, locale);
 }

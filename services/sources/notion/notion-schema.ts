@@ -20,7 +20,7 @@ const TRAITS_BY_TYPE: Partial<Record<string, FieldTraits>> = {
   phone_number: { type: 'text', inputType: 'text' },
   select: { inputType: 'select' },
   status: { inputType: 'select' },
-  multi_select: { type: 'text', inputType: 'select' },
+  multi_select: { type: 'text', inputType: 'select', isMultiSelect: true },
   number: { type: 'number', inputType: 'number' },
   checkbox: { type: 'boolean', inputType: 'checkbox' },
   date: { type: 'date', inputType: 'date' },

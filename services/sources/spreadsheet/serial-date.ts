@@ -15,9 +15,13 @@ const ISO_TIME_LENGTH = 19;
 const formatEpochDay = memoizeByKey((epochDay: number) =>
   new Date(epochDay * SECONDS_PER_DAY * 1000).toISOString().slice(0, ISO_DAY_LENGTH),
 );
-const formatMinuteOfDay = memoizeByKey(
+const formatMinuteSuffix = memoizeByKey(
   (minute: number) =>
-    `${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
+    `T${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
+);
+const SECOND_SUFFIXES = Array.from(
+  { length: SECONDS_PER_MINUTE },
+  (_, second) => `:${padNumber(second)}`,
 );
 
 /**
@@ -28,6 +32,9 @@ export function convertSerialToIso(serial: number): string | null {
   if (serial < YEAR_1_SERIAL || serial >= YEAR_10000_SERIAL) {
     return null;
   }
+  if (Number.isInteger(serial)) {
+    return formatEpochDay(serial - UNIX_EPOCH_SERIAL);
+  }
   const seconds = Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY);
   const epochDay = Math.floor(seconds / SECONDS_PER_DAY);
   const secondOfDay = seconds - epochDay * SECONDS_PER_DAY;
@@ -35,8 +42,8 @@ export function convertSerialToIso(serial: number): string | null {
   if (secondOfDay === 0) {
     return day;
   }
-  const minute = formatMinuteOfDay(Math.floor(secondOfDay / SECONDS_PER_MINUTE));
-  return `${day}T${minute}:${padNumber(secondOfDay % SECONDS_PER_MINUTE)}`;
+  const minuteSuffix = formatMinuteSuffix(Math.floor(secondOfDay / SECONDS_PER_MINUTE));
+  return day + minuteSuffix + SECOND_SUFFIXES[secondOfDay % SECONDS_PER_MINUTE];
 }
 
 /** Takes a calendar day or a wall-clock time. */
