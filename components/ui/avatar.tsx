@@ -17,7 +17,10 @@ interface AvatarProps {
 
 export function Avatar({ name, size = 'small' }: AvatarProps): ReactElement {
   const characters = Array.from(name.trim());
-  const nameHash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const nameHash = characters.reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    characters.length,
+  );
   return (
     <View
       aria-hidden

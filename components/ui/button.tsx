@@ -53,6 +53,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { color, className: variantClassName } = VARIANTS[variant];
   const { iconSize, textVariant, className: sizeClassName } = SIZES[size];
+  // A pill is as wide as its content, so a spinner beside its label would move its neighbours.
+  const isLabelHidden = isLoading && size === 'pill' && !icon;
   return (
     <Pressable
       role="button"
@@ -69,9 +71,17 @@ export function Button({
       <View
         className={clsx('flex-row items-center justify-center', variantClassName, sizeClassName)}
       >
-        {isLoading && <Spinner color={color} />}
+        {isLoading && (
+          <View className={clsx(isLabelHidden && 'absolute inset-0 justify-center')}>
+            <Spinner color={color} />
+          </View>
+        )}
         {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
-        <Text variant={textVariant} color={color} className="shrink text-center">
+        <Text
+          variant={textVariant}
+          color={color}
+          className={clsx('shrink text-center', isLabelHidden && 'opacity-0')}
+        >
           {label}
         </Text>
       </View>

@@ -1,11 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { type ComponentType, createContext, type ReactElement, use } from 'react';
 import { Platform } from 'react-native';
 
 import { getLocalDay, getLocalMidnight } from '@/engine/table/calendar-days';
 import { useTheme } from '@/hooks/use-theme';
 
-interface DayPickerProps {
+export interface DayPickerProps {
   readonly day: string;
   readonly onChange: (day: string) => void;
   /** Must unmount the picker. */
@@ -13,7 +13,7 @@ interface DayPickerProps {
 }
 
 /** The platform's calendar: inline on iOS, a dialog on Android. */
-export function DayPicker({ day, onChange, onClose }: DayPickerProps): ReactElement {
+function PlatformDayPicker({ day, onChange, onClose }: DayPickerProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   return (
     <DateTimePicker
@@ -32,4 +32,14 @@ export function DayPicker({ day, onChange, onClose }: DayPickerProps): ReactElem
       }}
     />
   );
+}
+
+/** Lets an entry point replace the platform's calendar. */
+export const DayPickerContext = createContext<{ readonly Picker: ComponentType<DayPickerProps> }>({
+  Picker: PlatformDayPicker,
+});
+
+export function DayPicker(props: DayPickerProps): ReactElement {
+  const { Picker } = use(DayPickerContext);
+  return <Picker {...props} />;
 }

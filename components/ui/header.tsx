@@ -73,7 +73,7 @@ interface LargeHeaderProps {
 /** The large title of a tab, or of a stack screen below its Header. */
 export function LargeHeader({ title, trailing }: LargeHeaderProps): ReactElement {
   return (
-    <View className="min-h-[60px] flex-row flex-wrap items-center gap-x-2 px-4 py-2">
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center gap-x-2 px-4 py-2">
       <Text role="heading" variant="largeTitle" numberOfLines={2} className="max-w-full grow">
         {title}
       </Text>

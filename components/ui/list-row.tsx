@@ -50,23 +50,35 @@ export function ListRow({
   const { textVariant, weight, color, iconColor } = VARIANTS[variant];
   const { width, fontScale } = useWindowDimensions();
   const isValueInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_VALUE;
+  // The subtitle keeps its contrast, because it says why the row is disabled.
+  const disabledClass = clsx(isDisabled && 'opacity-40');
   const valueText = Boolean(value) && (
     <Text
       variant="label"
       weight="regular"
       color="textMuted"
       numberOfLines={2}
-      className={clsx(isValueInline && 'max-w-[40%] text-right')}
+      className={clsx(isValueInline && 'max-w-[40%] text-right', disabledClass)}
     >
       {value}
     </Text>
   );
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
-      {leading}
+      {icon && (
+        <View className={disabledClass}>
+          <Icon name={icon} color={iconColor} />
+        </View>
+      )}
+      {Boolean(leading) && <View className={disabledClass}>{leading}</View>}
       <View className="min-w-[25%] flex-1 py-3">
-        <Text variant={textVariant} weight={weight} color={color} numberOfLines={3}>
+        <Text
+          variant={textVariant}
+          weight={weight}
+          color={color}
+          numberOfLines={3}
+          className={disabledClass}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -93,11 +105,11 @@ export function ListRow({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(ROW_CLASSES, 'active:bg-track', isDisabled && 'opacity-40', className)}
+      className={clsx(ROW_CLASSES, 'active:bg-track', className)}
       {...accessibilityProps}
     >
       {content}
-      {hasChevron && (
+      {hasChevron && !isDisabled && (
         <View className="-mx-1">
           <Icon name="chevron-right" />
         </View>

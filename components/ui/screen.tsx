@@ -45,3 +45,17 @@ export function ScreenScrollView({
     />
   );
 }
+
+/** Keeps a screen's main action visible below its body. It scrolls when large text overflows it. */
+export function ScreenFooter({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      className="max-h-[70%] shrink-0 grow-0 border-t border-border"
+      contentContainerClassName="gap-3 px-4 py-3"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
+import { MAX_HEADER_FONT_SCALE } from '@/components/ui/header';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -45,6 +46,7 @@ export function Tabs<Value extends string>({
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               className="shrink"
             >
               {option.label}

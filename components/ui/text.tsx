@@ -24,7 +24,11 @@ const COLOR_CLASSES = {
 } satisfies Partial<Record<ColorToken, string>>;
 
 const VARIANTS = {
-  largeTitle: { className: 'text-[32px] leading-[38px] tracking-[-0.8px]', weight: 'bold' },
+  largeTitle: {
+    className:
+      'text-[27px] leading-[32px] tracking-[-0.8px] min-[360px]:text-[32px] min-[360px]:leading-[38px]',
+    weight: 'bold',
+  },
   title: { className: 'text-[21px] leading-[27px] tracking-[-0.3px]', weight: 'bold' },
   headline: { className: 'text-[16px] leading-[22px]', weight: 'semibold' },
   body: { className: 'text-[15px] leading-[21px]', weight: 'regular' },

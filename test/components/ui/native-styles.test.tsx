@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { Button } from '@/components/ui/button';
@@ -56,6 +56,17 @@ test('a text variant selects a font family and no font weight', () => {
     fontSize: 21,
     lineHeight: 27,
   });
+});
+
+test.each([
+  { width: 320, fontSize: 27 },
+  { width: 360, fontSize: 32 },
+])('a large title has fontSize $fontSize at window width $width', ({ width, fontSize }) => {
+  render(<Text variant="largeTitle">Title</Text>);
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width } }));
+
+  expect(screen.getByText('Title')).toHaveStyle({ fontSize });
 });
 
 test('the smallest button has a 44-point touch target', () => {
