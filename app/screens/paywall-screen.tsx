@@ -9,7 +9,7 @@ import { PaywallIllustration } from '@/components/premium/paywall-illustration';
 import { PurchasePanel } from '@/components/premium/purchase-panel';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUnlockPremium } from '@/hooks/use-billing';
 import { useAccount } from '@/hooks/use-session';
@@ -39,35 +39,35 @@ export function PaywallScreen({
 
   return (
     <Screen isFullBleed>
-      <ScreenScrollView>
+      <ScreenScrollView bounces={false}>
         <PaywallIllustration />
-        <View className="w-full max-w-md grow justify-between gap-4 self-center px-2 pt-5">
-          <View className="gap-3">
-            <Text role="heading" variant="largeTitle">
-              {isAlreadyPremium ? t('active.title') : t(`titles.${trigger}`)}
-            </Text>
-            <Text color="textMuted" className="-mt-1">
-              {isAlreadyPremium ? t('active.message') : t(`reasons.${trigger}`)}
-            </Text>
-            <BenefitList />
-          </View>
-          {isAlreadyPremium ? (
-            <Button label={t('common:continue')} onPress={resumePendingAction} />
-          ) : (
-            <PurchasePanel unlock={unlock} onUnlocked={resumePendingAction} />
-          )}
+        <View className="absolute left-3 mt-1.5" style={{ top: insets.top }}>
+          <IconButton
+            icon="close"
+            label={t('common:close')}
+            color="text"
+            size={22}
+            onPress={navigation.goBack}
+            className="bg-surface"
+          />
+        </View>
+        <View className="gap-3 px-1 pt-5">
+          <Text role="heading" variant="largeTitle">
+            {isAlreadyPremium ? t('active.title') : t(`titles.${trigger}`)}
+          </Text>
+          <Text color="textMuted" className="-mt-1">
+            {isAlreadyPremium ? t('active.message') : t(`reasons.${trigger}`)}
+          </Text>
+          <BenefitList feature={route.params?.feature} />
         </View>
       </ScreenScrollView>
-      <View className="absolute left-3 mt-1.5" style={{ top: insets.top }}>
-        <IconButton
-          icon="close"
-          label={t('common:close')}
-          color="text"
-          size={22}
-          onPress={navigation.goBack}
-          className="bg-surface"
-        />
-      </View>
+      <ScreenFooter>
+        {isAlreadyPremium ? (
+          <Button label={t('common:continue')} onPress={resumePendingAction} />
+        ) : (
+          <PurchasePanel unlock={unlock} onUnlocked={resumePendingAction} />
+        )}
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { PremiumFeature } from '@/services/api/api-error';
 
 const BENEFITS = [
   { name: 'projects', icon: 'all-inclusive' },
@@ -13,11 +14,16 @@ const BENEFITS = [
   { name: 'reloadInterval', icon: 'bolt' },
 ] as const;
 
-export function BenefitList(): ReactElement {
+/** The benefit for `feature` comes first, where a small screen shows it without scrolling. */
+export function BenefitList({ feature }: { readonly feature?: PremiumFeature }): ReactElement {
   const { t } = useTranslation('premium');
+  const benefits = [
+    ...BENEFITS.filter(({ name }) => name === feature),
+    ...BENEFITS.filter(({ name }) => name !== feature),
+  ];
   return (
     <View className="gap-2.5">
-      {BENEFITS.map(({ name, icon }) => (
+      {benefits.map(({ name, icon }) => (
         <View key={name} className="flex-row items-center gap-3">
           <View className="h-[30px] w-[30px] items-center justify-center rounded-chip bg-premium">
             <Icon name={icon} size={18} color="onPremium" />

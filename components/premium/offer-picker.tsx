@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/ui/haptics';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { Offer } from '@/services/app-services';
 
@@ -34,14 +35,16 @@ export function OfferPicker({ offers, selectedOffer, onSelect }: OfferPickerProp
               aria-checked={isSelected}
               onPress={() => selectOffer(id)}
               className={clsx(
-                'min-w-[30%] grow items-center rounded-card border-2 px-1 py-2.5 active:opacity-70',
+                'grow items-center rounded-card border-2 px-1 py-2 active:opacity-70',
                 isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface',
               )}
             >
               <Text variant="caption" color="textMuted">
                 {t(`periods.${period}`)}
               </Text>
-              <Text variant="title">{price}</Text>
+              <Text variant="headline" weight="bold" className="min-w-[76px] text-center">
+                {price}
+              </Text>
             </Pressable>
           );
         })}
@@ -49,6 +52,23 @@ export function OfferPicker({ offers, selectedOffer, onSelect }: OfferPickerProp
       <Text variant="caption" color="textMuted" className="text-center">
         {t(`terms.${selectedOffer.period}`, { price: selectedOffer.price })}
       </Text>
+    </View>
+  );
+}
+
+/** The placeholder of the offers, their terms and the purchase button. */
+export function OffersSkeleton(): ReactElement {
+  return (
+    <View className="gap-3">
+      <View aria-hidden className="items-center gap-3.5">
+        <View className="flex-row gap-2 self-stretch">
+          <Skeleton className="h-[60px] flex-1" />
+          <Skeleton className="h-[60px] flex-1" />
+          <Skeleton className="h-[60px] flex-1" />
+        </View>
+        <Skeleton className="h-3 w-2/3" />
+      </View>
+      <Skeleton className="h-[52px]" />
     </View>
   );
 }

@@ -2,12 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfferPicker } from '@/components/premium/offer-picker';
+import { OfferPicker, OffersSkeleton } from '@/components/premium/offer-picker';
 import { UnlockResultNotice } from '@/components/premium/unlock-result-notice';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { OfflineNotice } from '@/components/ui/offline-notice';
-import { Skeleton } from '@/components/ui/skeleton';
 import { type UnlockMutation, type UnlockRequest, useOffers } from '@/hooks/use-billing';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { showToast } from '@/stores/toast-store';
@@ -43,8 +42,7 @@ export function PurchasePanel({ unlock, onUnlocked }: PurchasePanelProps): React
 
   return (
     <View className="gap-3">
-      {isPending && <Skeleton className="h-[159px]" />}
-      {isLoadingError && (
+      {isLoadingError && isOnline && (
         <Notice
           tone="danger"
           message={t('offersFailed')}
@@ -60,7 +58,8 @@ export function PurchasePanel({ unlock, onUnlocked }: PurchasePanelProps): React
       )}
       <ErrorNotice error={unlock.error} />
       <OfflineNotice message={t('offline')} />
-      <View>
+      <View className="-mb-2">
+        {isPending && <OffersSkeleton />}
         {selectedOffer && (
           <Button
             label={t(status === 'unconfirmed' ? 'finishUnlocking' : 'unlock')}

@@ -45,6 +45,14 @@ test('names the limit that opened it', async () => {
   expect(screen.getByText(/The free plan has two widgets/)).toBeOnTheScreen();
 });
 
+test('lists the benefit that opened it first', async () => {
+  await renderPaywall(await createDevice(), { feature: 'backgroundImage' });
+
+  const [firstBenefit] = screen.getAllByText(/^(Unlimited projects|Photo backgrounds)/);
+
+  expect(firstBenefit).toHaveTextContent('Photo backgrounds');
+});
+
 test('buys the selected offer', async () => {
   const purchase = jest.fn(async () => ({ status: 'cancelled' as const }));
   await renderPaywall(await createDevice(), { billing: { purchase } });
@@ -105,6 +113,17 @@ test('loads the offers again after a failure', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('radio', { name: /€2,49/ })).toBeChecked();
+});
+
+test('replaces a price failure with the offline notice while offline', async () => {
+  const getOffers = () => Promise.reject(new Error('The store is unreachable'));
+  await renderPaywall(await createDevice(), { billing: { getOffers } });
+  await screen.findByText(/Couldn't load the prices/);
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText(/Connect to buy or restore/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Couldn't load the prices/)).not.toBeOnTheScreen();
 });
 
 test('a restored purchase resumes the pending action', async () => {
