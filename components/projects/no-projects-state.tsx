@@ -8,6 +8,7 @@ import { PullBoundary } from '@/components/projects/pull-boundary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { RowSkeleton } from '@/components/ui/row-skeleton';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -19,14 +20,10 @@ function ProjectsSkeleton(): ReactElement {
   return (
     <View className="gap-3">
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <Card key={index} aria-hidden={index > 0} className="gap-3 p-3.5">
-          <Skeleton className="h-[104px]" />
-          <View aria-hidden className="flex-row items-center gap-2.5">
-            <Skeleton className="h-10 w-10" />
-            <View className="flex-1 gap-2">
-              <Skeleton className="h-4 w-1/3" />
-              <Skeleton className="h-3 w-1/2" />
-            </View>
+        <Card key={index} aria-hidden={index > 0}>
+          <Skeleton className="mx-3.5 mt-3.5 h-[122px]" />
+          <View aria-hidden>
+            <RowSkeleton />
           </View>
         </Card>
       ))}

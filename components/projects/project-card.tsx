@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { ProjectThumbnails } from '@/components/projects/project-thumbnails';
 import { getRemoval, RemoveProjectSheet } from '@/components/projects/remove-project-sheet';
+import { SharedBadge } from '@/components/projects/shared-badge';
 import { SwipeAction } from '@/components/projects/swipe-action';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProviderIcon } from '@/components/ui/provider-icon';
@@ -93,30 +93,28 @@ export const ProjectCard = memo(function ProjectCard({
           <ProjectThumbnails project={project} shouldLoad={hasBeenVisible} />
           <View className="flex-row items-center gap-2.5 py-3 pl-3.5 pr-3">
             <ProviderIcon provider={project.provider} />
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-              <View className="max-w-full grow">
-                <Text variant="headline" numberOfLines={2}>
-                  {project.name}
-                </Text>
-                <Text variant="caption" color="textMuted">
-                  {[widgetCount, fetchTime].filter(Boolean).join(' · ')}
-                </Text>
-                {syncMark && (
-                  <View className="flex-row items-center gap-1 pt-0.5">
-                    <Icon name={syncMark.icon} size={15} color={syncMark.color} />
-                    <Text
-                      variant="caption"
-                      weight="semibold"
-                      color={syncMark.color}
-                      className="shrink"
-                    >
-                      {t(syncMark.labelKey)}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              {project.isShared && <Badge icon="people" label={t('card.shared')} />}
+            <View className="flex-1">
+              <Text variant="headline" numberOfLines={2}>
+                {project.name}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {[widgetCount, fetchTime].filter(Boolean).join(' · ')}
+              </Text>
+              {syncMark && (
+                <View className="flex-row items-center gap-1 pt-0.5">
+                  <Icon name={syncMark.icon} size={15} color={syncMark.color} />
+                  <Text
+                    variant="caption"
+                    weight="semibold"
+                    color={syncMark.color}
+                    className="shrink"
+                  >
+                    {t(syncMark.labelKey)}
+                  </Text>
+                </View>
+              )}
             </View>
+            {project.isShared && <SharedBadge />}
             <Icon name="chevron-right" />
           </View>
         </Card>

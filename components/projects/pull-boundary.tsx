@@ -27,7 +27,7 @@ export function PullBoundary({
   const pull = useProjectsPull();
 
   if (query.isError) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <ErrorState title={t('loadFailed')} error={query.error} onRetry={query.refetch} />;
   }
   if (query.isPending) {
     return skeleton;
@@ -38,5 +38,9 @@ export function PullBoundary({
   if (!isOnline) {
     return <EmptyState icon="cloud-off" title={t('offline.title')} message={offlineMessage} />;
   }
-  return pull.isError ? <ErrorState error={pull.error} onRetry={pull.refetch} /> : skeleton;
+  return pull.isError ? (
+    <ErrorState title={t('loadFailed')} error={pull.error} onRetry={pull.refetch} />
+  ) : (
+    skeleton
+  );
 }

@@ -27,7 +27,7 @@ export function ConnectionLabel({ connection }: ConnectionLabelProps): ReactElem
   const statusText = t(`states.${status}`, { account: accountLabel });
   const { dotClassName, color } = STATUS_STYLES[status];
   return (
-    <View className="min-w-[176px] flex-1 flex-row items-center gap-3">
+    <View className="flex-1 flex-row items-center gap-2.5">
       <View aria-hidden>
         <ProviderIcon provider={provider} />
       </View>

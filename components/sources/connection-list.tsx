@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { Fragment, type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
-import { Skeleton } from '@/components/ui/skeleton';
+import { RowSkeleton } from '@/components/ui/row-skeleton';
 import { PROVIDERS } from '@/constants/providers';
 import { type ConnectionSummary, useConnections } from '@/hooks/use-connections';
 
@@ -12,13 +14,14 @@ interface ConnectionListProps {
 }
 
 export function ConnectionList({ renderConnection }: ConnectionListProps): ReactElement {
+  const { t } = useTranslation('sources');
   const { data: connections, error, refetch } = useConnections();
 
   // A request from another screen may have found that a sign-in has expired.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
+    return <ErrorState title={t('loadFailed')} error={error} onRetry={refetch} />;
   }
   return (
     <View className="gap-3">
@@ -26,7 +29,11 @@ export function ConnectionList({ renderConnection }: ConnectionListProps): React
         ? connections.map((connection) => (
             <Fragment key={connection.provider}>{renderConnection(connection)}</Fragment>
           ))
-        : PROVIDERS.map((provider) => <Skeleton key={provider} className="h-[78px]" />)}
+        : PROVIDERS.map((provider) => (
+            <Card key={provider}>
+              <RowSkeleton className="h-[76px]" />
+            </Card>
+          ))}
     </View>
   );
 }

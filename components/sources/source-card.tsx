@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PROVIDER_NAMES } from '@/constants/providers';
 import type { Provider } from '@/engine/configuration';
 import type { ConnectionSummary } from '@/hooks/use-connections';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 interface SourceCardProps {
   readonly connection: ConnectionSummary;
@@ -24,15 +25,20 @@ export function SourceCard({
   onSignIn,
 }: SourceCardProps): ReactElement {
   const { t } = useTranslation('sources');
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { provider, state, isConfigured } = connection;
+  const isOtherProviderPending = pendingProvider !== null && pendingProvider !== provider;
   const providerName = PROVIDER_NAMES[provider];
   const disconnectLabel = t('actionLabels.connected', { provider: providerName });
 
   return (
-    <Card className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3.5 py-4">
-      <ConnectionLabel connection={connection} />
-      <View className="ml-auto min-h-11 flex-row items-center">
+    <Card className="min-h-[78px] flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-2 p-3">
+      {/* The label takes the free width of a shared line. Buttons that wrap fill their own line. */}
+      <View className="grow-[1000] basis-[170px] flex-row">
+        <ConnectionLabel connection={connection} />
+      </View>
+      <View className="grow flex-row items-center">
         {state === 'connected' && (
           <Button
             label={t('actions.connected')}
@@ -40,6 +46,7 @@ export function SourceCard({
             variant="tonal"
             size="pill"
             onPress={() => setIsSheetOpen(true)}
+            className="grow"
           />
         )}
         {state === 'expired' && (
@@ -57,8 +64,9 @@ export function SourceCard({
             accessibilityLabel={t(`actionLabels.${state}`, { provider: providerName })}
             size="pill"
             isLoading={pendingProvider === provider}
-            isDisabled={pendingProvider !== null && pendingProvider !== provider}
+            isDisabled={!isOnline || isOtherProviderPending}
             onPress={onSignIn}
+            className="grow"
           />
         )}
       </View>

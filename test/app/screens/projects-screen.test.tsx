@@ -58,7 +58,7 @@ describe('without cached projects', () => {
     await putProject(client, getConfiguration(createProject()));
     network.intercept = dropRequest;
     await renderApp(services);
-    await screen.findByText("Couldn't load this");
+    await screen.findByText("Couldn't load your projects");
     network.intercept = forwardRequest;
 
     await pressButton('Try again');

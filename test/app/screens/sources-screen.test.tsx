@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Project } from '@/engine/configuration';
 import { createProject as putProject } from '@/services/api/projects';
@@ -46,6 +47,14 @@ test('an expired connection offers a sign-in', async () => {
 
   expect(screen.getByText('Sign-in expired')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in to Google Sheets' })).toBeOnTheScreen();
+});
+
+test('connecting is disabled while offline', async () => {
+  await renderSources(await createSignedInServices());
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Connect Notion' })).toBeDisabled();
 });
 
 test('a provider without an OAuth client is marked as unavailable', async () => {
