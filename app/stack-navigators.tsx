@@ -9,6 +9,7 @@ import { JoinScreen } from '@/app/screens/join-screen';
 import { NewProjectScreen } from '@/app/screens/new-project-screen';
 import { PaywallScreen } from '@/app/screens/paywall-screen';
 import { ProjectDetailScreen } from '@/app/screens/project-detail-screen';
+import { ResetCodeScreen } from '@/app/screens/reset-code-screen';
 import { ResetPasswordScreen } from '@/app/screens/reset-password-screen';
 import { SignInScreen } from '@/app/screens/sign-in-screen';
 import { SignUpScreen } from '@/app/screens/sign-up-screen';
@@ -55,6 +56,7 @@ export function SignedOutNavigator(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
     </Stack.Navigator>
   );
 }

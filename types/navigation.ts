@@ -14,9 +14,10 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
   ResetPassword: { email?: string } | undefined;
+  ResetCode: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewProject: { start?: 'myData' } | undefined;
   ProjectDetail: { projectId: string };

@@ -1,10 +1,14 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/auth-layout';
 import { SignInForm } from '@/components/auth/sign-in-form';
+import type { RootStackParamList } from '@/types/navigation';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   return (
     <AuthLayout
@@ -12,7 +16,7 @@ export function SignInScreen(): ReactElement {
       message={t('signIn.message')}
       offlineMessage={t('offline')}
     >
-      <SignInForm />
+      <SignInForm initialEmail={route.params?.email ?? ''} />
     </AuthLayout>
   );
 }

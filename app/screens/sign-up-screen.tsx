@@ -1,10 +1,14 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/auth-layout';
 import { SignUpForm } from '@/components/auth/sign-up-form';
+import type { RootStackParamList } from '@/types/navigation';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'SignUp'>): ReactElement {
   const { t } = useTranslation('auth');
   return (
     <AuthLayout
@@ -12,7 +16,7 @@ export function SignUpScreen(): ReactElement {
       message={t('signUp.message')}
       offlineMessage={t('signUp.offline')}
     >
-      <SignUpForm />
+      <SignUpForm initialEmail={route.params?.email ?? ''} />
     </AuthLayout>
   );
 }

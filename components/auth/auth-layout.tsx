@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BrandMark } from '@/components/auth/brand-mark';
 import { Header } from '@/components/ui/header';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -21,9 +22,9 @@ export function AuthLayout({
 }: AuthLayoutProps): ReactElement {
   return (
     <Screen>
-      <Header />
+      <Header trailing={<BrandMark />} />
       <ScreenScrollView>
-        <View className="gap-4 px-2">
+        <View className="grow gap-4 px-2">
           <View className="gap-2 pb-2">
             <Text role="heading" variant="largeTitle">
               {title}

@@ -4,7 +4,7 @@ import Joi from 'joi';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 80;
-const RESET_CODE_LENGTH = 6;
+export const RESET_CODE_LENGTH = 6;
 
 type FieldName = 'displayName' | 'email' | 'currentPassword' | 'newPassword' | 'code';
 

@@ -6,30 +6,44 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NewPasswordField } from '@/components/auth/account-fields';
-import { createFieldSchemas } from '@/components/auth/field-schemas';
+import { createFieldSchemas, RESET_CODE_LENGTH } from '@/components/auth/field-schemas';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ErrorNotice } from '@/components/ui/notice';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { useConfirmPasswordReset, useRequestPasswordReset } from '@/hooks/use-session';
+import { hasErrorCode } from '@/services/api/api-error';
 import { showToast } from '@/stores/toast-store';
 
 export function ResetConfirmationForm({ email }: { readonly email: string }): ReactElement {
   const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
   const resetRequest = useRequestPasswordReset();
   const confirmation = useConfirmPasswordReset();
   const { code, newPassword } = createFieldSchemas(t);
-  const { control, handleSubmit } = useForm<{ code: string; password: string }>({
+  const { control, handleSubmit, resetField, setError } = useForm<{
+    code: string;
+    password: string;
+  }>({
     defaultValues: { code: '', password: '' },
     resolver: joiResolver(Joi.object({ code, password: newPassword })),
   });
 
   const submitForm = handleSubmit((values) => {
     resetRequest.reset();
-    confirmation.mutate({ ...values, email });
+    confirmation.mutate({ ...values, email }, { onError: moveErrorToField });
   });
+
+  function moveErrorToField(error: Error): void {
+    if (hasErrorCode(error, 'invalid_reset_code')) {
+      confirmation.reset();
+      setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  }
 
   function resendCode(): void {
     confirmation.reset();
+    resetField('code');
     resetRequest.mutate({ email }, { onSuccess: () => showToast(t('reset.resent'), 'success') });
   }
 
@@ -39,6 +53,7 @@ export function ResetConfirmationForm({ email }: { readonly email: string }): Re
         control={control}
         name="code"
         label={t('fields.code')}
+        hint={t('fields.codeHint', { length: RESET_CODE_LENGTH })}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -8,25 +8,23 @@ import { EmailField } from '@/components/auth/account-fields';
 import { createFieldSchemas } from '@/components/auth/field-schemas';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestPasswordReset } from '@/hooks/use-session';
-
-interface ResetRequestFormProps {
-  readonly initialEmail: string;
-  readonly onCodeSent: (email: string) => void;
-}
 
 export function ResetRequestForm({
   initialEmail,
-  onCodeSent,
-}: ResetRequestFormProps): ReactElement {
+}: {
+  readonly initialEmail: string;
+}): ReactElement {
   const { t } = useTranslation('auth');
+  const navigation = useAppNavigation();
   const resetRequest = useRequestPasswordReset();
   const { control, handleSubmit } = useForm<{ email: string }>({
     defaultValues: { email: initialEmail },
     resolver: joiResolver(Joi.object({ email: createFieldSchemas(t).email })),
   });
   const submitForm = handleSubmit((request) =>
-    resetRequest.mutate(request, { onSuccess: () => onCodeSent(request.email) }),
+    resetRequest.mutate(request, { onSuccess: () => navigation.navigate('ResetCode', request) }),
   );
 
   return (

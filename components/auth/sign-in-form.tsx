@@ -14,13 +14,13 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSignIn } from '@/hooks/use-session';
 import type { SignInRequest } from '@/services/api/accounts';
 
-export function SignInForm(): ReactElement {
+export function SignInForm({ initialEmail }: { readonly initialEmail: string }): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
   const signIn = useSignIn();
   const { email, currentPassword } = createFieldSchemas(t);
   const { control, getValues, handleSubmit, setFocus } = useForm<SignInRequest>({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: initialEmail, password: '' },
     resolver: joiResolver(Joi.object({ email, password: currentPassword })),
   });
   const submitForm = handleSubmit((request) => signIn.mutate(request));
@@ -46,6 +46,12 @@ export function SignInForm(): ReactElement {
           onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
         />
       </View>
+      <Button
+        label={t('signIn.noAccount')}
+        variant="tonal"
+        onPress={() => navigation.replace('SignUp', { email: getValues('email') })}
+        className="mt-auto"
+      />
     </>
   );
 }

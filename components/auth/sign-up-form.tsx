@@ -10,19 +10,31 @@ import { createFieldSchemas } from '@/components/auth/field-schemas';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSignUp } from '@/hooks/use-session';
 import type { SignUpRequest } from '@/services/api/accounts';
+import { hasErrorCode } from '@/services/api/api-error';
 
-export function SignUpForm(): ReactElement {
+export function SignUpForm({ initialEmail }: { readonly initialEmail: string }): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
   const signUp = useSignUp();
   const { displayName, email, newPassword } = createFieldSchemas(t);
-  const { control, handleSubmit, setFocus } = useForm<SignUpRequest>({
-    defaultValues: { displayName: '', email: '', password: '' },
+  const { control, getValues, handleSubmit, setError, setFocus } = useForm<SignUpRequest>({
+    defaultValues: { displayName: '', email: initialEmail, password: '' },
     resolver: joiResolver(Joi.object({ displayName, email, password: newPassword })),
   });
-  const submitForm = handleSubmit((request) => signUp.mutate(request));
+  const submitForm = handleSubmit((request) =>
+    signUp.mutate(request, { onError: moveErrorToField }),
+  );
+
+  function moveErrorToField(error: Error): void {
+    if (hasErrorCode(error, 'email_taken')) {
+      signUp.reset();
+      setError('email', { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  }
 
   return (
     <>
@@ -40,7 +52,7 @@ export function SignUpForm(): ReactElement {
         <Button
           label={t('signUp.hasAccount')}
           variant="text"
-          onPress={() => navigation.navigate('SignIn')}
+          onPress={() => navigation.replace('SignIn', { email: getValues('email') })}
         />
       </View>
     </>

@@ -34,12 +34,16 @@ async function submitSignUp(values: Record<string, string>) {
   await submitAuthForm('Create account');
 }
 
-async function submitPasswordReset(code: string) {
+async function requestResetCode() {
   await pressButton('Sign in');
   fillFields({ Email: TEST_USER.email });
   await pressButton('Forgot your password?');
   await pressButton('Send code');
   await screen.findByText('Check your email');
+}
+
+async function submitPasswordReset(code: string) {
+  await requestResetCode();
   fillFields({ Code: code, 'New password': 'new-password' });
   await submitAuthForm('Set password and sign in');
 }
@@ -94,6 +98,17 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(TEST_USER.password);
   });
 
+  test('passes the typed email to the sign-up form', async () => {
+    await renderWelcome();
+    await pressButton('Sign in');
+    fillFields({ Email: 'sam@example.com' });
+
+    await pressButton("I'm new to Pinrow");
+
+    await screen.findByLabelText('Name');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
+  });
+
   test('reveals the password on request', async () => {
     await renderWelcome();
     await pressButton('Sign in');
@@ -112,6 +127,24 @@ describe('sign-up', () => {
 
     await findProjectsHeading();
     expect((await readAccount(services))?.user.displayName).toBe('Sam');
+  });
+
+  test('reports a taken email on the Email field', async () => {
+    await renderWelcome();
+
+    await submitSignUp({ Email: TEST_USER.email });
+
+    expect(await screen.findByHintText(/already an account/)).toHaveAccessibleName('Email');
+  });
+
+  test('passes the typed email to the sign-in form', async () => {
+    await renderWelcome();
+    await submitSignUp({ Email: TEST_USER.email });
+
+    await pressButton('I already have an account');
+
+    await screen.findByText('Welcome back');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_USER.email);
   });
 
   test.each([
@@ -138,6 +171,35 @@ describe('password reset', () => {
     await submitPasswordReset(`${PASSWORD_RESET_CODE.slice(0, 3)} ${PASSWORD_RESET_CODE.slice(3)}`);
 
     expect(await findProjectsHeading()).toBeOnTheScreen();
+  });
+
+  test('returns from the code to the email that it was sent to', async () => {
+    await renderWelcome();
+    await requestResetCode();
+
+    await pressButton('Back');
+
+    await screen.findByRole('button', { name: 'Send code' });
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_USER.email);
+  });
+
+  test('reports a wrong code on the Code field', async () => {
+    await renderWelcome();
+
+    await submitPasswordReset('000000');
+
+    expect(await screen.findByHintText(/wrong or has expired/)).toHaveAccessibleName('Code');
+  });
+
+  test('clears a wrong code and its error when a new code is requested', async () => {
+    await renderWelcome();
+    await submitPasswordReset('000000');
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('A new code is on its way.');
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    expect(screen.queryByText(/wrong or has expired/)).not.toBeOnTheScreen();
   });
 
   test.each([
