@@ -42,20 +42,23 @@ export function FetchStep({ route }: NewProjectStepProps<'FetchStep'>): ReactEle
         </EmptyState>
       );
     }
-    const backButton = templateKey === null && (
-      <Button label={t('chooseAnother')} variant="tonal" onPress={navigation.goBack} />
-    );
+    const chooseAnother = templateKey === null ? navigation.goBack : undefined;
     if (query.error) {
       return (
-        <SourceErrorState provider={provider} error={query.error} onRetry={query.refetch}>
-          {backButton}
-        </SourceErrorState>
+        <SourceErrorState
+          provider={provider}
+          error={query.error}
+          onRetry={query.refetch}
+          onChooseAnother={chooseAnother}
+        />
       );
     }
     return (
       <EmptyState icon="grid-off" title={t('fetch.emptyTitle')} message={t('fetch.emptyMessage')}>
         <Button label={t('common:retry')} onPress={query.refetch} />
-        {backButton}
+        {chooseAnother && (
+          <Button label={t('chooseAnother')} variant="tonal" onPress={chooseAnother} />
+        )}
       </EmptyState>
     );
   }

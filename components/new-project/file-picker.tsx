@@ -14,6 +14,7 @@ import { isSpreadsheetProvider } from '@/constants/providers';
 import type { Provider } from '@/engine/configuration';
 import { formatCalendarDay } from '@/engine/scene/date-format';
 import { getLocalDay } from '@/engine/table/calendar-days';
+import { useConnections } from '@/hooks/use-connections';
 import { useLocale } from '@/hooks/use-locale';
 import { useSourceFiles } from '@/hooks/use-source-files';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,6 +24,7 @@ const SEARCH_DEBOUNCE_MS = 300;
 
 interface FilePickerProps {
   readonly provider: Provider;
+  /** Defaults to the connected account. */
   readonly subtitle?: string;
   /** Disables the files in which the user cannot create a table. */
   readonly requiresTableCreation?: boolean;
@@ -38,6 +40,7 @@ export function FilePicker({
   const { t } = useTranslation('new-project');
   const { locale } = useLocale();
   const { colors } = useTheme();
+  const connection = useConnections().data?.find((summary) => summary.provider === provider);
   const [inputText, setInputText] = useState('');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [searchText] = useDebounce(inputText.trim(), SEARCH_DEBOUNCE_MS);
@@ -108,7 +111,10 @@ export function FilePicker({
       contentContainerClassName="px-4 pb-6"
       ListHeaderComponent={
         <>
-          <StepHeading title={t(`file.${provider}.title`)} subtitle={subtitle} />
+          <StepHeading
+            title={t(`file.${provider}.title`)}
+            subtitle={subtitle ?? connection?.accountLabel}
+          />
           <SearchField
             label={t(isSpreadsheetProvider(provider) ? 'file.searchOrPaste' : 'file.search')}
             value={inputText}

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { Skeleton } from '@/components/ui/skeleton';
+import { RowSkeleton } from '@/components/ui/row-skeleton';
 
 const SKELETON_ROW_COUNT = 4;
 
@@ -29,10 +30,10 @@ export function PickerRow({ rowIndex, rowCount, ...rowProps }: PickerRowProps): 
 
 export function PickerSkeleton(): ReactElement {
   return (
-    <View className="gap-2">
+    <ListGroup>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton key={index} className="h-14" />
+        <RowSkeleton key={index} />
       ))}
-    </View>
+    </ListGroup>
   );
 }

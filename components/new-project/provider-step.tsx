@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepHeading, StepLayout } from '@/components/new-project/step-layout';
+import { TemplatePreviewCard } from '@/components/new-project/template-preview-card';
 import { ConnectionLabel } from '@/components/sources/connection-label';
 import { ConnectionList } from '@/components/sources/connection-list';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ScreenScrollView } from '@/components/ui/screen';
+import { SectionLabel } from '@/components/ui/section-label';
 import { Spinner } from '@/components/ui/spinner';
 import type { Provider } from '@/engine/configuration';
 import type { ConnectionSummary } from '@/hooks/use-connections';
@@ -47,7 +49,7 @@ export function ProviderStep({
     return (
       <Card
         onPress={isConfigured ? () => void selectProvider(connection) : undefined}
-        className="min-h-[78px] flex-row items-center gap-2 px-3.5 py-4"
+        className="min-h-[78px] flex-row items-center gap-2 p-3"
       >
         <ConnectionLabel connection={connection} />
         {isConfigured &&
@@ -68,6 +70,12 @@ export function ProviderStep({
           <StepHeading title={t('provider.myDataTitle')} subtitle={t('provider.myDataHint')} />
         )}
         <ConnectionList renderConnection={renderConnection} />
+        {templateKey && (
+          <>
+            <SectionLabel>{t('provider.preview')}</SectionLabel>
+            <TemplatePreviewCard templateKey={templateKey} />
+          </>
+        )}
       </ScreenScrollView>
     </StepLayout>
   );

@@ -43,14 +43,18 @@ export function SheetStep({ navigation, route }: NewProjectStepProps<'SheetStep'
     }
     if (error) {
       return (
-        <SourceErrorState provider={provider} error={error} onRetry={refetch}>
-          <Button label={t('chooseAnother')} variant="tonal" onPress={navigation.goBack} />
-        </SourceErrorState>
+        <SourceErrorState
+          provider={provider}
+          error={error}
+          onRetry={refetch}
+          onChooseAnother={navigation.goBack}
+        />
       );
     }
     return (
       <EmptyState icon="grid-off" title={t('sheet.emptyTitle')} message={t('sheet.emptyMessage')}>
         <Button label={t('common:retry')} onPress={refetch} />
+        <Button label={t('chooseAnother')} variant="tonal" onPress={navigation.goBack} />
       </EmptyState>
     );
   }

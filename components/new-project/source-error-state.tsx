@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RetryButton, type RetryButtonProps } from '@/components/new-project/retry-button';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { PROVIDER_NAMES } from '@/constants/providers';
@@ -19,8 +20,7 @@ const READ_ERRORS = [
 ] as const;
 
 interface SourceErrorStateProps extends Omit<RetryButtonProps, 'onSignedIn'> {
-  /** Further buttons. */
-  readonly children?: ReactNode;
+  readonly onChooseAnother?: () => void;
 }
 
 /** Explains why a provider's files, sheets or rows could not be read, and what to do next. */
@@ -28,14 +28,22 @@ export function SourceErrorState({
   provider,
   error,
   onRetry,
-  children,
+  onChooseAnother,
 }: SourceErrorStateProps): ReactElement {
-  const { t } = useTranslation('new-project', { keyPrefix: 'errors' });
+  const { t } = useTranslation('new-project');
   const readError = READ_ERRORS.find(({ code }) => hasSourceErrorCode(error, code));
+  const needsOtherSource = readError?.code === 'tooLarge' || readError?.code === 'unsupportedFile';
+  const chooseButton = onChooseAnother && (
+    <Button
+      label={t('chooseAnother')}
+      variant={needsOtherSource ? 'filled' : 'tonal'}
+      onPress={onChooseAnother}
+    />
+  );
   if (!readError) {
     return (
       <ErrorState error={error} onRetry={onRetry}>
-        {children}
+        {chooseButton}
       </ErrorState>
     );
   }
@@ -47,11 +55,14 @@ export function SourceErrorState({
     maxColumnCount: MAX_COLUMN_COUNT,
   };
   const message =
-    code === 'unsupportedFile' ? t(`${code}.${provider}`) : t(`${code}.message`, values);
+    code === 'unsupportedFile'
+      ? t(`errors.${code}.${provider}`)
+      : t(`errors.${code}.message`, values);
+  const hasRetry = !needsOtherSource || !onChooseAnother;
   return (
-    <EmptyState icon={icon} title={t(`${code}.title`, values)} message={message}>
-      <RetryButton provider={provider} error={error} onRetry={onRetry} />
-      {children}
+    <EmptyState icon={icon} title={t(`errors.${code}.title`, values)} message={message}>
+      {hasRetry && <RetryButton provider={provider} error={error} onRetry={onRetry} />}
+      {chooseButton}
     </EmptyState>
   );
 }

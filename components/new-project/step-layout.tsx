@@ -41,9 +41,9 @@ export function StepLayout({ remainingStepCount, children }: StepLayoutProps): R
         label={t('stepLabel', { step, stepCount })}
         step={step}
         stepCount={stepCount}
-        className="px-4 pb-1"
+        className="px-4 pb-2"
       />
-      <OfflineNotice message={t('offline')} className="mx-4 mt-2" />
+      <OfflineNotice message={t('offline')} className="mx-4 my-1" />
       {children}
     </Screen>
   );
@@ -51,12 +51,12 @@ export function StepLayout({ remainingStepCount, children }: StepLayoutProps): R
 
 interface StepHeadingProps {
   readonly title: string;
-  readonly subtitle?: string;
+  readonly subtitle?: string | null;
 }
 
 export function StepHeading({ title, subtitle }: StepHeadingProps): ReactElement {
   return (
-    <View className="gap-1 px-1 py-4">
+    <View className="gap-1 px-1 pb-4 pt-3">
       <Text role="heading" variant="title">
         {title}
       </Text>

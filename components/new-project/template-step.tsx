@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RetryButton } from '@/components/new-project/retry-button';
 import { StepHeading, StepLayout } from '@/components/new-project/step-layout';
-import { TemplatePreview } from '@/components/new-project/template-preview';
+import { TemplatePreviewCard } from '@/components/new-project/template-preview-card';
 import { TemplateSummary } from '@/components/new-project/template-summary';
-import { useContentWidth } from '@/components/new-project/use-content-width';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { ScreenScrollView } from '@/components/ui/screen';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { PROVIDER_NAMES } from '@/constants/providers';
@@ -20,16 +17,12 @@ import { hasSourceErrorCode } from '@/services/sources/source-error';
 import type { CreatedTable } from '@/services/sources/source-provider';
 import type { NewProjectStepProps } from '@/types/navigation';
 
-const PREVIEW_HEIGHT = 190;
-const PREVIEW_PADDING = 16;
-
 export function TemplateStep({
   navigation,
   route,
 }: NewProjectStepProps<'TemplateStep'>): ReactElement {
   const { t } = useTranslation(['new-project', 'templates', 'common']);
   const { templateKey, provider, base } = route.params;
-  const previewSize = { width: useContentWidth(), height: PREVIEW_HEIGHT };
   const template = useTemplate(templateKey);
   const {
     mutate,
@@ -87,16 +80,14 @@ export function TemplateStep({
     <StepLayout remainingStepCount={0}>
       <ScreenScrollView>
         <StepHeading title={name} subtitle={t(`templates:${templateKey}.description`)} />
-        <Card>
-          <TemplatePreview template={template} size={previewSize} padding={PREVIEW_PADDING} />
-        </Card>
+        <TemplatePreviewCard templateKey={templateKey} />
         <SectionLabel>{t('template.summary')}</SectionLabel>
         <TemplateSummary template={template} provider={provider} baseName={base?.name} />
         <Text variant="caption" color="textMuted" className="px-1 pt-3">
           {t('template.note')}
         </Text>
       </ScreenScrollView>
-      <View className="gap-3 border-t border-border px-4 py-3">{renderAction()}</View>
+      <ScreenFooter>{renderAction()}</ScreenFooter>
     </StepLayout>
   );
 }

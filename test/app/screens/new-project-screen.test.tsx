@@ -53,6 +53,15 @@ describe('file step', () => {
     expect(await screen.findByText(/Go online to start a project/)).toBeOnTheScreen();
   });
 
+  test('names the connected account', async () => {
+    await renderNewProject({ start: 'myData' });
+
+    await pressButtons('Google Sheets');
+
+    await screen.findByText('Household');
+    expect(screen.getByText('alex@provider.test')).toBeOnTheScreen();
+  });
+
   test('searches once for text that is typed without a pause', async () => {
     const { source } = await renderNewProject({ start: 'myData' });
     await pressButtons('Google Sheets');
@@ -116,6 +125,16 @@ describe('sheet step', () => {
     expect(await screen.findByTestId('editor-preview')).toBeOnTheScreen();
   });
 
+  test('returns to the files from a file without sheets', async () => {
+    const { source } = await renderNewProject({ start: 'myData' });
+    jest.spyOn(source, 'listSheets').mockResolvedValue([]);
+    await pressButtons('Google Sheets', 'Household');
+
+    await pressButtons('Choose another');
+
+    expect(await screen.findByText('Choose a spreadsheet')).toBeOnTheScreen();
+  });
+
   test('offers each data source of a database that has several', async () => {
     const { source } = await renderNewProject({ start: 'myData' });
     const sheets = [FAKE_SHEET, { sheetId: '1', name: 'Work' }];
@@ -177,6 +196,16 @@ describe('fetch step', () => {
     await pressButtons('Google Sheets', 'Household', 'Tasks');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('offers another sheet instead of a retry when the table is too large', async () => {
+    const { source } = await renderNewProject({ start: 'myData' });
+    jest.spyOn(source, 'fetchRows').mockRejectedValue(new SourceError('tooLarge', 'Fetch failed'));
+
+    await pressButtons('Google Sheets', 'Household', 'Tasks');
+
+    expect(await screen.findByRole('button', { name: 'Choose another' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
   });
 
   test.each([
