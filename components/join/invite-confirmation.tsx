@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InviteCard } from '@/components/join/invite-card';
+import { InviteCard, InviteCardSkeleton } from '@/components/join/invite-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { Skeleton } from '@/components/ui/skeleton';
 import type { Project } from '@/engine/configuration';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useInvitePreview, useJoinProject } from '@/hooks/use-invites';
@@ -52,12 +51,16 @@ export function InviteConfirmation({ code, onScanAgain }: InviteConfirmationProp
     );
   }
   if (isLoadingError) {
-    return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <ErrorState error={error} onRetry={refetch}>
+        <Button label={t('scanAgain')} variant="tonal" onPress={onScanAgain} />
+      </ErrorState>
+    );
   }
   return (
     <View className="w-full max-w-md grow gap-4 self-center">
       <View className="grow justify-center">
-        {preview ? <InviteCard preview={preview} /> : <Skeleton className="h-[340px]" />}
+        {preview ? <InviteCard preview={preview} /> : <InviteCardSkeleton />}
       </View>
       {hasErrorCode(join.error, 'limit_exceeded') ? (
         <Notice tone="danger" message={t('projectFull')} />

@@ -164,6 +164,17 @@ test('loads the invitation again after a failure', async () => {
   expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
 });
 
+test('an invitation that fails to load leads back to the camera', async () => {
+  const { invitee, code } = await arrangeInvite();
+  dropRoute(invitee, /invites/);
+  await renderJoin(invitee, { code });
+  await screen.findByText(/Can't reach Pinrow/);
+
+  await pressButton('Scan another code');
+
+  expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+});
+
 test('a code scanned offline shows its invitation on reconnection', async () => {
   const { invitee, code } = await arrangeInvite();
   await renderJoin(invitee);
