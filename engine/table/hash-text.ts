@@ -11,6 +11,7 @@ const LOW_MULTIPLIER = 0x9e3779b1 | 0;
 const HIGH_MULTIPLIER = 0x85ebca6b | 0;
 const LANE_DIGIT_COUNT = 6;
 const BYTES_PER_WORD = 4;
+const WORDS_PER_BLOCK = 2;
 
 const { imul } = Math;
 const encoder = new TextEncoder();
@@ -20,34 +21,35 @@ const numberWords = new Int32Array(numberBuffer.buffer);
 let textWords = new Int32Array(0);
 let textBytes = new Uint8Array(0);
 
-/** Writes `text` to `textWords` as UTF-8, zero-padded to a whole word. Returns its byte count. */
+/** Writes `text` to `textWords` as UTF-8, zero-padded to a whole block. Returns its byte count. */
 function encodeText(text: string): number {
   // A UTF-16 code unit takes at most three bytes, so one word for each is enough.
-  if (textWords.length <= text.length) {
-    textWords = new Int32Array(2 * text.length + 1);
+  const requiredWordCount = text.length + WORDS_PER_BLOCK;
+  if (textWords.length < requiredWordCount) {
+    textWords = new Int32Array(2 * requiredWordCount);
     textBytes = new Uint8Array(textWords.buffer);
   }
   const byteCount = encoder.encodeInto(text, textBytes).written;
-  textBytes[byteCount] = 0;
-  textBytes[byteCount + 1] = 0;
-  textBytes[byteCount + 2] = 0;
+  textBytes.fill(0, byteCount, byteCount + WORDS_PER_BLOCK * BYTES_PER_WORD);
   return byteCount;
 }
 
 /**
- * Adds the hash of `text` under `seed` to `sum`. It reads four encoded bytes at a time, because
- * `charCodeAt` takes three times as long without a JIT compiler.
+ * Adds the hash of `text` under `seed` to `sum`. It reads blocks of encoded bytes, because
+ * `charCodeAt` takes several times as long without a JIT compiler.
  */
 export function addTextHash(sum: HashSum, text: string, seed: number): void {
   const byteCount = encodeText(text);
+  const words = textWords;
   const wordCount = Math.ceil(byteCount / BYTES_PER_WORD);
   let low = seed;
-  let high = imul(byteCount, HIGH_MULTIPLIER);
-  for (let index = 0; index < wordCount; index++) {
-    const mixed = imul(low ^ textWords[index], LOW_MULTIPLIER);
-    // The lanes feed each other, so a collision in one of them does not carry over.
-    low = imul(high ^ mixed ^ (mixed >>> 15), HIGH_MULTIPLIER);
-    high = mixed;
+  let high = imul(byteCount, LOW_MULTIPLIER);
+  for (let index = 0; index < wordCount; index += WORDS_PER_BLOCK) {
+    const first = imul(low ^ words[index], LOW_MULTIPLIER);
+    const second = imul(high ^ words[index + 1], HIGH_MULTIPLIER);
+    // A product carries a change only upwards. Without this step, the next block could cancel it.
+    low = imul(first ^ (first >>> 15) ^ (second >>> 24), HIGH_MULTIPLIER);
+    high = second ^ low;
   }
   sum.low ^= imul(low ^ (high >>> 16), HIGH_MULTIPLIER);
   sum.high ^= high;

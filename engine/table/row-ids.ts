@@ -3,7 +3,7 @@ import type { GridRow } from '@/engine/table/grid';
 import { addNumberHash, addTextHash, formatHash } from '@/engine/table/hash-text';
 import type { Row } from '@/engine/table/table';
 
-const TEXT_SEPARATOR = '\0';
+const TEXT_TERMINATOR = '\0';
 const REPEATED_ROW_ID = /^[0-9a-z]+-\d+$/;
 
 /** A column whose cells identify a row. */
@@ -29,7 +29,7 @@ function hashCells(
   const sum = { low: 0, high: 0 };
   let hasNumber = false;
   // Each text hash has a fixed cost, so the row's texts share one.
-  const texts: string[] = [];
+  let text = '';
   let textSeed = 0;
   const columnCount = columns.length;
   for (let index = 0; index < columnCount; index++) {
@@ -41,7 +41,7 @@ function hashCells(
     const { value } = cell;
     if (typeof value === 'string') {
       if (value) {
-        texts.push(value);
+        text += value + TEXT_TERMINATOR;
         textSeed ^= seed;
       }
     } else if (value !== null) {
@@ -49,8 +49,8 @@ function hashCells(
       hasNumber = true;
     }
   }
-  addTextHash(sum, texts.join(TEXT_SEPARATOR), textSeed);
-  return texts.length > 0 || hasNumber ? formatHash(sum) : null;
+  addTextHash(sum, text, textSeed);
+  return text || hasNumber ? formatHash(sum) : null;
 }
 
 /**

@@ -56,21 +56,18 @@ function readRow(
     if (image) {
       return image;
     }
-    if (value === '') {
-      return isFormula ? { value: null, isFormula } : null;
-    }
     const text = texts[columnIndex];
-    if (valueTypes[columnIndex] === 'Error') {
+    if (typeof value === 'number') {
+      const isoDate = readDate(value, numberFormats[columnIndex], text);
+      if (isoDate !== null) {
+        return { value: isoDate, text, kind: 'date', isFormula };
+      }
+    } else if (value === '') {
+      return isFormula ? { value: null, isFormula } : null;
+    } else if (valueTypes[columnIndex] === 'Error') {
       return { value: null, text, kind: 'error', isFormula };
     }
-    const isoDate =
-      typeof value === 'number' ? readDate(value, numberFormats[columnIndex], text) : null;
-    return {
-      value: isoDate ?? value,
-      text,
-      kind: isoDate === null ? undefined : 'date',
-      isFormula,
-    };
+    return { value, text, kind: undefined, isFormula };
   });
 }
 

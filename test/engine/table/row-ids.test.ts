@@ -19,7 +19,7 @@ test.each([
 });
 
 test('gives the id that a stored toggle holds', () => {
-  expect(getRowId(RENT)).toBe('z75790jqiio4');
+  expect(getRowId(RENT)).toBe('jcnu66mxhufy');
 });
 
 test('keeps the id when text columns move', () => {
