@@ -55,7 +55,11 @@ test('a today filter leaves only the row that is due today @acceptance-3', async
   await openEditor(page, project, 'Data');
 
   const form = await addRule(page, 'Filter', 'Due');
-  await form.getByRole('radio', { name: 'is today', exact: true }).click();
+  await form.getByRole('button', { name: 'Condition' }).click();
+  await page
+    .getByRole('dialog', { name: 'Condition' })
+    .getByText('is today', { exact: true })
+    .click();
   await form.getByRole('button', { name: 'Done' }).click();
 
   await expect(getPreview(page).getByText(/^Chore/)).toHaveText(['Chore B']);

@@ -7,7 +7,7 @@ import { UnavailableState } from '@/components/editor/unavailable-state';
 import { WidgetEditor } from '@/components/editor/widget-editor';
 import { ErrorState } from '@/components/ui/error-state';
 import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { useEditorTarget } from '@/hooks/use-editor-target';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -31,7 +31,11 @@ function ScreenBody(params: RootStackParamList['WidgetEditor']): ReactElement {
     <>
       <Header title={t('title')} leading="close" />
       {result.status === 'pending' && <PreviewSkeleton />}
-      {result.status === 'error' && <ErrorState error={result.error} onRetry={result.retry} />}
+      {result.status === 'error' && (
+        <ScreenScrollView>
+          <ErrorState error={result.error} onRetry={result.retry} />
+        </ScreenScrollView>
+      )}
       {result.status === 'unavailable' && <UnavailableState reason={result.reason} />}
     </>
   );

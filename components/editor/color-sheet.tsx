@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { Button } from '@/components/ui/button';
@@ -10,6 +10,8 @@ import { useIsKeyboardOpen } from '@/hooks/use-is-keyboard-open';
 
 const HEX_PATTERN = /^#?([\da-f]{6})$/i;
 const THUMB_SIZE = 30;
+/** The shade panel's share of the window's height. More would cover a small phone's preview. */
+const PANEL_HEIGHT_SHARE = 0.15;
 
 interface ColorFormProps {
   readonly color: string;
@@ -24,18 +26,19 @@ function parseHexColor(text: string): string | null {
   return digits ? `#${digits.toUpperCase()}` : null;
 }
 
-/** Applies each change at once, and leaves the preview behind it undimmed. */
+/** Applies each change at once. */
 export function ColorSheet({
   isOpen,
   title,
+  hasClearBackdrop,
   ...formProps
-}: ColorFormProps & Pick<SheetProps, 'isOpen' | 'title'>): ReactElement {
+}: ColorFormProps & Pick<SheetProps, 'isOpen' | 'title' | 'hasClearBackdrop'>): ReactElement {
   return (
     <Sheet
       isOpen={isOpen}
       onClose={formProps.onClose}
       title={title}
-      hasClearBackdrop
+      hasClearBackdrop={hasClearBackdrop}
       hasDraggableContent
     >
       <ColorForm {...formProps} />
@@ -46,6 +49,7 @@ export function ColorSheet({
 function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const isKeyboardOpen = useIsKeyboardOpen();
+  const panelHeight = Math.round(useWindowDimensions().height * PANEL_HEIGHT_SHARE);
   const [hexText, setHexText] = useState(color);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isValid = parseHexColor(hexText) !== null;
@@ -77,7 +81,10 @@ function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): React
           boundedThumb
           style={styles.picker}
         >
-          <Panel1 accessibilityLabel={t('style.shade')} style={styles.panel} />
+          <Panel1
+            accessibilityLabel={t('style.shade')}
+            style={[styles.panel, { height: panelHeight }]}
+          />
           <HueSlider accessibilityLabel={t('style.hue')} style={styles.slider} />
         </ColorPicker>
       )}
@@ -91,19 +98,19 @@ function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): React
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {onReset && (
           <Button
             label={t('automatic')}
             variant="tonal"
-            className="flex-1"
+            className="grow"
             onPress={() => {
               onClose();
               onReset();
             }}
           />
         )}
-        <Button label={t('common:done')} className="flex-1" onPress={submitForm} />
+        <Button label={t('common:done')} className="min-w-[45%] grow" onPress={submitForm} />
       </View>
     </>
   );
@@ -111,6 +118,6 @@ function ColorForm({ color, onChange, onReset, onClose }: ColorFormProps): React
 
 const styles = StyleSheet.create({
   picker: { gap: 14 },
-  panel: { height: 140, borderRadius: 14 },
+  panel: { borderRadius: 14 },
   slider: { borderRadius: THUMB_SIZE / 2 },
 });

@@ -50,6 +50,7 @@ function ColorRow({ property, color }: ColorRowProps): ReactElement {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
+        hasClearBackdrop
         color={style[property] ?? color}
         onChange={(value) => updateStyle({ [property]: value })}
         onReset={() => updateStyle({ [property]: null })}

@@ -9,9 +9,10 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { isChecked } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
 import { foldAccents } from '@/engine/table/fold-text';
-import type { Table } from '@/engine/table/table';
+import type { ColumnType, Table } from '@/engine/table/table';
 import { getSampleTexts } from '@/engine/views/column-values';
 
 const MIN_SEARCHABLE_COLUMN_COUNT = 12;
@@ -58,7 +59,7 @@ function ColumnList({
   onClear,
   onClose,
 }: ColumnListProps & Pick<SheetProps, 'onClose'>): ReactElement {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'widget']);
   const [searchText, setSearchText] = useState('');
   const selectedName = value === null ? null : findColumn(table.columns, value)?.name;
   const columns = useMemo(
@@ -73,12 +74,20 @@ function ColumnList({
     foldAccents(name).includes(foldAccents(searchText)),
   );
 
-  function getOptionProps(isChecked: boolean, select: () => void): Partial<ListRowProps> {
+  function describeColumn(type: ColumnType, samples: readonly string[]): string {
+    const texts =
+      type === 'boolean'
+        ? samples.map((text) => t(isChecked(text) ? 'widget:yes' : 'widget:no'))
+        : samples;
+    return [t(`columns.types.${type}`), ...texts].join(' · ');
+  }
+
+  function getOptionProps(isSelected: boolean, select: () => void): Partial<ListRowProps> {
     return {
       role: 'radio',
-      'aria-checked': isChecked,
+      'aria-checked': isSelected,
       hasChevron: false,
-      trailing: isChecked && <Icon name="check" color="primary" />,
+      trailing: isSelected && <Icon name="check" color="primary" />,
       onPress: () => {
         playSelectionHaptic();
         onClose();
@@ -106,7 +115,7 @@ function ColumnList({
               key={name}
               icon={COLUMN_ICONS[type]}
               title={name}
-              subtitle={[t(`columns.types.${type}`), ...samples].join(' · ')}
+              subtitle={describeColumn(type, samples)}
               {...getOptionProps(name === selectedName, () => onSelect(name))}
             />
           ))}

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { ColumnRow } from '@/components/editor/column-row';
 import { getOperatorLabel, getRuleColumn } from '@/components/editor/condition-text';
 import { OperandField } from '@/components/editor/operand-field';
+import { OptionRow } from '@/components/editor/option-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import type { FilterRule } from '@/engine/configuration';
 import { formatOperand, getOperandKind, parseOperand } from '@/engine/views/operands';
@@ -34,7 +34,7 @@ export function ConditionForm({
   const { t } = useTranslation(['editor', 'common']);
   const { locale } = useLocale();
   // Above a small phone's keyboard there is room only for the operator, the field and suggestions.
-  const isCompact = useIsKeyboardOpen();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const { table, now } = selection;
   const [columnName, setColumnName] = useState(rule.column);
   const column = useMemo(() => getRuleColumn(table, columnName), [columnName, table]);
@@ -52,7 +52,7 @@ export function ConditionForm({
     filters: isValid ? [...otherFilters, editedRule] : otherFilters,
   });
   // The column's type can have changed at the source since the rule was made.
-  const operators = new Set(isCompact ? [op] : [...getOperators(column.type), op]);
+  const operators = new Set([...getOperators(column.type), op]);
 
   function selectColumn(name: string): void {
     const nextOperators = getOperators(getRuleColumn(table, name).type);
@@ -69,31 +69,29 @@ export function ConditionForm({
 
   return (
     <>
-      <Card className={isCompact ? 'hidden' : undefined}>
-        <ColumnRow
-          title={t('columns.label')}
-          table={table}
-          value={columnName}
-          onSelect={selectColumn}
+      <Card>
+        {/* Unmounting the row would close its sheet, whose search field also opens the keyboard. */}
+        <View
+          className="border-b border-border"
+          style={{ display: isKeyboardOpen ? 'none' : 'flex' }}
+        >
+          <ColumnRow
+            title={t('columns.label')}
+            table={table}
+            value={columnName}
+            onSelect={selectColumn}
+          />
+        </View>
+        <OptionRow
+          title={t('rules.condition')}
+          options={Array.from(operators, (value) => ({
+            value,
+            label: getOperatorLabel(t, value, column),
+          }))}
+          value={op}
+          onSelect={setOp}
         />
       </Card>
-      <View
-        role="radiogroup"
-        aria-label={t('rules.condition')}
-        className="-my-1 flex-row flex-wrap gap-x-1.5"
-      >
-        {Array.from(operators, (operator) => (
-          <Chip
-            key={operator}
-            role="radio"
-            aria-checked={operator === op}
-            aria-selected={undefined}
-            label={getOperatorLabel(t, operator, column)}
-            isSelected={operator === op}
-            onPress={() => setOp(operator)}
-          />
-        ))}
-      </View>
       {operandKind !== null && (
         <OperandField
           table={table}

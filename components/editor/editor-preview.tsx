@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,8 +11,9 @@ import { SceneView } from '@/components/widget/scene-view';
 import { getEditorLink, getSpeechLink, SOURCES_LINK } from '@/engine/links';
 import { buildScene } from '@/engine/scene/build-scene';
 import { WIDGET_SIZES, type WidgetAction } from '@/engine/scene/scene';
+import type { WidgetWarning } from '@/engine/scene/scene-input';
 import { getDisplayText } from '@/engine/table/cell-values';
-import { useEditor, useEditorView } from '@/hooks/use-editor';
+import { type EditorProject, useEditor, useEditorView } from '@/hooks/use-editor';
 import type { PreviewData } from '@/hooks/use-editor-preview';
 import { useSourceRecovery } from '@/hooks/use-editor-recovery';
 import { useLocale } from '@/hooks/use-locale';
@@ -30,6 +32,13 @@ interface EditorPreviewProps extends SourceProps {
   readonly preview: PreviewData;
   /** Called for a tap on a message that asks the user to finish or fix the view. */
   readonly onShowDataTab: () => void;
+}
+
+function getFailureWarning(error: Error, { role }: EditorProject): WidgetWarning {
+  if (hasSourceErrorCode(error, 'signInNeeded')) {
+    return 'signInNeeded';
+  }
+  return hasSourceErrorCode(error, 'noAccess') && role !== 'owner' ? 'askOwner' : 'updateFailed';
 }
 
 export function EditorPreview({
@@ -52,16 +61,13 @@ export function EditorPreview({
   const reference = { projectId: project.id, widgetId: widget.id };
 
   const size = WIDGET_SIZES[widget.size];
-  const failureWarning = hasSourceErrorCode(source.error, 'signInNeeded')
-    ? 'signInNeeded'
-    : 'updateFailed';
   const scene = buildScene({
     projectId: project.id,
     widget,
     state: previewState,
     result,
     fetchedAt: new Date(snapshot.fetchedAt).toISOString(),
-    warning: source.error && failureWarning,
+    warning: source.error && getFailureWarning(source.error, project),
     images,
     size,
     colorScheme,
@@ -115,24 +121,27 @@ export function EditorPreview({
   return (
     <PreviewBackdrop testID="editor-preview" className="items-center gap-1 pb-1.5 pt-3.5">
       <SceneView scene={scene} scale={scale} onAction={handleAction} />
-      <SegmentedControl
-        label={t('size')}
-        options={SIZE_NAMES.map((value) => ({ value, label: t(`sizes.${value}`) }))}
-        value={widget.size}
-        onChange={(value) => actions.updateWidget({ size: value })}
-        className="w-[228px]"
-      />
-      {canEnlarge && (
-        <View className="absolute bottom-1.5 right-0.5">
-          <IconButton
-            icon={isEnlarged ? 'close-fullscreen' : 'open-in-full'}
-            label={t(isEnlarged ? 'shrink' : 'enlarge')}
-            color="text"
-            size={20}
-            onPress={() => setIsEnlarged(!isEnlarged)}
-          />
+      <View className="flex-row items-center self-stretch px-0.5">
+        <View className="flex-1" />
+        <SegmentedControl
+          label={t('size')}
+          options={SIZE_NAMES.map((value) => ({ value, label: t(`sizes.${value}`) }))}
+          value={widget.size}
+          onChange={(value) => actions.updateWidget({ size: value })}
+          className="min-w-[228px] shrink"
+        />
+        <View className={clsx('flex-1 items-end', canEnlarge && 'min-w-11')}>
+          {canEnlarge && (
+            <IconButton
+              icon={isEnlarged ? 'close-fullscreen' : 'open-in-full'}
+              label={t(isEnlarged ? 'shrink' : 'enlarge')}
+              color="text"
+              size={20}
+              onPress={() => setIsEnlarged(!isEnlarged)}
+            />
+          )}
         </View>
-      )}
+      </View>
     </PreviewBackdrop>
   );
 }

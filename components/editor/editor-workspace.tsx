@@ -11,6 +11,8 @@ import { type SourceProps, SourceSheetPicker } from '@/components/editor/source-
 import { StyleTab } from '@/components/editor/style-tab';
 import { Header } from '@/components/ui/header';
 import { Tabs } from '@/components/ui/tabs';
+import { getMissingColumns } from '@/engine/views/used-columns';
+import { useEditorTable, useEditorView } from '@/hooks/use-editor';
 import { useEditorPreview } from '@/hooks/use-editor-preview';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -38,7 +40,11 @@ export function EditorWorkspace({
   const { width, fontScale } = useWindowDimensions();
   const showsTabIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const preview = useEditorPreview(locale);
-  const [tab, setTab] = useState<TabName>('layout');
+  const view = useEditorView();
+  const { columns } = useEditorTable();
+  const [tab, setTab] = useState<TabName>(() =>
+    getMissingColumns([view], columns).length > 0 ? 'data' : 'layout',
+  );
   // `source.sheet` is set when the user has already chosen one in SourceFailureState.
   const [isPickerOpen, setIsPickerOpen] = useState(
     opensSheetPicker && project.role === 'owner' && source.sheet === null,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NameSheet } from '@/components/editor/name-sheet';
+import { OptionControl } from '@/components/editor/option-control';
 import { TileGrid } from '@/components/editor/tile-grid';
 import { ViewsSection } from '@/components/editor/views-section';
 import { Card } from '@/components/ui/card';
@@ -12,7 +13,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { CardArrangement, ChartType, Layout } from '@/engine/configuration';
 import { MAX_NAME_LENGTH } from '@/engine/configuration-limits';
 import { CARD_GRIDS, DEFAULT_CARD_ARRANGEMENT, DEFAULT_CHART_TYPE } from '@/engine/slots';
@@ -103,7 +103,7 @@ function LayoutSection(): ReactElement {
       {view.layout === 'chart' && (
         <>
           <SectionLabel>{t('chartType')}</SectionLabel>
-          <SegmentedControl
+          <OptionControl
             label={t('chartType')}
             options={CHART_TYPES.map((value) => ({ value, label: t(`chartTypes.${value}`) }))}
             value={view.chartType ?? DEFAULT_CHART_TYPE}

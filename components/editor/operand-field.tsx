@@ -92,9 +92,14 @@ export function OperandField({
       .map((value) => createSuggestion(value, kind, column, locale));
   }, [column, kind, locale, table]);
   const searchText = foldAccents(text);
-  const suggestions = candidates
-    .filter(({ searchKey }) => searchKey.includes(searchText))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const firstCandidates = candidates.slice(0, MAX_SUGGESTION_COUNT);
+  // After a tap on one of them, the others stay available.
+  const suggestions = firstCandidates.some((candidate) => candidate.text === text)
+    ? firstCandidates
+    : candidates
+        .filter(({ searchKey }) => searchKey.includes(searchText))
+        .slice(0, MAX_SUGGESTION_COUNT);
+  const errorKey = kind === 'text' && text.trim() === '' ? 'empty' : kind;
 
   function toggleCalendar(): void {
     Keyboard.dismiss();
@@ -112,7 +117,9 @@ export function OperandField({
         placeholder={kind === 'date' ? today : undefined}
         hint={day ? formatCalendarDay(day, 'dayMonthYear', locale) : undefined}
         error={
-          showsError ? t(`invalidOperands.${kind}`, { today, length: MAX_TEXT_LENGTH }) : undefined
+          showsError
+            ? t(`invalidOperands.${errorKey}`, { today, length: MAX_TEXT_LENGTH })
+            : undefined
         }
         keyboardType={KEYBOARD_TYPES[kind]}
         autoCorrect={false}
@@ -131,6 +138,7 @@ export function OperandField({
           <Chip
             key={index}
             label={suggestion.label}
+            isSelected={suggestion.text === text}
             onPress={() => onChangeText(suggestion.text)}
           />
         ))}

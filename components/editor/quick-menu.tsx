@@ -8,6 +8,9 @@ import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SHADOWS } from '@/constants/theme';
 
+/** Separates the menu from the cards of a similar colour behind it. */
+const SCRIM_STYLE = { backgroundColor: 'rgba(0, 0, 0, 0.25)' };
+
 interface QuickMenuProps<Value> {
   readonly items: readonly { value: Value; label: string; icon: IconName }[];
   readonly onSelect: (value: Value) => void;
@@ -50,6 +53,7 @@ export function QuickMenu<Value extends string>({
             aria-label={t('common:dismiss')}
             onPress={() => setIsOpen(false)}
             className="absolute inset-0"
+            style={SCRIM_STYLE}
           />
           <View
             role="menu"
@@ -72,7 +76,11 @@ export function QuickMenu<Value extends string>({
           </View>
         </View>
       )}
-      <FloatingButton icon="menu-open" label={t('style.menu')} onPress={() => setIsOpen(!isOpen)} />
+      <FloatingButton
+        icon={isOpen ? 'close' : 'menu-open'}
+        label={t('style.menu')}
+        onPress={() => setIsOpen(!isOpen)}
+      />
     </>
   );
 }

@@ -8,13 +8,15 @@ import { SectionLabel } from '@/components/ui/section-label';
 import type { Recurrence } from '@/engine/configuration';
 import type { ColumnType, Table } from '@/engine/table/table';
 import { getColumnProfiles } from '@/engine/views/column-profiles';
+import type { ColumnRole } from '@/engine/views/column-roles';
 import { useEditorActions, useEditorTable, useEditorView } from '@/hooks/use-editor';
 
 const KINDS = ['none', 'yearly', 'interval'] as const;
 
-function suggestColumn(table: Table, type: ColumnType): string {
+function suggestColumn(table: Table, type: ColumnType, role: ColumnRole): string {
   const profiles = getColumnProfiles(table);
-  return (profiles.find((profile) => profile.type === type) ?? profiles[0]).name;
+  const candidates = profiles.filter((profile) => profile.type === type);
+  return (candidates.find((profile) => profile.hasRole(role)) ?? candidates[0] ?? profiles[0]).name;
 }
 
 export function RecurrenceSection(): ReactElement {
@@ -24,8 +26,9 @@ export function RecurrenceSection(): ReactElement {
   const { updateView } = useEditorActions();
 
   function createRecurrence(kind: Recurrence['kind']): Recurrence {
-    const dateColumn = recurrence?.dateColumn ?? suggestColumn(table, 'date');
-    const intervalColumn = recurrence?.intervalColumn ?? suggestColumn(table, 'number');
+    const dateRole = kind === 'yearly' ? 'birthday' : 'lastDone';
+    const dateColumn = recurrence?.dateColumn ?? suggestColumn(table, 'date', dateRole);
+    const intervalColumn = recurrence?.intervalColumn ?? suggestColumn(table, 'number', 'interval');
     return { kind, dateColumn, intervalColumn: kind === 'interval' ? intervalColumn : null };
   }
 

@@ -20,6 +20,8 @@ interface RuleListProps<Rule> {
   readonly onChange: (rules: Rule[]) => void;
   /** Shown beside the add button. */
   readonly summary?: string;
+  /** Shown below the list. */
+  readonly note?: string;
   readonly createRule: (columnName: string) => Rule;
   /** Returns the words that follow the rule's column. */
   readonly describeRule: (rule: Rule) => string;
@@ -33,6 +35,7 @@ export function RuleList<Rule extends { id: string; column: string }>({
   rules,
   onChange,
   summary,
+  note,
   createRule,
   describeRule,
   renderMarker,
@@ -72,7 +75,7 @@ export function RuleList<Rule extends { id: string; column: string }>({
         </Pressable>
         {isOrdered && index > 0 && (
           <IconButton
-            icon="arrow-upward"
+            icon="move-up"
             label={t('rules.moveUp', labelValues)}
             color="textMuted"
             size={20}
@@ -105,6 +108,11 @@ export function RuleList<Rule extends { id: string; column: string }>({
           onPress={() => setIsAdding(true)}
         />
       </ListGroup>
+      {note !== undefined && (
+        <Text variant="caption" color="textMuted" className="mt-2 px-1">
+          {note}
+        </Text>
+      )}
       <ColumnSheet
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}

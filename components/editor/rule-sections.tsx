@@ -78,7 +78,7 @@ export function FormatsSection(): ReactElement {
       kind="formats"
       rules={view.formats}
       onChange={(formats) => updateView({ formats })}
-      summary={view.formats.length > 1 ? t('formats.order') : undefined}
+      note={view.formats.length > 1 ? t('formats.order') : undefined}
       createRule={(column) => ({ ...createCondition(table, column), textColor: RULE_COLORS.red })}
       describeRule={(rule) => describeCondition(t, rule, table, locale)}
       renderMarker={(rule) => <ColorDot color={rule.textColor} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColumnRow } from '@/components/editor/column-row';
+import { OptionControl } from '@/components/editor/option-control';
 import { OptionRow } from '@/components/editor/option-row';
 import { SPEECH_LANGUAGES } from '@/components/editor/speech-languages';
 import { Card } from '@/components/ui/card';
@@ -11,7 +12,6 @@ import { InputSheet } from '@/components/ui/input-sheet';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { Mapping } from '@/engine/configuration';
 import { getSlots, type Slot } from '@/engine/slots';
@@ -36,7 +36,7 @@ function RenderOptions({ slot, mapping, onChange }: RenderOptionsProps): ReactEl
       <Text variant="label" className="px-1">
         {t('showAs')}
       </Text>
-      <SegmentedControl
+      <OptionControl
         label={t('showAs')}
         options={slot.renderTypes.map((value) => ({ value, label: t(`renderTypes.${value}`) }))}
         value={mapping.render}

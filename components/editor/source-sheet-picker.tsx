@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { ErrorNotice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { SourceErrorNotice } from '@/components/widget-detail/source-error-notice';
 import type { EditorProject } from '@/hooks/use-editor';
 import type { EditorSource } from '@/hooks/use-editor-source';
 import { useSourceSheets } from '@/hooks/use-source-files';
@@ -39,7 +38,6 @@ export function SourceSheetPicker({
 }
 
 function SheetList({ project, source, onClose }: SheetListProps): ReactElement {
-  const { t } = useTranslation();
   const { data: sheets, error, refetch } = useSourceSheets(project.provider, project.sourceRef);
   const currentSheetId = source.location.sheetId;
 
@@ -53,10 +51,12 @@ function SheetList({ project, source, onClose }: SheetListProps): ReactElement {
 
   if (error) {
     return (
-      <>
-        <ErrorNotice error={error} />
-        <Button label={t('retry')} variant="tonal" onPress={refetch} />
-      </>
+      <SourceErrorNotice
+        provider={project.provider}
+        error={error}
+        onRetry={refetch}
+        onSignedIn={refetch}
+      />
     );
   }
   if (!sheets) {

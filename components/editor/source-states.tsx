@@ -14,6 +14,10 @@ import { isSpreadsheetProvider } from '@/constants/providers';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSourceRecovery } from '@/hooks/use-editor-recovery';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { hasSourceErrorCode } from '@/services/sources/source-error';
+
+/** The failures that another sheet of the same file may not have. */
+const SHEET_ERROR_CODES = ['notFound', 'tooLarge', 'unsupportedFile'] as const;
 
 export function FetchProgress({ rowCount }: { readonly rowCount: number }): ReactElement {
   const { t } = useTranslation('editor');
@@ -67,6 +71,9 @@ export function SourceFailureState({ project, source }: SourceProps): ReactEleme
   const recovery = useSourceRecovery(project.provider, source);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { error } = source;
+  const canChangeSheet = isSpreadsheetProvider(project.provider) && project.role === 'owner';
+  const isSheetFailure =
+    !error || SHEET_ERROR_CODES.some((code) => hasSourceErrorCode(error, code));
   return (
     <ScreenScrollView>
       <EmptyState
@@ -75,7 +82,7 @@ export function SourceFailureState({ project, source }: SourceProps): ReactEleme
         message={error ? getErrorMessage(error) : t('emptyMessage')}
       >
         <Button {...recovery} />
-        {isSpreadsheetProvider(project.provider) && project.role === 'owner' && (
+        {canChangeSheet && isSheetFailure && (
           <Button label={t('chooseSheet')} variant="tonal" onPress={() => setIsPickerOpen(true)} />
         )}
       </EmptyState>

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackgroundSection } from '@/components/editor/background-section';
 import { ColorsSection } from '@/components/editor/colors-section';
+import { OptionControl } from '@/components/editor/option-control';
 import { QuickMenu } from '@/components/editor/quick-menu';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -49,7 +50,7 @@ function SectionControls({ name, project }: SectionControlsProps): ReactElement 
       return <BackgroundSection project={project} />;
     case 'font':
       return (
-        <SegmentedControl
+        <OptionControl
           label={t('sections.font')}
           options={FONT_FAMILIES.map((value) => ({ value, label: t(`fonts.${value}`) }))}
           value={style.fontFamily}
@@ -65,7 +66,9 @@ function SectionControls({ name, project }: SectionControlsProps): ReactElement 
       };
       return (
         <Card className="flex-row items-center gap-2 px-3.5 py-1">
-          <Slider {...rangeProps} />
+          <View className="flex-1">
+            <Slider {...rangeProps} />
+          </View>
           <Stepper {...rangeProps} />
         </Card>
       );

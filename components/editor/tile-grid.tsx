@@ -54,7 +54,7 @@ export function TileGrid<Value extends string>({
                 'min-h-[68px] grow items-center justify-center gap-1 rounded-button py-2',
                 isSelected
                   ? 'border-2 border-primary bg-primary-container'
-                  : 'border border-border bg-surface',
+                  : 'border border-border bg-surface px-px',
               )}
             >
               {tile.picture}

@@ -9,7 +9,7 @@ import { readQueuedSaves } from '@/services/projects/save-queue';
 import { SourceError } from '@/services/sources/source-error';
 import { readFullSnapshot } from '@/services/storage/snapshots';
 import { refreshProject } from '@/services/sync/refresh-project';
-import { createProject, createWidget } from '@/test/factories/configuration';
+import { createMapping, createProject, createWidget } from '@/test/factories/configuration';
 import { createTable } from '@/test/factories/table';
 import { fillFields, pressButton } from '@/test/support/interactions';
 import { createSignedInServices, renderApp } from '@/test/support/render-app';
@@ -157,10 +157,21 @@ describe('changing the sheet', () => {
     expect(project.headerRowIndex).toBe(2);
   });
 
+  test('offers a sign-in when the list of sheets needs one', async () => {
+    const { services } = await openEditor('Data');
+    services.source.failWith('signInNeeded');
+
+    await pressButton(/^Sheet/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign in to Google Sheets' }),
+    ).toBeOnTheScreen();
+  });
+
   test('does not ask for a sheet again after one replaced an unreadable sheet', async () => {
     const { services, project } = await arrangeProject();
     const { source } = services;
-    const error = new SourceError('unavailable', 'The saved sheet cannot be read');
+    const error = new SourceError('notFound', 'The saved sheet cannot be read');
     jest.spyOn(source, 'listSheets').mockResolvedValue([{ sheetId: 'garden', name: 'Garden' }]);
     jest
       .spyOn(source, 'fetchRows')
@@ -179,6 +190,24 @@ describe('changing the sheet', () => {
 });
 
 describe('loading', () => {
+  test('opens on the Data tab when the view has a missing column', async () => {
+    await renderEditor(
+      await arrangeProject({ view: { mappings: [createMapping('title', 'Chore')] } }),
+    );
+
+    expect(await screen.findByRole('tab', { name: 'Data' })).toBeSelected();
+  });
+
+  test('offers no other sheet while the source is unreachable', async () => {
+    const fixture = await arrangeProject();
+    fixture.services.source.failWith('unavailable');
+
+    await renderEditor(fixture);
+
+    await screen.findByText("Couldn't read your data");
+    expect(screen.queryByRole('button', { name: 'Choose another sheet' })).toBeNull();
+  });
+
   test('works from the cached snapshot while the source is unreachable', async () => {
     const fixture = await arrangeProject();
     await refreshProject(fixture.services, fixture.project.id, { mode: 'app' });
@@ -246,6 +275,15 @@ describe('roles and plans', () => {
     await renderEditor(await arrangeProject({ role: 'viewer' }));
 
     expect(await screen.findByText('View only')).toBeOnTheScreen();
+  });
+
+  test('tells an editor without source access to ask the owner', async () => {
+    const { services } = await openEditor('Data', { role: 'editor', isPremium: true });
+    services.source.failWith('noAccess');
+
+    await pressButton('Refresh data');
+
+    await waitFor(() => expect(queryPreviewText('Ask owner for source access')).not.toBeNull());
   });
 
   test('does not let an editor change the sheet', async () => {

@@ -114,6 +114,7 @@ describe('Data tab', () => {
     const fixture = await openEditor('Data');
     await pressButton(/^Add filter/);
     await pressControl('radio', column);
+    await pressButton(/^Condition/);
     await pressControl('radio', operator);
     return fixture;
   }
@@ -155,14 +156,49 @@ describe('Data tab', () => {
     expect(view.filters).toMatchObject([{ column: 'Due', op: 'gt', value: '2027-02-03' }]);
   });
 
-  test('hides the other operators while the keyboard is open', async () => {
+  test("hides the rule's column while the keyboard is open", async () => {
     await startFilter(/^Task/, 'is');
 
     act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300 } }));
-    const operators = screen.queryAllByRole('radio', { name: /^is/ });
+    const columnRow = screen.queryByRole('button', { name: /^Column/ });
     act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 
-    expect(operators).toHaveLength(1);
+    expect(columnRow).toBeNull();
+  });
+
+  test('keeps the other suggestions after one is chosen', async () => {
+    await startFilter(/^Task/, 'is');
+
+    await pressButton('Buy milk');
+
+    expect(screen.getByRole('button', { name: 'Pay rent', selected: false })).toBeOnTheScreen();
+  });
+
+  test('asks for the value of a filter that has none', async () => {
+    await startFilter(/^Task/, 'contains');
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Enter a value.')).toBeOnTheScreen();
+  });
+
+  test("words a checkbox column's sample as Yes or No", async () => {
+    await openEditor('Data');
+
+    await pressButton(/^Add filter/);
+
+    expect(await screen.findByText('Checkbox · No')).toBeOnTheScreen();
+  });
+
+  test('suggests the column that is named like an interval for a repeating task', async () => {
+    const table = createTable({ Task: ['Mop'], Due: ['2027-01-09'], Cost: [12], Every: [7] });
+    const { services } = await openEditor('Data', { table });
+    await pressButton(/^Repeat/);
+
+    await pressControl('radio', /^Every few days/);
+
+    const { view } = await saveDraft(services);
+    expect(view.recurrence?.intervalColumn).toBe('Every');
   });
 
   test('moves every use of a missing column to another', async () => {
@@ -170,7 +206,7 @@ describe('Data tab', () => {
       view: { mappings: [createMapping('title', 'Chore')], sorts: [createSort('Chore')] },
     });
     expect(screen.getAllByText('Chore: missing column')).toHaveLength(2);
-    await pressButton('Move every use to another column');
+    await pressButton('Replace it everywhere');
     await pressControl('radio', /^Task/);
 
     const { view } = await saveDraft(services);
