@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { MissingProjectState } from '@/components/project-detail/missing-project-state';
 import { ProjectContent } from '@/components/project-detail/project-content';
@@ -16,9 +16,11 @@ export function ProjectDetailScreen({
   const { projectId } = route.params;
   const query = useProject(projectId);
   const project = query.data;
+  const [isLargeTitleVisible, setIsLargeTitleVisible] = useState(true);
   return (
     <Screen key={projectId}>
       <Header
+        title={isLargeTitleVisible ? undefined : project?.name}
         trailing={
           project && (
             <>
@@ -28,7 +30,11 @@ export function ProjectDetailScreen({
           )
         }
       />
-      {project ? <ProjectContent project={project} /> : <MissingProjectState query={query} />}
+      {project ? (
+        <ProjectContent project={project} onTitleVisibilityChange={setIsLargeTitleVisible} />
+      ) : (
+        <MissingProjectState query={query} />
+      )}
     </Screen>
   );
 }

@@ -18,20 +18,35 @@ import type { Project } from '@/engine/configuration';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRefreshProject, useRefreshStatus } from '@/hooks/use-refresh';
+import { useIsRefreshingDueProjects } from '@/hooks/use-refresh-on-foreground';
 import { useWidgetGate } from '@/hooks/use-widget-gate';
 
 // Each mounted widget runs its pipeline, so fewer are mounted than by default.
 const INITIAL_WIDGET_COUNT = 3;
 const RENDERED_SCREEN_COUNT = 5;
+/** The scroll offset at which the first line of the large title has left the screen. */
+const TITLE_HIDDEN_OFFSET = 36;
 
-export function ProjectContent({ project }: { readonly project: Project }): ReactElement {
+interface ProjectContentProps {
+  readonly project: Project;
+  readonly onTitleVisibilityChange: (isVisible: boolean) => void;
+}
+
+export function ProjectContent({
+  project,
+  onTitleVisibilityChange,
+}: ProjectContentProps): ReactElement {
   const { t } = useTranslation(['projects', 'common']);
   const navigation = useAppNavigation();
   const refresh = useRefreshProject(project.id);
-  const lacksSnapshot = useRefreshStatus(project.id).data?.fetchedAt === null;
+  const { data: status } = useRefreshStatus(project.id);
+  const isRefreshingDueProjects = useIsRefreshingDueProjects();
   const refreshProps = usePullToRefresh([project.id]);
   const runWidgetAddition = useWidgetGate(project);
   const canEdit = project.role !== 'viewer';
+  const lacksSnapshot = status?.fetchedAt === null;
+  const awaitsFirstFetch = lacksSnapshot && status.status === 'ok';
+  const isRefreshing = refresh.isRefreshing || (awaitsFirstFetch && isRefreshingDueProjects);
 
   function startWidget(): void {
     runWidgetAddition(() => navigation.navigate('WidgetEditor', { projectId: project.id }));
@@ -39,9 +54,15 @@ export function ProjectContent({ project }: { readonly project: Project }): Reac
 
   return (
     <FlatList
+      testID="widget-list"
       data={project.widgets}
       renderItem={({ item }) => (
-        <WidgetCard project={project} widget={item} onRefresh={refresh.refresh} />
+        <WidgetCard
+          project={project}
+          widget={item}
+          isRefreshing={isRefreshing}
+          onRefresh={refresh.refresh}
+        />
       )}
       ListHeaderComponent={
         <>
@@ -49,7 +70,7 @@ export function ProjectContent({ project }: { readonly project: Project }): Reac
             <Text role="heading" variant="largeTitle" numberOfLines={3}>
               {project.name}
             </Text>
-            <SourceCard project={project} refresh={refresh} />
+            <SourceCard project={project} refresh={refresh} isRefreshing={isRefreshing} />
             <OfflineNotice
               message={t(lacksSnapshot ? 'common:offlineWithoutData' : 'offline.cached')}
             />
@@ -70,7 +91,12 @@ export function ProjectContent({ project }: { readonly project: Project }): Reac
       ListFooterComponent={
         <>
           {canEdit ? (
-            <Button label={t('widgets.new')} icon="add" variant="tonal" onPress={startWidget} />
+            <Button
+              label={t('widgets.new')}
+              icon="add"
+              variant={project.widgets.length === 0 ? 'filled' : 'tonal'}
+              onPress={startWidget}
+            />
           ) : (
             <Notice icon="visibility" message={t('readOnly')} />
           )}
@@ -79,6 +105,9 @@ export function ProjectContent({ project }: { readonly project: Project }): Reac
       }
       initialNumToRender={INITIAL_WIDGET_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
+      onScroll={({ nativeEvent }) =>
+        onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_HIDDEN_OFFSET)
+      }
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerClassName="px-4 pb-6"
     />

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatSourcePath } from '@/components/project-detail/source-path';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProviderIcon } from '@/components/ui/provider-icon';
 import { Spinner } from '@/components/ui/spinner';
@@ -10,33 +12,26 @@ import { Text } from '@/components/ui/text';
 import type { Project } from '@/engine/configuration';
 import { useFetchTime } from '@/hooks/use-fetch-time';
 import { type ProjectRefresh, useRefreshStatus } from '@/hooks/use-refresh';
-import { useIsRefreshingDueProjects } from '@/hooks/use-refresh-on-foreground';
 
 export interface SourceProps {
   readonly project: Project;
   readonly refresh: ProjectRefresh;
 }
 
-/** A Notion database and its only data source have the same name, which is shown once. */
-function formatSourcePath({ sourceName, sheetName, tableName }: Project): string {
-  return [...new Set([sourceName, sheetName ?? tableName])].filter(Boolean).join(' › ');
+interface SourceCardProps extends SourceProps {
+  /** Unlike `refresh.isRefreshing`, also true during the automatic first fetch. */
+  readonly isRefreshing: boolean;
 }
 
-export function SourceCard({ project, refresh }: SourceProps): ReactElement {
+export function SourceCard({ project, refresh, isRefreshing }: SourceCardProps): ReactElement {
   const { t } = useTranslation('projects', { keyPrefix: 'source' });
   const { data: status } = useRefreshStatus(project.id);
   const fetchTime = useFetchTime(status?.fetchedAt ?? null, 'long');
-  const isRefreshingDueProjects = useIsRefreshingDueProjects();
-  const awaitsFirstFetch = status?.status === 'ok' && status.fetchedAt === null;
-  const isRefreshing = refresh.isRefreshing || (awaitsFirstFetch && isRefreshingDueProjects);
   const { canCancel, fetchedRowCount } = refresh;
 
-  const snapshotTexts = fetchTime
-    ? [t('rowCount', { count: status?.rowCount ?? 0 }), t('updated', { time: fetchTime })]
-    : [status && t('notLoaded')];
-  const summary = [...snapshotTexts, t(`intervals.${project.reloadMinutes}`)]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = fetchTime
+    ? `${t('rowCount', { count: status?.rowCount ?? 0 })} · ${t('updated', { time: fetchTime })}`
+    : status && t('notLoaded');
   const progress =
     fetchedRowCount > 0 ? t('progress', { count: fetchedRowCount }) : t('refreshing');
 
@@ -47,9 +42,15 @@ export function SourceCard({ project, refresh }: SourceProps): ReactElement {
         <Text variant="headline" numberOfLines={2}>
           {formatSourcePath(project) || t('untitled')}
         </Text>
-        <Text aria-live="polite" variant="caption" color="textMuted">
+        <Text aria-live="polite" variant="caption" color="textMuted" className="min-h-[18px]">
           {isRefreshing ? progress : summary}
         </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon name="update" size={14} />
+          <Text variant="caption" color="textMuted" className="shrink">
+            {t(`intervals.${project.reloadMinutes}`)}
+          </Text>
+        </View>
       </View>
       {isRefreshing ? (
         <View className="w-11 items-center">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddToHomeButton, type WidgetProps } from '@/components/project-detail/add-to-home-button';
+import { MissingColumnsNotice } from '@/components/project-detail/missing-columns-notice';
 import { WidgetEditActions } from '@/components/project-detail/widget-edit-actions';
 import { ScenePlaceholder } from '@/components/projects/scene-placeholder';
 import { usePreviewWidth } from '@/components/projects/use-preview-width';
@@ -16,9 +17,11 @@ import { WIDGET_SIZES, type WidgetAction } from '@/engine/scene/scene';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSourceSignIn } from '@/hooks/use-source-sign-in';
 import { useTheme } from '@/hooks/use-theme';
-import { useWidgetScene } from '@/hooks/use-widget-scene';
+import { useWidgetData } from '@/hooks/use-widget-data';
+import { useSceneFromData } from '@/hooks/use-widget-scene';
 
 interface WidgetCardProps extends WidgetProps {
+  readonly isRefreshing: boolean;
   /** The source card's refresh, which shows its progress and can be cancelled. */
   readonly onRefresh: () => void;
 }
@@ -26,12 +29,15 @@ interface WidgetCardProps extends WidgetProps {
 export const WidgetCard = memo(function WidgetCard({
   project,
   widget,
+  isRefreshing,
   onRefresh,
 }: WidgetCardProps): ReactElement {
   const { t } = useTranslation(['projects', 'editor']);
   const navigation = useAppNavigation();
   const { signIn } = useSourceSignIn();
-  const { scene, onAction } = useWidgetScene(project, widget, useTheme().colorScheme);
+  const data = useWidgetData(project, widget, 'widget');
+  const scene = useSceneFromData(data, useTheme().colorScheme);
+  const awaitsRows = isRefreshing && data.table === null;
   const scale = Math.min(1, usePreviewWidth() / WIDGET_SIZES[widget.size].width);
 
   function openWidget(): void {
@@ -48,19 +54,26 @@ export const WidgetCard = memo(function WidgetCard({
     } else if (url === SOURCES_LINK) {
       void signIn(project.provider);
     } else {
-      onAction(action);
+      data.onAction(action);
     }
   }
 
   return (
     <Card className="mb-3">
       <PreviewBackdrop className="items-center py-4">
-        {scene ? (
+        {scene && !awaitsRows ? (
           <SceneView scene={scene} scale={scale} onAction={handleAction} />
         ) : (
           <ScenePlaceholder size={widget.size} scale={scale} />
         )}
       </PreviewBackdrop>
+      <MissingColumnsNotice
+        project={project}
+        widgetId={widget.id}
+        view={data.view}
+        table={data.table}
+        className="mx-3.5 mb-1 mt-3"
+      />
       <View className="flex-row flex-wrap items-center gap-x-3 px-3.5 py-1">
         <Text variant="headline" className="min-w-24 flex-1 py-2">
           {widget.name}{' '}

@@ -1,12 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { putProject } from '@/dev/api-requests';
 import { MAX_NAME_LENGTH, MAX_WIDGET_COUNT } from '@/engine/configuration-limits';
 import { en } from '@/locales/en';
 import { getConfiguration } from '@/services/projects/project-operations';
-import { createProject, createWidget } from '@/test/factories/configuration';
+import {
+  createMapping,
+  createProject,
+  createView,
+  createWidget,
+} from '@/test/factories/configuration';
 import { fillFields, pressButton } from '@/test/support/interactions';
 import { createCollaborator, createDevice } from '@/test/support/project-devices';
 import { pressControl } from '@/test/support/render-editor';
@@ -43,6 +48,43 @@ describe('a project that is not on the device', () => {
     await renderProjectDetail(device);
 
     expect(await screen.findByText(/This project isn't on this phone/)).toBeOnTheScreen();
+  });
+});
+
+test('the header names the project once its large title has scrolled away', async () => {
+  await renderProjectDetail(await createProjectOwner());
+  await screen.findByText(/rows · updated/);
+
+  fireEvent.scroll(screen.getByTestId('widget-list'), {
+    nativeEvent: {
+      contentOffset: { y: 200 },
+      contentSize: { height: 1200 },
+      layoutMeasurement: { height: 800 },
+    },
+  });
+
+  expect(screen.getAllByRole('heading', { name: 'Home' })).toHaveLength(2);
+});
+
+describe('a widget with a missing column', () => {
+  const widgets = [
+    createWidget({ views: [createView({ mappings: [createMapping('title', 'Chore')] })] }),
+  ];
+
+  test('names the column', async () => {
+    await renderProjectDetail(await createProjectOwner({ widgets }));
+
+    expect(
+      await screen.findByText('This column is no longer in the source: Chore'),
+    ).toBeOnTheScreen();
+  });
+
+  test('leads to its replacement in the editor', async () => {
+    await renderProjectDetail(await createProjectOwner({ widgets }));
+
+    await pressButton('Fix widget');
+
+    expect(await screen.findByRole('button', { name: 'Replace it everywhere' })).toBeOnTheScreen();
   });
 });
 

@@ -13,7 +13,7 @@ import {
 } from '@/test/support/render-project';
 import { refuseRoute } from '@/test/support/sharing-devices';
 
-const SUMMARY = '3 rows · updated 09:41 · every 30 min';
+const SUMMARY = '3 rows · updated 09:41';
 
 async function openLoadedProject() {
   const mappings = [createMapping('title', 'Task'), createMapping('checkbox', 'Done', 'checkbox')];
@@ -44,6 +44,26 @@ test('the automatic first fetch shows as a refresh', async () => {
   await renderProjectDetail(owner);
 
   expect(await screen.findByText('Refreshing…')).toBeOnTheScreen();
+});
+
+test('a widget does not claim to have no data during the first fetch', async () => {
+  const owner = await createProjectOwner();
+  jest.spyOn(owner.services.source, 'fetchRows').mockReturnValue(new Promise(() => undefined));
+  onlineManager.setOnline(false);
+  await renderProjectDetail(owner);
+  await screen.findByText('No data yet', { includeHiddenElements: true });
+
+  await pressButton('Refresh data');
+
+  await screen.findByText('Refreshing…');
+  expect(screen.queryByText('No data yet', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the reload interval stays visible during a refresh', async () => {
+  await startSlowRefresh();
+
+  await screen.findByText(/^Refreshing…/);
+  expect(screen.getByText('every 30 min')).toBeOnTheScreen();
 });
 
 test('a project without a snapshot asks for a connection while offline', async () => {
