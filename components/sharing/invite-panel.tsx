@@ -58,7 +58,10 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
 
   return (
     <>
-      {!error && <InviteQrCode invite={invite} isLoading={invite === null && revocation.isIdle} />}
+      {!error && !revocation.error && (
+        <InviteQrCode invite={invite} isLoading={invite === null && revocation.isIdle} />
+      )}
+      <ErrorNotice title={t('share.revokeFailed')} error={revocation.error} />
       {needsPremium ? (
         <Notice
           message={t('share.premiumRequired')}
@@ -78,7 +81,6 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
           {roleDescriptions[role]}
         </Text>
       </View>
-      <ErrorNotice title={t('share.revokeFailed')} error={revocation.error} />
       <View className="gap-1">
         <InviteLinkButtons invite={invite} projectName={project.name} />
         <Button

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InvitePanel, type InvitePanelProps } from '@/components/sharing/invite-panel';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { Project } from '@/engine/configuration';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -59,13 +59,16 @@ function ShareSheetContent(props: InvitePanelProps): ReactElement {
   const isCreationQueued = props.project.revision === 0;
   if (!isOnline) {
     return (
-      <EmptyState icon="cloud-off" title={t('offline.title')} message={t('offline.message')} />
+      <Notice
+        tone="warning"
+        icon="cloud-off"
+        title={t('offline.title')}
+        message={t('offline.message')}
+      />
     );
   }
   if (isCreationQueued) {
-    return (
-      <EmptyState icon="cloud-upload" title={t('queued.title')} message={t('queued.message')} />
-    );
+    return <Notice icon="cloud-upload" title={t('queued.title')} message={t('queued.message')} />;
   }
   return <InvitePanel {...props} />;
 }
