@@ -4,6 +4,7 @@ import {
   getWidgetPath,
   readSourceRow,
 } from '@/e2e/support/template-project';
+import { createMapping, createView, createWidget } from '@/test/factories/configuration';
 
 test('a search finds a row beyond the first 200, by a column that the view does not show', async ({
   device,
@@ -39,6 +40,38 @@ test('a tap on a negative bar shows its value', async ({ device, page }) => {
   await page.getByTestId('chart-plot').click();
 
   await expect(page.getByLabel('Clean energy fund, -£703.50', { exact: true })).toBeVisible();
+});
+
+test('the arrow buttons scroll a long bar chart to the selected bar', async ({ device, page }) => {
+  await device.connectSource();
+  const mappings = [createMapping('x', 'Task'), createMapping('y', 'Hours')];
+  const project = await device.createProject({
+    rows: [
+      ['Task', 'Hours'],
+      ...Array.from({ length: 12 }, (_, index) => [`Chore ${index + 1}`, 2]),
+    ],
+    widgets: [
+      createWidget({ views: [createView({ layout: 'chart', chartType: 'bar', mappings })] }),
+    ],
+  });
+  await page.goto(getWidgetPath(project));
+
+  await page.getByRole('button', { name: 'Previous value' }).click();
+
+  await expect(page.getByTestId('chart-plot').getByText('Chore 12')).toBeInViewport();
+});
+
+test('the tab of a linked view scrolls into the window', async ({ device, page }) => {
+  await device.buyPremium();
+  await device.connectSource();
+  const views = Array.from({ length: 6 }, (_, index) =>
+    createView({ name: `Department ${index + 1}` }),
+  );
+  const project = await device.createProject({ widgets: [createWidget({ views })] });
+
+  await page.goto(`${getWidgetPath(project)}?viewId=${views[5].id}`);
+
+  await expect(page.getByRole('tab', { name: 'Department 6' })).toBeInViewport();
 });
 
 test('a toggle made offline reaches the source after reconnecting', async ({

@@ -5,6 +5,7 @@ import { Keyboard, type ScrollView, View } from 'react-native';
 
 import { FormField, type RowFormValues, usesKeyboard } from '@/components/add-row/form-field';
 import { UnconfirmedNotice } from '@/components/add-row/unconfirmed-notice';
+import { formatSourcePath } from '@/components/project-detail/source-path';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { OfflineNotice } from '@/components/ui/offline-notice';
@@ -96,12 +97,17 @@ export function AddRowForm({ project, table }: AddRowFormProps): ReactElement {
         <View className="flex-row items-center justify-center gap-2">
           <ProviderIcon provider={project.provider} size={22} />
           <Text variant="caption" color="textMuted" numberOfLines={1} className="shrink">
-            {[project.name, project.sheetName ?? project.tableName].filter(Boolean).join(' · ')}
+            {formatSourcePath(project) || project.name}
           </Text>
         </View>
         <OfflineNotice message={t('offline')} />
         {error && (
-          <SourceErrorNotice provider={project.provider} error={error} onSignedIn={clearError} />
+          <SourceErrorNotice
+            provider={project.provider}
+            title={t('failed')}
+            error={error}
+            onSignedIn={clearError}
+          />
         )}
         {arrivalStatus && (
           <UnconfirmedNotice

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddRowForm } from '@/components/add-row/add-row-form';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenScrollView } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/widget-detail/empty-rows';
 import { SourceErrorNotice } from '@/components/widget-detail/source-error-notice';
 import type { Project } from '@/engine/configuration';
@@ -12,7 +12,7 @@ import { useCompleteSnapshot } from '@/hooks/use-complete-snapshot';
 
 /** Shows the form once every column of the source is known. */
 export function AddRow({ project }: { readonly project: Project }): ReactElement {
-  const { t } = useTranslation('widget-detail', { keyPrefix: 'addRow.noColumns' });
+  const { t } = useTranslation(['widget-detail', 'editor']);
   const { snapshot, error, refresh, isRefreshing } = useCompleteSnapshot(project, 'full');
   // The form keeps its first table, so that no refresh can move or drop typed text.
   const [table, setTable] = useState<Table | null>(null);
@@ -24,19 +24,28 @@ export function AddRow({ project }: { readonly project: Project }): ReactElement
     return <AddRowForm project={project} table={table} />;
   }
   if (table !== null) {
-    return <EmptyState icon="edit-off" title={t('title')} message={t('message')} />;
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="edit-off"
+          title={t('addRow.noColumns.title')}
+          message={t('addRow.noColumns.message')}
+        />
+      </ScreenScrollView>
+    );
   }
   if (error === null) {
     return <RowsSkeleton />;
   }
   return (
-    <View className="p-4">
+    <ScreenScrollView contentContainerClassName="pt-4">
       <SourceErrorNotice
         provider={project.provider}
+        title={t('editor:source.failedTitle')}
         error={error}
         onRetry={refresh}
         isRetrying={isRefreshing}
       />
-    </View>
+    </ScreenScrollView>
   );
 }

@@ -4,6 +4,7 @@ import { Keyboard, Pressable, View } from 'react-native';
 
 import { ChipRow } from '@/components/add-row/chip-row';
 import type { FieldProps } from '@/components/add-row/field-props';
+import { MultiSelectSheet } from '@/components/add-row/multi-select-sheet';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { DayPicker } from '@/components/ui/day-picker';
@@ -12,6 +13,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { CHECKED_TEXT } from '@/engine/rows/new-row';
+import { splitOptions, toggleOption } from '@/engine/rows/select-options';
 import { formatCalendarDay } from '@/engine/scene/date-format';
 import { addDays, DAYS_PER_WEEK, getLocalDay } from '@/engine/table/calendar-days';
 import { useLocale } from '@/hooks/use-locale';
@@ -115,6 +117,21 @@ export function SelectField({ field: { column }, value, onChangeText }: FieldPro
   const { t } = useTranslation('widget-detail', { keyPrefix: 'addRow' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = (column.options ?? []).filter(Boolean);
+  const selectedOptions = column.isMultiSelect ? splitOptions(value, options) : [value];
+  const sheetProps = {
+    isOpen: isSheetOpen,
+    onClose: () => setIsSheetOpen(false),
+    title: column.name,
+  };
+
+  function handleToggle(option: string): void {
+    if (column.isMultiSelect) {
+      onChangeText(toggleOption(value, option, options));
+    } else {
+      onChangeText(option === value ? '' : option);
+    }
+  }
+
   return (
     <View>
       <PickerButton
@@ -129,22 +146,29 @@ export function SelectField({ field: { column }, value, onChangeText }: FieldPro
           <Chip
             key={option}
             label={option}
-            isSelected={option === value}
-            onPress={() => onChangeText(option === value ? '' : option)}
+            isSelected={selectedOptions.includes(option)}
+            onPress={() => handleToggle(option)}
           />
         ))}
       </ChipRow>
-      <OptionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={column.name}
-        options={['', ...options].map((option) => ({
-          value: option,
-          label: option || t('noOption'),
-        }))}
-        value={value}
-        onSelect={onChangeText}
-      />
+      {column.isMultiSelect ? (
+        <MultiSelectSheet
+          {...sheetProps}
+          options={options}
+          selectedOptions={selectedOptions}
+          onToggle={handleToggle}
+        />
+      ) : (
+        <OptionSheet
+          {...sheetProps}
+          options={['', ...options].map((option) => ({
+            value: option,
+            label: option || t('noOption'),
+          }))}
+          value={value}
+          onSelect={onChangeText}
+        />
+      )}
     </View>
   );
 }

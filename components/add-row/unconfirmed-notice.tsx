@@ -20,13 +20,12 @@ export function UnconfirmedNotice({
   onCheck,
   onDone,
 }: UnconfirmedNoticeProps): ReactElement {
-  const { t } = useTranslation(['widget-detail', 'common']);
+  const { t } = useTranslation(['widget-detail', 'common', 'projects']);
   const openInSource = useOpenInSource(project);
+  const provider = PROVIDER_NAMES[project.provider];
   const texts = {
     title: t(`addRow.unconfirmed.${status}.title`),
-    message: t(`addRow.unconfirmed.${status}.message`, {
-      provider: PROVIDER_NAMES[project.provider],
-    }),
+    message: t(`addRow.unconfirmed.${status}.message`, { provider }),
   };
   if (status === 'found') {
     return (
@@ -48,7 +47,7 @@ export function UnconfirmedNotice({
           onPress: onCheck,
         },
         {
-          label: t('openInSource'),
+          label: t('projects:menu.openSource', { provider }),
           isLoading: openInSource.isPending,
           onPress: () => openInSource.mutate(null),
         },

@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  type ScrollView,
   StyleSheet,
   type TextStyle,
   View,
@@ -31,6 +32,9 @@ const PLOT_HEIGHT = 190;
 const PLOT_MARGIN = 10;
 const Y_LABEL_WIDTH = 52;
 const MIN_BAR_STEP = 44;
+/** A longer label is cut off at `MIN_BAR_STEP`, so it gets a wider step and a second line. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+const MIN_LONG_LABEL_BAR_STEP = 66;
 const MAX_BAR_STEP = 136;
 const BAR_GAP = 8;
 /** WCAG level AA for graphics. */
@@ -83,11 +87,17 @@ export function BarPlot(props: AxisPlotProps): ReactElement {
   const { points, selectedIndex, onSelect, width, locale, dateStyle } = props;
   const { colors } = useTheme();
   const scrollOffset = useSharedValue(0);
+  const scrollViewRef = useRef<ScrollView>(null);
   const valueAxis = getValueAxis([0, ...points.map(({ value }) => value)]);
   // The library needs a section above the zero line.
   const axis = { ...valueAxis, maxTick: Math.max(1, valueAxis.maxTick) };
-  const fittingStep = (width - Y_LABEL_WIDTH) / points.length;
-  const barStep = clampNumber(fittingStep, MIN_BAR_STEP, MAX_BAR_STEP);
+  const hasLongLabels = points.some(
+    ({ label, day }) => day === null && label.length > MAX_SHORT_LABEL_LENGTH,
+  );
+  const visibleWidth = width - Y_LABEL_WIDTH;
+  const fittingStep = visibleWidth / points.length;
+  const minStep = hasLongLabels ? MIN_LONG_LABEL_BAR_STEP : MIN_BAR_STEP;
+  const barStep = clampNumber(fittingStep, minStep, MAX_BAR_STEP);
   const isScrollable = barStep > fittingStep;
   const bars = points.map(({ label, day, value, textColor }, index) => {
     const color = ensureContrast(textColor ?? colors.primary, colors.surface, MIN_BAR_CONTRAST);
@@ -97,6 +107,15 @@ export function BarPlot(props: AxisPlotProps): ReactElement {
       frontColor: dimUnselected(color, colors.surface, index, selectedIndex),
     };
   });
+
+  // The card's arrow buttons can select a bar that is outside the visible range.
+  useEffect(() => {
+    if (selectedIndex !== null) {
+      const barStart = selectedIndex * barStep;
+      const x = clampNumber(scrollOffset.get(), barStart + barStep - visibleWidth, barStart);
+      scrollViewRef.current?.scrollTo({ x, animated: false });
+    }
+  }, [barStep, scrollOffset, selectedIndex, visibleWidth]);
 
   // A short bar is too small a target, so a tap anywhere in its column selects it.
   const gesture = Gesture.Tap()
@@ -122,6 +141,8 @@ export function BarPlot(props: AxisPlotProps): ReactElement {
           mostNegativeValue={axis.minTick}
           noOfSectionsBelowXAxis={Math.abs(axis.minTick)}
           xAxisLabelsAtBottom={axis.minTick < 0}
+          xAxisTextNumberOfLines={hasLongLabels ? 2 : 1}
+          scrollRef={scrollViewRef}
           disableScroll={!isScrollable}
           scrollToEnd={isScrollable && points[0].day !== null}
           scrollAnimation={false}

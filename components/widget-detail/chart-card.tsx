@@ -112,15 +112,12 @@ export function ChartCard({
             dateStyle={aggregation?.dateBucket === 'month' ? 'month' : 'dayMonth'}
             numberFormat={getTotalFormat(valueColumn, aggregation)}
           />
-          <View className="flex-row items-center justify-center gap-2">
-            <View className="h-2.5 w-2.5 rounded-full bg-primary" />
-            <Text variant="caption" color="textMuted" className="shrink">
-              {t('chart.series', {
-                value: aggregation ? totalLabel : valueName,
-                label: slots.x?.column?.name,
-              })}
-            </Text>
-          </View>
+          <Text variant="caption" color="textMuted" className="text-center">
+            {t('chart.series', {
+              value: aggregation ? totalLabel : valueName,
+              label: slots.x?.column?.name,
+            })}
+          </Text>
         </>
       )}
       {pointCount > chart.points.length && (

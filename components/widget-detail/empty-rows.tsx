@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { ViewRows } from '@/hooks/use-view-rows';
@@ -29,15 +30,25 @@ function getEmptyReason(rows: ViewRows | null): keyof typeof ICONS_BY_REASON {
   return rows.table.rows.length === 0 ? 'noRows' : 'filtered';
 }
 
-export function EmptyRows({ rows }: { readonly rows: ViewRows | null }): ReactElement {
-  const { t } = useTranslation('widget-detail');
+interface EmptyRowsProps {
+  readonly rows: ViewRows | null;
+  /** Absent for a viewer. */
+  readonly onEdit?: () => void;
+}
+
+export function EmptyRows({ rows, onEdit }: EmptyRowsProps): ReactElement {
+  const { t } = useTranslation(['widget-detail', 'editor']);
   const reason = getEmptyReason(rows);
   return (
     <EmptyState
       icon={ICONS_BY_REASON[reason]}
       title={t(`empty.${reason}.title`)}
       message={t(`empty.${reason}.message`, { column: rows?.result.missingFilterColumn })}
-    />
+    >
+      {reason === 'missingColumn' && onEdit && (
+        <Button label={t('editor:missingColumns.fix')} variant="tonal" onPress={onEdit} />
+      )}
+    </EmptyState>
   );
 }
 

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { CellImage, SpeechButton } from '@/components/widget-detail/cell-controls';
 import { RowPager, type RowPagerProps } from '@/components/widget-detail/row-pager';
 import { FONT_NAMES } from '@/constants/fonts';
+import { SHADOWS } from '@/constants/theme';
 import { getCurrentRow } from '@/engine/layouts/layout';
 import type { FormattedRow } from '@/engine/pipeline/pipeline-result';
 import { formatCell } from '@/engine/scene/cell-format';
@@ -87,8 +88,8 @@ function CardFace({ rows, row, slot, isVisible, onPress }: CardFaceProps): React
       <Pressable
         role="button"
         onPress={onPress}
-        className="min-h-[200px] grow items-center justify-between gap-3 rounded-widget border border-border p-5 active:opacity-90"
-        style={{ backgroundColor: colors.background }}
+        className="min-h-[200px] grow items-center justify-between gap-3 rounded-widget p-5 active:opacity-90"
+        style={[SHADOWS.widget, { backgroundColor: colors.background }]}
       >
         <Text variant="overline" numberOfLines={1} style={captionStyle}>
           {column?.name}

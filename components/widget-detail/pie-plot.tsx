@@ -93,7 +93,7 @@ export function PiePlot({
               )}
             >
               <View className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />
-              <Text weight="medium" numberOfLines={1} className="shrink" style={ruleStyle}>
+              <Text weight="medium" numberOfLines={2} className="shrink py-1" style={ruleStyle}>
                 {label}
               </Text>
               <Text variant="caption" color="textMuted" className="grow">

@@ -14,6 +14,7 @@ import {
   RatingStars,
   SpeechButton,
 } from '@/components/widget-detail/cell-controls';
+import { PROVIDER_NAMES } from '@/constants/providers';
 import type { Project } from '@/engine/configuration';
 import { MAX_NAME_LENGTH, truncateText } from '@/engine/configuration-limits';
 import { type CellLink, findCellLinks } from '@/engine/rows/cell-links';
@@ -38,7 +39,7 @@ interface RowSheetProps {
 }
 
 export function RowSheet({ project, rows, rowId, onClose }: RowSheetProps): ReactElement | null {
-  const { t } = useTranslation('widget-detail');
+  const { t } = useTranslation(['widget-detail', 'projects']);
   const openInSource = useOpenInSource(project);
   const { view, table, result, outline, context } = rows;
   // A recurrence replaces the listed row's date. The fields show the date at the source.
@@ -69,7 +70,7 @@ export function RowSheet({ project, rows, rowId, onClose }: RowSheetProps): Reac
         ))}
       </ListGroup>
       <Button
-        label={t('openInSource')}
+        label={t('projects:menu.openSource', { provider: PROVIDER_NAMES[project.provider] })}
         icon="open-in-new"
         variant="tonal"
         isLoading={openInSource.isPending}

@@ -11,6 +11,7 @@ import { hasSourceErrorCode } from '@/services/sources/source-error';
 interface SourceErrorNoticeProps {
   readonly provider: Provider;
   readonly error: Error;
+  readonly title?: string;
   readonly onRetry?: () => void;
   readonly isRetrying?: boolean;
   readonly onSignedIn?: () => void;
@@ -20,6 +21,7 @@ interface SourceErrorNoticeProps {
 export function SourceErrorNotice({
   provider,
   error,
+  title,
   onRetry,
   isRetrying,
   onSignedIn,
@@ -42,6 +44,7 @@ export function SourceErrorNotice({
   return (
     <Notice
       tone="danger"
+      title={title}
       message={getErrorMessage(error)}
       actions={hasSourceErrorCode(error, 'signInNeeded') ? [signInAction] : retryActions}
     />

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, RefreshControl, View } from 'react-native';
 
+import { MissingColumnsNotice } from '@/components/project-detail/missing-columns-notice';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { SearchField } from '@/components/ui/search-field';
@@ -45,6 +46,8 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   // Null while the user is not searching.
   const [searchText, setSearchText] = useState<string | null>(null);
+  const isLoading = rows === null && (data.isPending || isRefreshing);
+  const canEdit = project.role !== 'viewer';
   const query = searchText?.trim() ?? '';
   const items = useMemo(
     () =>
@@ -100,11 +103,22 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
         <WidgetOverview
           data={data}
           rows={rows}
+          isLoading={isLoading}
           onShowRows={() => listRef.current?.scrollToOffset({ offset: rowsOffsetRef.current })}
         />
       )}
       <View onLayout={({ nativeEvent }) => void (rowsOffsetRef.current = nativeEvent.layout.y)}>
         <StatusNotices project={project} />
+        {/* EmptyRows explains a filter's missing column. */}
+        {rows?.result.missingFilterColumn === null && (
+          <MissingColumnsNotice
+            project={project}
+            widgetId={widget.id}
+            view={data.view}
+            table={data.table}
+            className="mx-4 mt-4"
+          />
+        )}
         {(Boolean(rows?.result.rows.length) || searchText !== null) && (
           <View className="px-4 pt-4">
             <View className="flex-row items-center">
@@ -141,7 +155,7 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
       <Header
         title={widget.name}
         trailing={
-          project.role !== 'viewer' && (
+          canEdit && (
             <Button label={t('common:edit')} variant="tonal" size="pill" onPress={openEditor} />
           )
         }
@@ -153,10 +167,10 @@ export function WidgetDetail({ project, widget, params }: WidgetDetailProps): Re
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          rows === null && (data.isPending || isRefreshing) ? (
+          isLoading ? (
             <RowsSkeleton />
           ) : (
-            <EmptyRows rows={rows} />
+            <EmptyRows rows={rows} onEdit={canEdit ? openEditor : undefined} />
           )
         }
         refreshControl={<RefreshControl {...refreshControlProps} />}

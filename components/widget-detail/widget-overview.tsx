@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
 import { Skeleton } from '@/components/ui/skeleton';
-import { Tabs } from '@/components/ui/tabs';
 import { SceneView } from '@/components/widget/scene-view';
 import { ChartCard } from '@/components/widget-detail/chart-card';
 import { FlipCard } from '@/components/widget-detail/flip-card';
 import { GaugeCard } from '@/components/widget-detail/gauge-card';
+import { ViewTabs } from '@/components/widget-detail/view-tabs';
 import { getViewLink } from '@/engine/links';
 import { WIDGET_SIZES, type WidgetAction } from '@/engine/scene/scene';
 import { useTheme } from '@/hooks/use-theme';
@@ -19,6 +19,7 @@ const SCREEN_MARGIN = 16;
 
 interface LiveWidgetProps {
   readonly data: AppWidgetData;
+  readonly isLoading: boolean;
   readonly maxWidth: number;
   /** Replaces the taps that would open the app, which is already open. */
   readonly onShowRows: () => void;
@@ -28,7 +29,7 @@ interface WidgetOverviewProps extends Omit<LiveWidgetProps, 'maxWidth'> {
   readonly rows: ViewRows | null;
 }
 
-function LiveWidget({ data, maxWidth, onShowRows }: LiveWidgetProps): ReactElement {
+function LiveWidget({ data, isLoading, maxWidth, onShowRows }: LiveWidgetProps): ReactElement {
   const { projectId, widget, view, onAction } = data;
   const scene = useSceneFromData(data, useTheme().colorScheme);
   const size = WIDGET_SIZES[widget.size];
@@ -48,7 +49,7 @@ function LiveWidget({ data, maxWidth, onShowRows }: LiveWidgetProps): ReactEleme
       className="self-center"
       style={{ width: size.width * scale, height: size.height * scale }}
     >
-      {scene ? (
+      {scene && !isLoading ? (
         <SceneView scene={scene} scale={scale} onAction={handleAction} />
       ) : (
         <Skeleton className="flex-1" />
@@ -58,27 +59,18 @@ function LiveWidget({ data, maxWidth, onShowRows }: LiveWidgetProps): ReactEleme
 }
 
 /** The view tabs, the widget, and a full-size chart or gauge. A flip card replaces the widget. */
-export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps): ReactElement {
+export function WidgetOverview({
+  data,
+  rows,
+  isLoading,
+  onShowRows,
+}: WidgetOverviewProps): ReactElement {
   const { widget, view, result, state, onAction } = data;
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
 
   return (
     <>
-      {widget.views.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow"
-        >
-          <View className="grow">
-            <Tabs
-              options={widget.views.map(({ id, name }) => ({ value: id, label: name }))}
-              value={view.id}
-              onChange={(viewId) => onAction({ type: 'selectView', viewId })}
-            />
-          </View>
-        </ScrollView>
-      )}
+      {widget.views.length > 1 && <ViewTabs data={data} />}
       <PreviewBackdrop className="p-4">
         {view.layout === 'flipCard' && rows && result?.rows.length ? (
           <FlipCard
@@ -89,7 +81,12 @@ export function WidgetOverview({ data, rows, onShowRows }: WidgetOverviewProps):
             onAction={onAction}
           />
         ) : (
-          <LiveWidget data={data} maxWidth={contentWidth} onShowRows={onShowRows} />
+          <LiveWidget
+            data={data}
+            isLoading={isLoading}
+            maxWidth={contentWidth}
+            onShowRows={onShowRows}
+          />
         )}
       </PreviewBackdrop>
       {rows && result && !result.mixedCurrencies && (

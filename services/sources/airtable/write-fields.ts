@@ -1,3 +1,4 @@
+import { splitOptions } from '@/engine/rows/select-options';
 import { getCalendarDay, getTimestamp, MAX_RATING } from '@/engine/table/cell-values';
 import type { AirtableField } from '@/services/sources/airtable/field-types';
 import type { FieldValue } from '@/services/sources/database/field-values';
@@ -16,10 +17,8 @@ function createPayload({ field, value }: FieldValue<AirtableField>): unknown {
     // Airtable refuses a rating of 0.
     case 'rating':
       return Math.round((Number(value) * (options?.max ?? MAX_RATING)) / MAX_RATING) || null;
-    case 'multipleSelects': {
-      const text = String(value);
-      return field.options?.includes(text) ? [text] : text.split(',').map((name) => name.trim());
-    }
+    case 'multipleSelects':
+      return splitOptions(String(value), field.options ?? []);
     default:
       return value;
   }

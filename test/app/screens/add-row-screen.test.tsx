@@ -16,10 +16,17 @@ const TABLE: Table = {
   ],
   rows: [],
 };
+const TAGGED_TABLE: Table = {
+  columns: [
+    { name: 'Task', type: 'text' },
+    { name: 'Tags', type: 'text', options: ['Home', 'Urgent', 'Work'], isMultiSelect: true },
+  ],
+  rows: [],
+};
 const UNCONFIRMED_ERROR = new SourceError('unconfirmed', 'The append request timed out');
 
-async function openForm() {
-  const { services, project } = await arrangeProject({ table: TABLE });
+async function openForm(table = TABLE) {
+  const { services, project } = await arrangeProject({ table });
   await renderApp(services, { name: 'AddRow', params: { projectId: project.id } });
   await screen.findByLabelText('Task');
   return { source: services.source, appendRow: jest.spyOn(services.source, 'appendRow') };
@@ -40,6 +47,36 @@ test("adds the typed and chosen values, with today's date", async () => {
     List: 'Errands',
     Due: '2027-01-09',
   });
+});
+
+test('a select column keeps only the last chosen option', async () => {
+  await openForm();
+  await pressButton('Home');
+
+  await pressButton('Errands');
+
+  expect(screen.getByRole('button', { name: 'List, Errands' })).toBeOnTheScreen();
+});
+
+test('adds every chosen option of a multi-select column', async () => {
+  const { source } = await openForm(TAGGED_TABLE);
+  await pressButton('Work');
+  await pressButton('Home');
+
+  await pressButton('Add row');
+
+  await screen.findByText('Row added');
+  expect(source.getTable().rows[0].cells.Tags).toBe('Home, Work');
+});
+
+test("a multi-select column's sheet stays open for a second option", async () => {
+  await openForm(TAGGED_TABLE);
+  await pressButton('Tags, None');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Home' }));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Urgent' }));
+
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
 
 test('takes a date from the calendar', async () => {

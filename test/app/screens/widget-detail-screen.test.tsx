@@ -68,6 +68,14 @@ test('colours a row that matches a format rule', async () => {
   expect(await screen.findByText('Pay rent')).toHaveStyle({ color: RULE_COLOR });
 });
 
+test('names a mapped column that the source lacks', async () => {
+  await openDetail({ view: { mappings: [createMapping('title', 'Chore')] } });
+
+  expect(
+    await screen.findByText('This column is no longer in the source: Chore'),
+  ).toBeOnTheScreen();
+});
+
 test('says when a search matches nothing', async () => {
   await openDetail();
 
@@ -131,7 +139,7 @@ test("a row's sheet opens the source", async () => {
   await openDetail();
   await pressButton('Pay rent');
 
-  await pressButton('Open in source');
+  await pressButton('Open in Google Sheets');
 
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('https://source.test/'));
 });

@@ -10,6 +10,7 @@ test.each([
   ['rating', 0, null],
   ['multipleSelects', 'Home, Work', ['Home', 'Work']],
   ['multipleSelects', 'Food, drink', ['Food, drink']],
+  ['multipleSelects', 'Home, Food, drink', ['Home', 'Food, drink']],
 ])('converts a %s field value %p for the API', (type, value, expectedPayload) => {
   const [field] = describeFields([{ id: 'fld1', name: 'Field', type, options: OPTIONS }]);
 
