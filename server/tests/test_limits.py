@@ -65,6 +65,7 @@ INVALID_CONFIGURATIONS = {
     "repeated id": build_configuration(widgets=[build_widget()] * 2),
     "malformed id": build_configuration_with_view(id="1"),
     "unknown interval": build_configuration(reloadMinutes=45),
+    "interval as a string": build_configuration(reloadMinutes="30"),
     "infinite gauge maximum": build_configuration_with_view(gaugeMax=float("inf")),
 }
 

@@ -3,7 +3,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StrictBool, StrictFloat, StrictInt, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    StrictBool,
+    StrictFloat,
+    StrictInt,
+    StringConstraints,
+    TypeAdapter,
+)
 
 from pinrow.billing.schemas import PlanLimits
 from pinrow.projects import enums
@@ -22,6 +31,10 @@ Name = Annotated[str, constrain_text(min_length=1, max_length=80)]
 Key = Annotated[str, constrain_text(min_length=1, max_length=64)]
 ShortText = Annotated[str, constrain_text(max_length=255)]
 SourceRef = Annotated[str, constrain_text(min_length=1, max_length=512)]
+# An integer enum alone would also accept the string "30".
+ReloadInterval = Annotated[
+    enums.ReloadMinutes, BeforeValidator(TypeAdapter(StrictInt).validate_python)
+]
 
 
 class ChildModel(ApiModel):
@@ -126,7 +139,7 @@ class ProjectSettings(ApiModel):
     sheet_name: ShortText | None
     table_name: ShortText | None
     template_key: Key | None
-    reload_minutes: enums.ReloadMinutes
+    reload_minutes: ReloadInterval
     header_row_index: Annotated[StrictInt, Field(ge=0, le=MAX_ROW_COUNT)] | None
 
 
