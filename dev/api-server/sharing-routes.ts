@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
-import { addDays } from 'date-fns';
+import { addDays, isPast } from 'date-fns';
 import { Hono } from 'hono';
 
 import {
   type Account,
   type ApiEnv,
   ApiException,
+  listOpenInvites,
   type Membership,
   requireProject,
   requireRole,
@@ -23,7 +24,9 @@ function requireInvite(store: Store, code: string): [StoredProject, Schemas['Inv
   if (store.revokedCodes.has(code)) throw new ApiException(410, 'invite_revoked');
   for (const project of store.projects.values()) {
     const invite = project.invites.get(code);
-    if (invite) return [project, invite];
+    if (!invite) continue;
+    if (isPast(invite.expiresAt)) throw new ApiException(410, 'invite_expired');
+    return [project, invite];
   }
   throw new ApiException(404, 'invite_not_found');
 }
@@ -53,8 +56,8 @@ export const sharingRoutes = new Hono<ApiEnv>()
     return context.json(invite, 201);
   })
   .get('/projects/:id/invites', (context) => {
-    const { invites } = requireProject(context.var, context.req.param('id'), ['owner']);
-    return context.json([...invites.values()].reverse());
+    const project = requireProject(context.var, context.req.param('id'), ['owner']);
+    return context.json(listOpenInvites(project).reverse());
   })
   .get('/invites/:code', (context) => {
     const [project, invite] = requireInvite(context.var.store, context.req.param('code'));

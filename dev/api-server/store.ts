@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns';
 import { HTTPException } from 'hono/http-exception';
 import type { ClientErrorStatusCode } from 'hono/utils/http-status';
 
@@ -92,6 +93,10 @@ export function serializeUser(account: Account): Schemas['User'] {
   return { id, email, displayName, premium, premiumUntil, limits };
 }
 
+export function listOpenInvites({ invites }: StoredProject): Schemas['Invite'][] {
+  return [...invites.values()].filter(({ expiresAt }) => !isPast(expiresAt));
+}
+
 export function serializeProject(project: StoredProject, account: Account): Schemas['Project'] {
   return {
     ...project.configuration,
@@ -100,7 +105,7 @@ export function serializeProject(project: StoredProject, account: Account): Sche
     revision: project.revision,
     updatedAt: project.updatedAt,
     role: requireRole(project, account),
-    isShared: project.memberships.size > 1 || project.invites.size > 0,
+    isShared: project.memberships.size > 1 || listOpenInvites(project).length > 0,
     memberCount: project.memberships.size,
     limits: serializeUser(project.owner).limits,
     deletedWidgetIds: project.deletedWidgetIds,

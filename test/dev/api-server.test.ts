@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns';
+
 import { createInMemoryApi } from '@/dev/api-server/create-in-memory-api';
 import type { Schemas } from '@/dev/api-server/store';
 import { createProject } from '@/test/factories/configuration';
@@ -26,11 +28,17 @@ async function createInvitePath(role: Schemas['InviteRole']) {
   return `/invites/${code}`;
 }
 
+function advanceDays(dayCount: number) {
+  jest.spyOn(Date, 'now').mockReturnValue(addDays(new Date(), dayCount).getTime());
+}
+
 beforeEach(async () => {
   api = createInMemoryApi();
   requestAsOwner = await signUp('owner@example.com');
   await requestAsOwner('PUT', projectPath, project, { 'If-None-Match': '*' });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('refuses a request without a session', async () => {
   const response = await api.request('/projects');
@@ -82,6 +90,24 @@ test('returns 410 for a revoked invite', async () => {
   const response = await requestAsOwner('GET', invitePath);
 
   expect(response.status).toBe(410);
+});
+
+test('returns 410 for an expired invite', async () => {
+  const invitePath = await createInvitePath('viewer');
+  advanceDays(8);
+
+  const response = await requestAsOwner('GET', invitePath);
+
+  expect(response.status).toBe(410);
+});
+
+test('does not list an expired invite', async () => {
+  await createInvitePath('viewer');
+  advanceDays(8);
+
+  const response = await requestAsOwner('GET', `${projectPath}/invites`);
+
+  expect(await response.json()).toEqual([]);
 });
 
 test('publishes premium limits in a new revision after a purchase', async () => {
