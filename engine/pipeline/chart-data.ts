@@ -108,6 +108,7 @@ export function computeChartData(
   for (const group of groups) {
     const { value } = getTotal(group.summary, aggregation);
     if (value !== null && value < 0 && isPieChart(view)) {
+      chartSummary.skippedCellCount += group.summary.skippedCellCount;
       continue;
     }
     chartSummary = mergeSummaries(chartSummary, group.summary, aggregation);

@@ -72,6 +72,12 @@ test('counts the skipped cells of a category without any number', () => {
   expect(runChart(table, SUMMED_DOUGHNUT).chart?.total).toEqual({ value: 5, skippedCellCount: 1 });
 });
 
+test('counts the skipped cells of a negative category that a pie leaves out', () => {
+  const table = createTable({ X: ['a', 'b', 'b'], Y: [5, -20, ERROR_CELL] });
+
+  expect(runChart(table, SUMMED_DOUGHNUT).chart?.total).toEqual({ value: 5, skippedCellCount: 1 });
+});
+
 test.each([
   ['average', 4],
   ['min', 1],
