@@ -38,6 +38,7 @@ function describeNumbers(
   { numberFormat, rowCurrencies = [] }: ColumnDefinition,
   buffer: ColumnBuffer,
 ): Pick<Column, 'numberFormat' | 'hasMixedCurrencies'> {
+  // A Currency column can add a currency to each display text, which `numberFormat` lacks.
   if (numberFormat && rowCurrencies.length === 0) {
     return { numberFormat };
   }

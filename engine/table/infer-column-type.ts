@@ -45,7 +45,7 @@ function countTypes(buffer: ColumnBuffer): Record<ColumnType, number> {
   return counts;
 }
 
-/** A quick test for most text columns, which spares them the number, unit and date parsers. */
+/** Detects most text columns without the number, unit and date parsers. False is inconclusive. */
 export function isPlainTextColumn({ values, textRowIndexes }: ColumnBuffer): boolean {
   return (
     textRowIndexes.length > values.length / 2 &&

@@ -34,7 +34,7 @@ type RowVisitor = (row: GridRow, rowIndex: number, columns: readonly SheetColumn
 interface SheetReader {
   /** Pages arrive in order, blank rows included. */
   appendRows(rows: Grid): void;
-  /** Takes the row that is being visited. */
+  /** `row` must have reached the visitor, because only then are all of its columns known. */
   getRowId(row: GridRow): string;
   /** Provisional while the header row is undecided. */
   getProgress(): { rowCount: number; columns: readonly SheetColumn[] };

@@ -25,7 +25,7 @@ const NO_CELLS = Object.freeze({});
 /** Builds a table page by page, retaining only the cells of `options.keepColumns`. */
 export function createTableBuilder(options: GridOptions): TableBuilder {
   const rows: Row[] = [];
-  /** The cells of the last of `rows`, which are not in `buffers` yet. */
+  /** The grid rows that are not in `buffers` yet. They align with the end of `rows`. */
   let pendingRows: GridRow[] = [];
   /** By sheet column index. */
   const buffers: (ColumnBuffer | undefined)[] = [];

@@ -1,4 +1,7 @@
-/** The part of `TextEncoder` that the engine uses. JavaScriptCore has none. */
+/**
+ * The part of `TextEncoder` that the engine uses. JavaScriptCore has none. It lacks `encode`, so the
+ * extension cannot call fflate's `strToU8`, which uses that method when the global exists.
+ */
 export class Utf8Encoder {
   /** `destination` must have room for all of `text`. */
   encodeInto(text: string, destination: Uint8Array): TextEncoderEncodeIntoResult {

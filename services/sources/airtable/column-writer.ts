@@ -13,7 +13,8 @@ export type AirtableColumn = AirtableField & BufferedColumn;
 
 /**
  * Returns a function that stores the cells of `column` from a page of records. Most values need no
- * flattening, so they skip the `GridCell` that the others pass through.
+ * flattening, so they skip the `GridCell` that the others pass through. A column with a
+ * declared `type` needs no `typeCounts`.
  */
 export function createColumnWriter(
   { schema, type, buffer }: AirtableColumn,

@@ -57,7 +57,8 @@ function assertKnownFields(
   records: readonly AirtableRecord[],
   fieldIds: ReadonlySet<string>,
 ): void {
-  const mergedFields = Object.assign({}, ...records.map((record) => record.fields));
+  // Without a JIT compiler, one native merge is faster than a loop over each record's keys.
+  const mergedFields: object = Object.assign({}, ...records.map((record) => record.fields));
   if (Object.keys(mergedFields).some((fieldId) => !fieldIds.has(fieldId))) {
     throw new StaleSchemaError();
   }

@@ -41,8 +41,9 @@ export function buildDatabaseTable(
 ): Table {
   const keptColumns = keepColumns?.map((name) => findColumn(columns, name)) ?? columns;
   const isKept = (column: BufferedColumn): boolean => keptColumns.includes(column);
-  const table = buildRecordTable(ids, columns, { locale, isKept });
+  // This runs first, because `buildRecordTable` parses a buffered text such as `No` to false.
   const emptyIndexes = findEmptyIndexes(sortedIndexes, columns);
+  const table = buildRecordTable(ids, columns, { locale, isKept });
   const rowIndexes = sortedIndexes.filter((index) => !emptyIndexes.has(index));
   return { ...table, rows: rowIndexes.map((index) => table.rows[index]) };
 }

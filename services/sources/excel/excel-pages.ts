@@ -51,6 +51,7 @@ function readRow(
   const numberFormats = range.numberFormat[pageRowIndex];
   return values.map((value, columnIndex): GridCell | null => {
     const formula = formulas[columnIndex];
+    // The first comparison saves a call for each cell that has no formula.
     const isFormula = formula !== value && isFormulaCell(formula, value);
     const image = isFormula && readImageFormula(formula, sheetRowIndex, (index) => values[index]);
     if (image) {
@@ -67,6 +68,7 @@ function readRow(
     } else if (valueTypes[columnIndex] === 'Error') {
       return { value: null, text, kind: 'error', isFormula };
     }
+    // `kind` gives this cell the object shape of a date cell, which keeps property reads fast.
     return { value, text, kind: undefined, isFormula };
   });
 }

@@ -72,6 +72,10 @@ describe('column types', () => {
     expect(readColumn(['90210', '01234', '10001']).values).toEqual(['90210', '01234', '10001']);
   });
 
+  test('infers a number column despite one ordinary word', () => {
+    expect(readColumn([5, 'pending', 7]).type).toBe('number');
+  });
+
   test('marks a column of formulas as computed', () => {
     expect(readColumn([createFormulaCell(5), ERROR_CELL]).isComputed).toBe(true);
   });

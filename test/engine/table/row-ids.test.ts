@@ -73,7 +73,13 @@ test.each([
   expect(new Set(hashes).size).toBe(hashes.length);
 });
 
-test('hashes a text alike after a longer one', () => {
+test('hashes the last character of a long multi-byte text', () => {
+  const prefix = '日本語'.repeat(1_000);
+
+  expect(hashText(`${prefix}a`)).not.toBe(hashText(`${prefix}b`));
+});
+
+test('gives the same hash after hashing a longer text', () => {
   const expectedHash = hashText('Milk and eggs');
   hashText('日本語'.repeat(100));
 

@@ -6,6 +6,7 @@ import { TableTooLargeError } from '@/engine/table/table-limits';
 import { createSequence } from '@/test/factories/pipeline';
 import {
   type CellInput,
+  createFormulaCell,
   createGrid,
   createSheetTable,
   ERROR_CELL,
@@ -31,18 +32,37 @@ function createNumberRows(rowCount: number) {
   return createSequence(rowCount).map((number) => [number]);
 }
 
+function buildPagedTable(rows: readonly CellInput[][], pageSize: number) {
+  const builder = createTableBuilder(GRID_OPTIONS);
+  for (let index = 0; index < rows.length; index += pageSize) {
+    builder.appendRows(createGrid(rows.slice(index, index + pageSize)));
+  }
+  return builder.build();
+}
+
 test('builds the same table at any page size', () => {
   const property = fc.property(SHEETS, fc.integer({ min: 1, max: 25 }), (rows, pageSize) => {
-    const builder = createTableBuilder(GRID_OPTIONS);
-
-    for (let index = 0; index < rows.length; index += pageSize) {
-      builder.appendRows(createGrid(rows.slice(index, index + pageSize)));
-    }
-
-    expect(builder.build()).toEqual(createSheetTable(rows));
+    expect(buildPagedTable(rows, pageSize)).toEqual(createSheetTable(rows));
   });
 
   fc.assert(property, { seed: SEED });
+});
+
+test('leaves a column writable whose only formula is a total on a later page', () => {
+  const itemRows = createSequence(50).map((number) => [`Item ${number}`, number]);
+  const totalRow = ['Total', createFormulaCell(1275), createFormulaCell(0)];
+
+  const { columns } = buildPagedTable([['Item', 'Cost', 'Tip'], ...itemRows, totalRow], 40);
+
+  expect(columns[2]).toEqual({ name: 'Tip', type: 'number' });
+});
+
+test('leaves a column of formulas writable when a later page has a typed value', () => {
+  const formulaRows = createSequence(50).map(() => [createFormulaCell(5)]);
+
+  const { columns } = buildPagedTable([['Cost'], ...formulaRows, [7]], 40);
+
+  expect(columns).toEqual([{ name: 'Cost', type: 'number' }]);
 });
 
 test('builds with keepColumns the full table without the other columns', () => {

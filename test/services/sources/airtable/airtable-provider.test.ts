@@ -1,3 +1,4 @@
+import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
 import { createTemplateRequest, setUpProviderServer } from '@/test/support/provider-server-sheets';
 
 const TASK_ROWS = [
@@ -97,6 +98,35 @@ test('fetches rows when the schema cannot be cached', async () => {
   jest.spyOn(platform.fileStorage, 'writeFile').mockRejectedValue(new Error('The disk is full'));
 
   expect(await fetchCells()).toHaveLength(1);
+});
+
+test('rejects a page whose later record holds an unknown field id', async () => {
+  const { fetchCells } = await openScriptedTable(
+    [],
+    [
+      { id: 'rec1', createdTime: CREATED_TIME, fields: { task: 'Mop' } },
+      { id: 'rec2', createdTime: CREATED_TIME, fields: { task: 'Dust', fldNew: true } },
+    ],
+  );
+
+  await expect(fetchCells()).rejects.toThrow(StaleSchemaError);
+});
+
+test('marks mixed currencies in a field that has its own number format', async () => {
+  const { fetchRows } = await openScriptedTable(
+    [
+      { id: 'cost', name: 'Cost', type: 'number', options: { precision: 2 } },
+      { id: 'currency', name: 'Currency', type: 'singleLineText' },
+    ],
+    [
+      { id: 'rec1', createdTime: CREATED_TIME, fields: { cost: 20, currency: 'EUR' } },
+      { id: 'rec2', createdTime: CREATED_TIME, fields: { cost: 30, currency: 'USD' } },
+    ],
+  );
+
+  const { columns } = await fetchRows();
+
+  expect(columns).toContainEqual({ name: 'Cost', type: 'number', hasMixedCurrencies: true });
 });
 
 test('orders records by their creation time', async () => {

@@ -1,5 +1,5 @@
-import { createColumnWriter } from '@/services/sources/airtable/column-writer';
 import type { AirtableValue, FieldType } from '@/services/sources/airtable/airtable-types';
+import { createColumnWriter } from '@/services/sources/airtable/column-writer';
 import { describeFields } from '@/services/sources/airtable/field-types';
 import {
   buildDatabaseTable,
@@ -45,6 +45,10 @@ test("gives the column its field's number format", () => {
     decimalCount: 2,
     isPercent: false,
   });
+});
+
+test('marks the column of a multi-select field', () => {
+  expect(readValue({ type: 'multipleSelects' }, ['Home']).columns[0].isMultiSelect).toBe(true);
 });
 
 test('drops a record that holds only spaces', () => {

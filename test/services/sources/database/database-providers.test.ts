@@ -17,6 +17,12 @@ describe.each(['notion', 'airtable'] as const)('%s', (provider) => {
     expect(await fetchCells()).toEqual([{ Task: 'Mop', Done: true }]);
   });
 
+  test('keeps a record whose only text is an unchecked word', async () => {
+    const { fetchCells } = await openSheet(provider, [['Answer'], ['Yes'], ['No']]);
+
+    expect(await fetchCells()).toEqual([{ Answer: true }, { Answer: false }]);
+  });
+
   test('keeps a named record whose kept cells are empty', async () => {
     const { fetchRows } = await openSheet(provider, [
       ['Task', 'Done'],
