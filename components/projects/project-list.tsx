@@ -15,6 +15,7 @@ import { useMe } from '@/hooks/use-me';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useProjectsPull } from '@/hooks/use-projects';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useToastStore } from '@/stores/toast-store';
 
 // The defaults would mount about 70 cards. These mount one screen, and then one on either side.
 const INITIAL_CARD_COUNT = 4;
@@ -44,6 +45,7 @@ export function ProjectList({ projects }: { readonly projects: readonly Project[
   const navigation = useAppNavigation();
   const limits = useMe().data?.limits;
   const runGatedAction = usePremiumGate();
+  const hasToast = useToastStore(({ toast }) => toast !== null);
   const [visibleIds, setVisibleIds] = useState<readonly string[]>([]);
   const refreshProps = usePullToRefresh(visibleIds);
   const listRef = useRef<FlatList<Project>>(null);
@@ -80,7 +82,7 @@ export function ProjectList({ projects }: { readonly projects: readonly Project[
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerClassName="px-4 pb-24"
       />
-      <FloatingButton label={t('newProject')} onPress={startProject} />
+      <FloatingButton label={t('newProject')} isRaised={hasToast} onPress={startProject} />
     </>
   );
 }

@@ -82,7 +82,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={4}>
+          <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         )}

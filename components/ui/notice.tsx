@@ -48,6 +48,7 @@ export function Notice({
                 {...action}
                 size="pill"
                 variant={index === 0 ? 'filled' : 'text'}
+                className="max-w-full"
               />
             ))}
           </View>

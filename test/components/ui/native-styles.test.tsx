@@ -6,6 +6,8 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { ScreenFooter } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { ThemeRoot } from '@/components/ui/theme-root';
 import { COLORS } from '@/constants/theme';
@@ -81,6 +83,23 @@ test('a button fades while it is pressed', () => {
   fireEvent(screen.getByRole('button'), 'pressIn');
 
   expect(screen.getByRole('button').props.style.opacity).toBeCloseTo(0.7);
+});
+
+test('a disabled row dims its title and not its subtitle', () => {
+  render(<ListRow title="Garden" subtitle="No permission" isDisabled onPress={jest.fn()} />);
+
+  expect(screen.getByText('Garden').props.style.opacity).toBeCloseTo(0.4);
+  expect(screen.getByText('No permission').props.style.opacity).toBeUndefined();
+});
+
+test('a footer takes the height of its content, up to a maximum', () => {
+  render(
+    <ScreenFooter>
+      <Text>Terms</Text>
+    </ScreenFooter>,
+  );
+
+  expect(screen.root).toHaveStyle({ flexGrow: 0, flexShrink: 0, maxHeight: '70%' });
 });
 
 test('no class remounts a component on the way from a template to its project', async () => {
