@@ -13,6 +13,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSignIn } from '@/hooks/use-session';
 import type { SignInRequest } from '@/services/api/accounts';
+import { hasErrorCode } from '@/services/api/api-error';
 
 export function SignInForm({ initialEmail }: { readonly initialEmail: string }): ReactElement {
   const { t } = useTranslation('auth');
@@ -37,7 +38,10 @@ export function SignInForm({ initialEmail }: { readonly initialEmail: string }):
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice error={signIn.error} />
+      <ErrorNotice
+        title={hasErrorCode(signIn.error, 'unreachable') ? t('offline') : undefined}
+        error={signIn.error}
+      />
       <View className="gap-1 pt-2">
         <Button label={t('signIn.submit')} isLoading={signIn.isPending} onPress={submitForm} />
         <Button

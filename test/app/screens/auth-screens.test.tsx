@@ -88,6 +88,14 @@ describe('sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Wrong email or password.');
   });
 
+  test('says "Connect to sign in" when the server is unreachable', async () => {
+    await renderApp(createFakeAppServices());
+
+    await submitSignIn(TEST_USER.email, TEST_USER.password);
+
+    expect(await screen.findByText('Connect to sign in')).toBeOnTheScreen();
+  });
+
   test('keeps the typed values when the server is unreachable', async () => {
     await renderApp(createFakeAppServices());
 
