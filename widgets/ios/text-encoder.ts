@@ -7,9 +7,10 @@ export class Utf8Encoder {
   encodeInto(text: string, destination: Uint8Array): TextEncoderEncodeIntoResult {
     // Each character of the result is one UTF-8 byte.
     const byteText = unescape(encodeURIComponent(text.toWellFormed()));
-    for (let index = 0; index < byteText.length; index++) {
+    const byteCount = byteText.length;
+    for (let index = 0; index < byteCount; index++) {
       destination[index] = byteText.charCodeAt(index);
     }
-    return { read: text.length, written: byteText.length };
+    return { read: text.length, written: byteCount };
   }
 }
