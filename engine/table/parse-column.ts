@@ -4,9 +4,12 @@ import type { ColumnBuffer } from '@/engine/table/column-buffer';
 import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-readings';
 import { parseDateWithOrder } from '@/engine/table/parse-date';
 import { parseNumberWithReading } from '@/engine/table/parse-number';
+import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { AssumedReading, CellValue, ColumnType } from '@/engine/table/table';
 import { splitQuantity } from '@/engine/table/units';
 import { parseYearlessDay } from '@/engine/table/yearless-dates';
+
+const READING_SAMPLE_SIZE = 13;
 
 export interface ColumnReading {
   readonly type: ColumnType;
@@ -27,8 +30,17 @@ function parseWithOneReading<Reading extends AssumedReading>(
   parseText: (text: string, reading: Reading) => CellValue,
   [localeReading, otherReading]: readonly [Reading, Reading],
 ): ParsedTexts {
-  const candidates = texts.map((text) => ({
-    local: parseText(text, localeReading),
+  const localValues = texts.map((text) => parseText(text, localeReading));
+  // Most columns fit the locale throughout, and a sample already rules out the other reading.
+  const sample = sampleEvenly(texts, READING_SAMPLE_SIZE);
+  if (
+    !localValues.includes(null) &&
+    sample.some((text) => parseText(text, otherReading) === null)
+  ) {
+    return { values: localValues };
+  }
+  const candidates = texts.map((text, index) => ({
+    local: localValues[index],
     other: parseText(text, otherReading),
   }));
   const differing = candidates.filter(({ local, other }) => local !== other);
