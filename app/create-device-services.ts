@@ -1,9 +1,10 @@
 import axios from 'axios';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { cameraQrScanner } from '@/components/camera/camera-qr-scanner';
 import { getBuildSettings } from '@/config/build-settings';
+import { createDeviceLocale } from '@/locales/device-locale';
 import type { AppServices } from '@/services/app-services';
 import { createWidgetServices } from '@/services/create-widget-services';
 import { billingWithoutStore } from '@/services/device/billing';
@@ -24,7 +25,7 @@ export function createDeviceServices(endpoints: Endpoints): AppServices {
     fileStorage: createFileStorage(),
     imageCache: createImageCache(),
     clock: systemClock,
-    locale: getLocales()[0].languageTag,
+    locale: createDeviceLocale({ ...getLocales()[0], ...getCalendars()[0] }),
   });
   const createHomeScreen = Platform.OS === 'ios' ? createIosHomeScreen : createAndroidHomeScreen;
   return {

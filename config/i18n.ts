@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatNumber } from '@/engine/scene/number-format';
 import { en } from '@/locales/en';
 import { es } from '@/locales/es';
 import { fr } from '@/locales/fr';
@@ -24,3 +25,8 @@ void i18n.use(initReactI18next).init({
   // React Native never interprets text as markup.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format takes its separators from the language, not from the device.
+i18n.services.formatter?.add('number', (value: number, locale = DEFAULT_LANGUAGE) =>
+  formatNumber(value, undefined, locale),
+);

@@ -1,5 +1,3 @@
-import { memoizeByKey } from '@/engine/table/memoize';
-
 export const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
@@ -15,7 +13,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   it: 'Italiano',
 };
 
-const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
+const LANGUAGE_AND_SCRIPT_PATTERN = /^[a-z]+(-[A-Z][a-z]{3})?/;
 
 function findLanguage(locale: string | null): Language | undefined {
   return LANGUAGES.find((language) => language === locale?.split('-')[0]);
@@ -26,18 +24,7 @@ export function resolveLanguage(preference: string | null, deviceLocale: string)
   return findLanguage(preference) ?? findLanguage(deviceLocale) ?? DEFAULT_LANGUAGE;
 }
 
-// Intl ignores a region that it has no data for in a language (fr-US), and its hour cycle with it.
-const getHourCycleExtension = memoizeByKey((locale: string): string => {
-  const { hourCycle } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
-  return hourCycle ? `-u-hc-${hourCycle}` : '';
-});
-
-/** The BCP 47 tag for dates and numbers: `language` with the device's region and hour cycle. */
+/** The BCP 47 tag for dates and numbers: `language` with the device's region, clock and separators. */
 export function getFormatLocale(language: Language, deviceLocale: string): string {
-  const [deviceLanguage, ...subtags] = deviceLocale.split('-');
-  if (deviceLanguage === language) {
-    return deviceLocale;
-  }
-  const region = subtags.find((subtag) => REGION_SUBTAG_PATTERN.test(subtag));
-  return (region ? `${language}-${region}` : language) + getHourCycleExtension(deviceLocale);
+  return deviceLocale.replace(LANGUAGE_AND_SCRIPT_PATTERN, language);
 }

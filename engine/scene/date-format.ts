@@ -4,7 +4,8 @@ import { countDaysBetween, getLocalDay, splitDay } from '@/engine/table/calendar
 import { memoizeByKey } from '@/engine/table/memoize';
 
 const DATE_STYLES = {
-  time: { hour: '2-digit', minute: '2-digit' },
+  time12Hour: { hour: 'numeric', minute: '2-digit' },
+  time24Hour: { hour: '2-digit', minute: '2-digit' },
   weekdayInitial: { weekday: 'narrow' },
   weekday: { weekday: 'short' },
   longWeekday: { weekday: 'long' },
@@ -30,15 +31,19 @@ const getFormatters = memoizeByKey((locale: string) =>
   ),
 );
 
+// `timeStyle: 'short'` would choose the padding, but Hermes on iOS then ignores the hour cycle.
+const getTimeFormatter = memoizeByKey((locale: string) => {
+  const formatter = getFormatters(locale)('time24Hour');
+  return formatter.resolvedOptions().hour12 ? getFormatters(locale)('time12Hour') : formatter;
+});
+
 export function formatCalendarDay(day: string, style: DateStyle, locale: string): string {
   return getFormatters(locale)(style).format(Date.parse(day));
 }
 
 /** Formats the time of `date` in the device's time zone. */
 export function formatTime(date: Date, locale: string): string {
-  return getFormatters(locale)('time').format(
-    Date.UTC(1970, 0, 1, date.getHours(), date.getMinutes()),
-  );
+  return getTimeFormatter(locale).format(Date.UTC(1970, 0, 1, date.getHours(), date.getMinutes()));
 }
 
 /** Includes the year only when it is not the current one. */

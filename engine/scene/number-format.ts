@@ -1,4 +1,5 @@
 import type { Aggregation } from '@/engine/configuration';
+import { getNumberLocale } from '@/engine/number-locale';
 import { memoizeByKey } from '@/engine/table/memoize';
 import type { Column, NumberFormat } from '@/engine/table/table';
 
@@ -35,7 +36,7 @@ const getFormatters = memoizeByKey((locale: string) =>
   memoizeByKey((minDecimals: number) =>
     memoizeByKey(
       (maxDecimals: number) =>
-        new Intl.NumberFormat(locale, {
+        new Intl.NumberFormat(getNumberLocale(locale), {
           minimumFractionDigits: Math.min(minDecimals, MAX_DECIMAL_COUNT),
           maximumFractionDigits: Math.min(maxDecimals, MAX_DECIMAL_COUNT),
         }),
@@ -133,6 +134,11 @@ export function formatCompactNumber(
   const unit = COMPACT_UNITS.find(({ factor }) => magnitude >= factor);
   const scaled = magnitude / (unit?.factor ?? 1);
   const maxDecimals = scaled >= 100 ? 0 : Math.max(1, countSignificantDecimals(scaled));
+  // An amount with cents has two decimals or none: £97.50, never £97.5.
+  const hasCents = !unit && maxDecimals === 1 && format?.decimalCount === 2 && scaled % 1 !== 0;
+  if (hasCents && !format.isPercent) {
+    return formatNumber(value, format, locale);
+  }
   const digits = formatDigits(scaled, locale, 0, maxDecimals);
   return addAffixes(digits + (unit?.symbol ?? ''), value, format);
 }

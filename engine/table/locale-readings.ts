@@ -1,3 +1,4 @@
+import { getNumberLocale } from '@/engine/number-locale';
 import { memoizeByKey } from '@/engine/table/memoize';
 import type { AssumedReading } from '@/engine/table/table';
 
@@ -7,7 +8,7 @@ export type DateOrder = Extract<AssumedReading, 'dayFirst' | 'monthFirst'>;
 /** Returns both readings, the locale's own first. */
 export const getDecimalReadings = memoizeByKey(
   (locale: string): [DecimalReading, DecimalReading] => {
-    const usesComma = new Intl.NumberFormat(locale).format(1.5).includes(',');
+    const usesComma = new Intl.NumberFormat(getNumberLocale(locale)).format(1.5).includes(',');
     return usesComma ? ['decimalComma', 'decimalPoint'] : ['decimalPoint', 'decimalComma'];
   },
 );

@@ -1,5 +1,6 @@
 import type { Operator } from '@/engine/configuration';
 import { MAX_TEXT_LENGTH } from '@/engine/configuration-limits';
+import { getNumberLocale } from '@/engine/number-locale';
 import { MAX_DAY_COUNT } from '@/engine/pipeline/date-ranges';
 import { formatDay, isValidDay } from '@/engine/table/calendar-days';
 import { parseNumberText } from '@/engine/table/parse-number';
@@ -35,13 +36,14 @@ export function parseNumberInput(
   return parseNumberText(needsPercentSign ? `${text}%` : text, locale);
 }
 
-/** The inverse of `parseNumberInput`. */
+/** The inverse of `parseNumberInput`, which reads a percent sign only after the digits. */
 export function formatNumberInput(value: number, column: Column | null, locale: string): string {
-  return value.toLocaleString(locale, {
-    style: column?.numberFormat?.isPercent ? 'percent' : 'decimal',
-    useGrouping: false,
-    maximumSignificantDigits: 15,
-  });
+  const formatDigits = (number: number): string =>
+    number.toLocaleString(getNumberLocale(locale), {
+      useGrouping: false,
+      maximumSignificantDigits: 15,
+    });
+  return column?.numberFormat?.isPercent ? `${formatDigits(value * 100)}%` : formatDigits(value);
 }
 
 function parseDayInput(text: string): string | null {

@@ -1,3 +1,4 @@
+import type { LocaleSettings } from '@/locales/device-locale';
 import type { FakePlatformServices } from '@/test/fakes/platform-services';
 import type { HostCalls, HostErrorCode } from '@/widgets/ios/call-host';
 
@@ -14,10 +15,13 @@ type HostHandlers = {
   ) => Promise<{ result?: HostCalls[Name]['result']; body?: string | null } | void>;
 };
 
-function createHandlers(platform: FakePlatformServices): HostHandlers {
-  const { http, fileStorage, secureStorage, imageCache, clock, locale } = platform;
+function createHandlers(
+  platform: FakePlatformServices,
+  localeSettings: LocaleSettings,
+): HostHandlers {
+  const { http, fileStorage, secureStorage, imageCache, clock } = platform;
   return {
-    getLocale: async () => ({ result: locale }),
+    getLocaleSettings: async () => ({ result: localeSettings }),
     sleep: ({ durationMs }) => clock.sleep(durationMs),
     sendRequest: async ({ request: { method, url, headers } }, body) => {
       const options = { responseType: 'text', validateStatus: null } as const;
@@ -45,8 +49,11 @@ function createHandlers(platform: FakePlatformServices): HostHandlers {
 }
 
 /** Answers the script's host calls from `platform`, as ScriptHost.swift does on a phone. */
-export function createFakeScriptHost(platform: FakePlatformServices) {
-  const handlers = createHandlers(platform);
+export function createFakeScriptHost(
+  platform: FakePlatformServices,
+  localeSettings: LocaleSettings = { languageTag: platform.locale },
+) {
+  const handlers = createHandlers(platform, localeSettings);
   return async (callJson: string, body: string | null): Promise<HostReply> => {
     const [[name, input]] = Object.entries<never>(JSON.parse(callJson));
     try {

@@ -1,4 +1,5 @@
 import { i18n, resources } from '@/config/i18n';
+import { createDeviceLocale } from '@/locales/device-locale';
 import { DEFAULT_LANGUAGE, getFormatLocale, LANGUAGES } from '@/locales/languages';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|many|other)$/;
@@ -48,8 +49,13 @@ test('French has non-breaking spaces before double punctuation and inside guille
   expect(violations).toEqual([]);
 });
 
-test("a number in a string has the separators of the device's region", () => {
-  const t = i18n.getFixedT(getFormatLocale('es', 'en-US'), 'widget-detail');
+test("a number in a string has the device's separators", () => {
+  const deviceLocale = createDeviceLocale({
+    languageTag: 'en-GB',
+    decimalSeparator: '.',
+    digitGroupingSeparator: ',',
+  });
+  const t = i18n.getFixedT(getFormatLocale('es', deviceLocale), 'widget-detail');
 
   expect(t('rowCount', { count: 10_000 })).toBe('10,000 filas');
 });

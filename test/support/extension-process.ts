@@ -1,5 +1,6 @@
 import { createContext, runInContext } from 'node:vm';
 
+import type { LocaleSettings } from '@/locales/device-locale';
 import { writeExtensionSettings } from '@/services/storage/extension-files';
 import type { FakePlatformServices } from '@/test/fakes/platform-services';
 import { createFakeScriptHost } from '@/test/fakes/script-host';
@@ -12,8 +13,12 @@ export function shareSettings({ fileStorage, endpoints }: FakePlatformServices) 
 }
 
 /** Evaluates the bundled script in a context that has only the language's own globals. */
-export function startExtensionProcess(script: string, platform: FakePlatformServices) {
-  const handleCall = createFakeScriptHost(platform);
+export function startExtensionProcess(
+  script: string,
+  platform: FakePlatformServices,
+  localeSettings?: LocaleSettings,
+) {
+  const handleCall = createFakeScriptHost(platform, localeSettings);
   const hostCalls: unknown[] = [];
   const pinrowHost: HostFunction = async (callJson, body, callback) => {
     hostCalls.push(JSON.parse(callJson));

@@ -1,4 +1,5 @@
 import type { Size } from '@/engine/scene/scene';
+import type { LocaleSettings } from '@/locales/device-locale';
 
 export interface HostRequest {
   readonly method: string;
@@ -11,7 +12,7 @@ type NoInput = Record<string, never>;
 
 /** What Swift does for the script. `HostCall` in ScriptHost.swift mirrors the inputs. */
 export interface HostCalls {
-  getLocale: { input: NoInput; result: string };
+  getLocaleSettings: { input: NoInput; result: LocaleSettings };
   sleep: { input: { durationMs: number }; result: null };
   sendRequest: {
     input: { request: HostRequest };

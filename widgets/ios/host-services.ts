@@ -1,3 +1,4 @@
+import { createDeviceLocale } from '@/locales/device-locale';
 import { createWidgetServices } from '@/services/create-widget-services';
 import { readExtensionSettings } from '@/services/storage/extension-files';
 import type {
@@ -51,7 +52,7 @@ export async function loadExtensionServices(): Promise<ExtensionServices> {
     throw new Error('The extension has no settings, because the app has not run yet');
   }
   const { endpoints, fontScale } = settings;
-  const { result: locale } = await callHost('getLocale', {});
+  const { result: localeSettings } = await callHost('getLocaleSettings', {});
   const platform = {
     http: hostHttpClient,
     endpoints,
@@ -59,7 +60,7 @@ export async function loadExtensionServices(): Promise<ExtensionServices> {
     fileStorage,
     imageCache,
     clock,
-    locale,
+    locale: createDeviceLocale(localeSettings),
     pageByteCount: EXTENSION_LIMITS.pageByteCount,
   };
   return { ...createWidgetServices(platform), fontScale };

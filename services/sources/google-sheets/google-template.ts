@@ -1,5 +1,6 @@
 import { hashText } from '@/engine/table/hash-text';
 import type { TemplateColumn, TemplateTable } from '@/engine/templates/template-table';
+import { removeExtensions } from '@/locales/device-locale';
 import type {
   CellData,
   CellFormat,
@@ -116,7 +117,7 @@ async function createSpreadsheet(
     });
   }
 
-  const locale = platform.locale.replace(/-/g, '_');
+  const locale = removeExtensions(platform.locale).replace(/-/g, '_');
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const { spreadsheetId } = await sendRequest({ locale, timeZone }).catch((error: unknown) => {
     // Sheets publishes no list of the locales and time zones that it supports.

@@ -74,3 +74,11 @@ test.each([
     formatTotal(value, column, { function: name, dateBucket: null, invertSign: false }, 'en-GB'),
   ).toBe(expected);
 });
+
+test.each([
+  [97.5, '97,50 €'],
+  [30, '30 €'],
+  [197.5, '198 €'],
+])('formats the amount %d compactly with two decimals or none', (value, expected) => {
+  expect(formatCompactNumber(value, GERMAN_FORMAT, 'de-DE')).toBe(expected);
+});

@@ -51,6 +51,7 @@ test.each([
 test.each([
   ['en-US', 7125],
   ['de-DE', 7.125],
+  ['fr-US-x-en-US', 7125],
 ])('reads the ambiguous 7,125 in %s as %d', (locale, expected) => {
   expect(parseNumberText('7,125', locale)).toBe(expected);
 });

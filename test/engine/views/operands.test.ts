@@ -14,6 +14,7 @@ test.each([
   ['1.050,5', 'gt', NUMBER, 'de-DE', '1050.5'],
   ['1,050', 'gt', NUMBER, 'en-GB', '1050'],
   ['1,050', 'gt', NUMBER, 'de-DE', '1.05'],
+  ['1,050', 'gt', NUMBER, 'fr-US-x-en-US', '1050'],
   ['0', 'lt', NUMBER, 'en-GB', '0'],
   ['n/a', 'eq', NUMBER, 'en-GB', 'n/a'],
   ['50', 'gt', PERCENT, 'en-GB', '0.5'],
@@ -42,6 +43,8 @@ test.each([
   ['7.125', 'de-DE', NUMBER],
   ['-1234.5', 'fr-FR', NUMBER],
   ['0.125', 'fr-FR', PERCENT],
+  ['7.125', 'fr-US-x-en-US', NUMBER],
+  ['0.07', 'en-TR-x-tr-TR', PERCENT],
 ])('reads %s back unchanged after formatting it for %s', (value, locale, column) => {
   const text = formatOperand(value, 'gt', column, locale);
 

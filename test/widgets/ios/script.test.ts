@@ -222,3 +222,15 @@ test('reports an error to Swift before the app has run', async () => {
 
   await expect(extension.callScript('listChoices')).rejects.toThrow('the app has not run yet');
 });
+
+test("shows the time in the device's hour cycle", async () => {
+  const { services, widget } = await createWidgetFixture();
+  await shareSettings(services);
+  const localeSettings = { languageTag: 'en-GB', uses24hourClock: false };
+  const extension = startExtensionProcess(script, services, localeSettings);
+
+  const request = { widget, size: WIDGET_SIZES.medium, allowsRefresh: false };
+  const { entries } = await extension.callScript<SceneTimeline>('loadTimeline', request);
+
+  expect(entries[0].light.accessibilitySummary).toMatch(/Updated \d+:\d\d\s[ap]m/);
+});

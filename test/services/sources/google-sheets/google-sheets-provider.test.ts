@@ -71,6 +71,16 @@ test('treats the output of an array formula as computed', () => {
   expect(cell?.isFormula).toBe(true);
 });
 
+test("creates a template in the phone's locale without its extensions", async () => {
+  const { platform } = await openSheet('gsheets', []);
+  const source = createGoogleSheetsProvider({ ...platform, locale: 'en-GB-u-hc-h12-x-en-GB' });
+  const sendRequest = jest.spyOn(platform.http, 'request');
+
+  await source.createTemplateTable(createTemplateRequest('toDoList'));
+
+  expect(JSON.stringify(sendRequest.mock.calls)).toContain('"locale":"en_GB"');
+});
+
 test("creates a template when Sheets does not support the phone's locale", async () => {
   const { platform } = await openSheet('gsheets', []);
   const source = createGoogleSheetsProvider({ ...platform, locale: 'zh-Hans-DE' });
