@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { FONT_NAMES } from '@/constants/fonts';
 import { formatPath } from '@/engine/scene/paths';
-import type { Frame, PathNode, SceneNode, TapTargetNode } from '@/engine/scene/scene';
+import type { Frame, GradientNode, PathNode, SceneNode, TapTargetNode } from '@/engine/scene/scene';
 
 interface FrameStyle {
   readonly position: 'absolute';
@@ -42,6 +42,25 @@ function PathView({ node }: { readonly node: PathNode }): ReactElement {
   );
 }
 
+function GradientView({ node }: { readonly node: GradientNode }): ReactElement {
+  const { frame, color, opacity, stops } = node;
+  const gradientId = useId();
+  return (
+    <View style={{ ...getFrameStyle(frame), opacity }}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            {stops.map((stop, index) => (
+              <Stop key={index} offset={stop.offset} stopColor={color} stopOpacity={stop.opacity} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width={frame.width} height={frame.height} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
 export function SceneNodeView({ node }: SceneNodeViewProps): ReactElement {
   const frameStyle = getFrameStyle(node.frame);
   switch (node.type) {
@@ -56,6 +75,8 @@ export function SceneNodeView({ node }: SceneNodeViewProps): ReactElement {
           }}
         />
       );
+    case 'gradient':
+      return <GradientView node={node} />;
     case 'text':
       return (
         <Text

@@ -9,9 +9,8 @@ import {
 } from '@/engine/layouts/layout';
 import type { PipelineResult } from '@/engine/pipeline/pipeline-result';
 import { getChromeTheme } from '@/engine/scene/chrome';
-import { isTall, splitBottom, splitTop, sumNumbers } from '@/engine/scene/frames';
-import type { Frame, LocalImage, SceneNode } from '@/engine/scene/scene';
-import { drawScrim } from '@/engine/scene/shapes';
+import { isTall, splitBottom, sumNumbers } from '@/engine/scene/frames';
+import type { Frame, GradientNode, LocalImage, SceneNode } from '@/engine/scene/scene';
 import {
   drawTextStack,
   getCaptionStyle,
@@ -25,10 +24,7 @@ const TALL_TITLE_SCALE = 1.6;
 const TITLE_GAP = 3;
 const MAX_PLACEHOLDER_TITLE_SHARE = 0.5;
 
-// A scene has no gradients, so each fade is a stack of faint rectangles of growing height.
-const FADE_STEP_COUNT = 28;
-/** Every step covers the text, where together they reach the opacity that the theme assumes. */
-const FADE_STEP_OPACITY = 1 - (1 - SCRIM_OPACITY) ** (1 / FADE_STEP_COUNT);
+const FADE_STOP_COUNT = 9;
 const MAX_FADE_LENGTH = 110;
 const MAX_FADE_SHARE = 0.45;
 
@@ -41,11 +37,30 @@ export function findPhoto(
   return column && result.rows.length > 0 ? findImage(images, getCurrentRow(result), column) : null;
 }
 
-/** Steps lie closest together in the middle of the fade, so that neither end shows an edge. */
-function getFadeOffset(stepIndex: number, widgetHeight: number): number {
-  const length = Math.min(widgetHeight * MAX_FADE_SHARE, MAX_FADE_LENGTH);
-  const progress = (stepIndex + 0.5) / FADE_STEP_COUNT;
-  return (length * Math.acos(1 - 2 * progress)) / Math.PI;
+/** Draws a scrim over `solidHeight` at one edge of `frame`, which then fades out along a cosine. */
+function drawFade(
+  theme: Theme,
+  frame: Frame,
+  edge: 'top' | 'bottom',
+  solidHeight: number,
+): GradientNode {
+  const fadeLength = Math.min(frame.height * MAX_FADE_SHARE, MAX_FADE_LENGTH);
+  const stops = Array.from({ length: FADE_STOP_COUNT }, (_, index) => {
+    const progress = index / (FADE_STOP_COUNT - 1);
+    const edgeOffset = Math.min((solidHeight + progress * fadeLength) / frame.height, 1);
+    return {
+      offset: edge === 'top' ? edgeOffset : 1 - edgeOffset,
+      opacity: (1 + Math.cos(progress * Math.PI)) / 2,
+    };
+  });
+  return {
+    type: 'gradient',
+    frame,
+    color: theme.colors.background,
+    opacity: SCRIM_OPACITY,
+    tintedOpacity: 0,
+    stops: edge === 'top' ? stops : stops.reverse(),
+  };
 }
 
 function getTextFrames(nodes: readonly SceneNode[]): Frame[] {
@@ -59,17 +74,12 @@ export function drawPhotoBackdrop(
   frame: Frame,
   { topNodes, bottomNodes }: Record<'topNodes' | 'bottomNodes', readonly SceneNode[]>,
 ): SceneNode[] {
-  const drawFade = (split: typeof splitTop, height: number): SceneNode[] =>
-    Array.from({ length: FADE_STEP_COUNT }, (_, index) => {
-      const [stepFrame] = split(frame, height + getFadeOffset(index, frame.height));
-      return drawScrim(stepFrame, theme.colors.background, FADE_STEP_OPACITY);
-    }).filter((step) => step.frame.height > 0);
   const topHeight = Math.max(0, ...getTextFrames(topNodes).map(({ y, height }) => y + height));
   const bottomHeight = Math.max(0, ...getTextFrames(bottomNodes).map(({ y }) => frame.height - y));
   return [
     { type: 'image', frame, image: photo, cornerRadius: 0 },
-    ...(topNodes.length > 0 ? drawFade(splitTop, topHeight) : []),
-    ...drawFade(splitBottom, bottomHeight),
+    ...(topNodes.length > 0 ? [drawFade(theme, frame, 'top', topHeight)] : []),
+    drawFade(theme, frame, 'bottom', bottomHeight),
   ];
 }
 

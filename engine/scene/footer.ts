@@ -172,7 +172,10 @@ export function drawFooter(
   const notes = getFooterNotes(context, status);
   const textWidth = lineFrame.width - iconWidth;
   const { updatedText, note } = fitStatusTexts(updatedTexts, notes, textWidth, style);
-  const [noteFrame, updatedFrame] = splitRight(lineFrame, measureText(note, style));
+  // The texts share the spare width, in case the platform draws one wider than its estimate.
+  const noteWidth = measureText(note, style);
+  const spareWidth = Math.max(0, textWidth - measureText(updatedText, style) - noteWidth);
+  const [noteFrame, updatedFrame] = splitRight(lineFrame, noteWidth + spareWidth / 2);
   const [refreshFrame] = splitLeft(updatedFrame, iconWidth + measureText(updatedTexts[0], style));
 
   return [

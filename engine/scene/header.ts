@@ -89,16 +89,29 @@ function fitTabWidths(context: HeaderContext, width: number): number[] {
   return widths;
 }
 
-/** A tab too narrow for an ellipsis shows the first letters of `name` instead. */
-function drawTabLabel(theme: Theme, name: string, frame: Frame, style: TextStyle): SceneNode[] {
+/** Drops a first word that another view's name also starts with, as in "View 2" and "View 3". */
+function getDistinctName({ views }: Widget, view: View): string {
+  const [firstWord, ...otherWords] = view.name.trim().split(/\s+/);
+  const isShared = views.some((other) => other !== view && other.name.startsWith(`${firstWord} `));
+  return isShared && otherWords.length > 0 ? otherWords.join(' ') : view.name.trim();
+}
+
+/** A tab too narrow for an ellipsis shows the first letters of its name instead. */
+function drawTabLabel(
+  { theme, widget }: HeaderContext,
+  view: View,
+  frame: Frame,
+  style: TextStyle,
+): SceneNode[] {
   const maxWidth = frame.width - 2 * MIN_LABEL_INSET_EMS * theme.fontSize;
-  if (measureText(name, style) <= maxWidth) {
-    return drawText(name, frame, style);
+  if (measureText(view.name, style) <= maxWidth) {
+    return drawText(view.name, frame, style);
   }
+  const name = getDistinctName(widget, view);
   if (frame.width >= MIN_TRUNCATED_TAB_WIDTH_EMS * theme.fontSize) {
     return drawText(name, insetFrame(frame, MIN_TAB_PADDING_EMS * theme.fontSize, 0), style);
   }
-  const letters = Array.from(name.trim());
+  const letters = Array.from(name);
   const abbreviation = letters.slice(0, ABBREVIATION_LENGTH).join('');
   const label = measureText(abbreviation, style) <= maxWidth ? abbreviation : letters[0];
   return drawText(label ?? '', frame, style);
@@ -117,7 +130,7 @@ function drawTabs(context: HeaderContext, frame: Frame, align: Theme['align']): 
     const tapFrame = { ...tabFrame, y: 0, height: frame.y + frame.height + HEADER_GAP };
     return [
       ...(isActive ? [drawAccentFill(theme, tabFrame)] : []),
-      ...drawTabLabel(theme, view.name, tabFrame, isActive ? activeStyle : style),
+      ...drawTabLabel(context, view, tabFrame, isActive ? activeStyle : style),
       createTapTarget(tapFrame, { type: 'selectView', viewId: view.id }, view.name),
     ];
   });

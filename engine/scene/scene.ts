@@ -61,6 +61,20 @@ export interface RectNode extends PaintedNode {
   readonly cornerRadius: number;
 }
 
+export interface GradientStop {
+  /** From 0 at the frame's top to 1 at its bottom. */
+  readonly offset: number;
+  /** Multiplies the node's opacity. */
+  readonly opacity: number;
+}
+
+/** A rectangle whose opacity varies from top to bottom. */
+export interface GradientNode extends PaintedNode {
+  readonly type: 'gradient';
+  /** In ascending order of offset. The first and the last extend to the frame's edges. */
+  readonly stops: readonly GradientStop[];
+}
+
 /** The frame is `lineCount` × `lineHeight` high. The platform truncates the text inside it. */
 export interface TextNode extends PaintedNode {
   readonly type: 'text';
@@ -98,7 +112,7 @@ export interface TapTargetNode {
   readonly accessibilityLabel: string;
 }
 
-export type SceneNode = RectNode | TextNode | PathNode | ImageNode | TapTargetNode;
+export type SceneNode = RectNode | GradientNode | TextNode | PathNode | ImageNode | TapTargetNode;
 
 /** Everything that a renderer needs to draw a widget. It is plain JSON. */
 export interface Scene {

@@ -28,6 +28,9 @@ export const SURFACE_OPACITY = 0.07;
 /** The background colour covers a background image at this opacity. */
 export const SCRIM_OPACITY = 0.58;
 
+/** Black and white text tie at 4.58. Above that, the backdrop has the same tone as its scrim. */
+const MIN_SCRIM_CONTRAST = 4.6;
+const SCRIM_BLEND_STEP = 0.2;
 /** WCAG's level for large text. At 4.5 over a white image, every rule's colour would be white. */
 const MIN_IMAGE_RULE_CONTRAST = 3;
 const COMPACT_FONT_SCALE = 0.88;
@@ -66,12 +69,27 @@ export function createTheme(style: Style, environment: SceneEnvironment): Theme 
   return assembleTheme(style, environment, colors, isSameTone ? surface : colors.background);
 }
 
+/**
+ * Darkens a dark `color`, or lightens a light one, until text can be read over any image under it.
+ * `backdrop` is the least favourable colour that results.
+ */
+function resolveScrim(color: string): { background: string; backdrop: string } {
+  const [textColor, limitColor] = isDarkColor(color) ? [WHITE, BLACK] : [BLACK, WHITE];
+  // An image in the text's own colour leaves the least contrast.
+  const getBackdrop = (scrim: string): string => blendColors(scrim, textColor, SCRIM_OPACITY);
+  let background = color;
+  while (getContrast(textColor, getBackdrop(background)) < MIN_SCRIM_CONTRAST) {
+    background = blendColors(limitColor, background, SCRIM_BLEND_STEP);
+  }
+  return { background, backdrop: getBackdrop(background) };
+}
+
 /** Creates a theme whose text is readable over any image under a scrim of its background colour. */
 export function createImageTheme(style: Style, environment: SceneEnvironment): Theme {
   const hasDarkText = style.fontColor !== null && isDarkColor(style.fontColor);
-  const background = style.bgColor ?? (hasDarkText ? WHITE : BLACK);
-  const { text } = resolveColors({ ...style, bgColor: background }, environment.colorScheme);
-  const backdrop = blendColors(background, isDarkColor(background) ? WHITE : BLACK, SCRIM_OPACITY);
+  const bgColor = style.bgColor ?? (hasDarkText ? WHITE : BLACK);
+  const { text } = resolveColors({ ...style, bgColor }, environment.colorScheme);
+  const { background, backdrop } = resolveScrim(bgColor);
   const colors = {
     background,
     text: ensureContrast(text, backdrop),

@@ -8,7 +8,16 @@ import {
 import { runPipeline } from '@/engine/pipeline/run-pipeline';
 import { buildScene } from '@/engine/scene/build-scene';
 import { blendColors, getContrast, WHITE } from '@/engine/scene/colors';
-import { type Scene, type SceneNode, type TextNode, WIDGET_SIZES } from '@/engine/scene/scene';
+import { EPSILON } from '@/engine/scene/frames';
+import {
+  type Frame,
+  type GradientNode,
+  type RectNode,
+  type Scene,
+  type SceneNode,
+  type TextNode,
+  WIDGET_SIZES,
+} from '@/engine/scene/scene';
 import type { SceneEnvironment, SceneInput } from '@/engine/scene/scene-input';
 import { INITIAL_WIDGET_STATE, type WidgetState } from '@/engine/scene/widget-state';
 import type { Table } from '@/engine/table/table';
@@ -113,11 +122,24 @@ export function findAction(scene: Scene, accessibilityLabel: string) {
     ?.action;
 }
 
-/** Returns the contrast of a text over a white image, under the rectangles that span its height. */
-export function getContrastOverWhite(scene: Scene, { frame, color, opacity }: TextNode): number {
-  const backdrop = getNodes(scene, 'rect')
-    .filter((rect) => rect.frame.width === scene.size.width)
-    .filter(({ frame: { y, height } }) => y <= frame.y && y + height >= frame.y + frame.height)
-    .reduce((lowerColor, rect) => blendColors(rect.color, lowerColor, rect.opacity), WHITE);
+function isScrimBehind({ size }: Scene, node: RectNode | GradientNode, { y, height }: Frame) {
+  if (node.type === 'rect') {
+    const { frame } = node;
+    return frame.width === size.width && frame.y <= y && frame.y + frame.height >= y + height;
+  }
+  const solidEdge = node.stops.find(({ opacity }) => opacity === 1)!.offset * size.height;
+  const isSolidAtTop = node.stops[0].opacity === 1;
+  return isSolidAtTop ? y + height <= solidEdge + EPSILON : y >= solidEdge - EPSILON;
+}
+
+/** Returns the contrast of a text over an image of one colour, under the scrims that span its height. */
+export function getContrastOverImage(
+  scene: Scene,
+  { frame, color, opacity }: TextNode,
+  imageColor = WHITE,
+): number {
+  const backdrop = [...getNodes(scene, 'rect'), ...getNodes(scene, 'gradient')]
+    .filter((node) => isScrimBehind(scene, node, frame))
+    .reduce((lowerColor, node) => blendColors(node.color, lowerColor, node.opacity), imageColor);
   return getContrast(blendColors(color, backdrop, opacity), backdrop);
 }

@@ -24,6 +24,7 @@ import {
   WIDGET_CORNER_RADIUS,
   type WidgetAction,
 } from '@/engine/scene/scene';
+import { formatGradientSvg } from '@/widgets/android/gradient-svg';
 import { formatPathSvg } from '@/widgets/android/path-svg';
 
 const RIPPLE_CORNER_RADIUS = 10;
@@ -99,6 +100,8 @@ function NodeWidget({ node }: { readonly node: SceneNode }): ReactElement {
           }}
         />
       );
+    case 'gradient':
+      return <SvgWidget svg={formatGradientSvg(node)} style={frameStyle} />;
     case 'text':
       return <TextNodeWidget node={node} />;
     case 'path':

@@ -2,7 +2,7 @@ import { WIDGET_SIZES } from '@/engine/scene/scene';
 import {
   createScene,
   findAction,
-  getContrastOverWhite,
+  getContrastOverImage,
   getNodes,
   getTextNode,
   getTexts,
@@ -44,7 +44,7 @@ test.each(Object.entries(WIDGET_SIZES))(
   (_, size) => {
     const scene = createScene({ ...OPTIONS, size });
 
-    const contrasts = getNodes(scene, 'text').map((node) => getContrastOverWhite(scene, node));
+    const contrasts = getNodes(scene, 'text').map((node) => getContrastOverImage(scene, node));
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   },
 );
@@ -52,5 +52,5 @@ test.each(Object.entries(WIDGET_SIZES))(
 test('an inactive tab is readable over a white photo', () => {
   const scene = createScene({ ...OPTIONS, viewNames: ['Photos', 'List'] });
 
-  expect(getContrastOverWhite(scene, getTextNode(scene, 'List'))).toBeGreaterThanOrEqual(4.5);
+  expect(getContrastOverImage(scene, getTextNode(scene, 'List'))).toBeGreaterThanOrEqual(4.5);
 });

@@ -1,11 +1,13 @@
-import { getContrast } from '@/engine/scene/colors';
+import { BLACK, COLOR_PRESETS, getContrast, WHITE } from '@/engine/scene/colors';
 import { buildMessageScene } from '@/engine/scene/message-scene';
 import { WIDGET_SIZES } from '@/engine/scene/scene';
+import { measureText } from '@/engine/scene/text-metrics';
 import { createFilter, createFormat } from '@/test/factories/configuration';
 import {
+  createNames,
   createScene,
   findAction,
-  getContrastOverWhite,
+  getContrastOverImage,
   getNodes,
   getTextNode,
   getTexts,
@@ -75,6 +77,12 @@ describe('header', () => {
     expect(getTexts(scene).slice(1, 4)).toEqual(['Due today', 'Ove', 'Kit']);
   });
 
+  test('abbreviates names with the same first word to the part that differs', () => {
+    const scene = createScene({ viewNames: createNames('View', 6), size: WIDGET_SIZES.small });
+
+    expect(getTexts(scene).slice(1, 7)).toEqual(['View 1', '2', '3', '4', '5', '6']);
+  });
+
   test("makes the active tab's fill translucent in tinted mode", () => {
     const [tabFill] = getNodes(createScene({ viewNames: ['Today', 'Week'] }), 'rect');
 
@@ -83,6 +91,12 @@ describe('header', () => {
 });
 
 describe('footer', () => {
+  test('gives its note more than the estimated width', () => {
+    const note = getTextNode(createScene({ cells: { Task: createNames('Task', 10) } }), '+7 more');
+
+    expect(note.frame.width).toBeGreaterThan(measureText(note.text, note) + note.fontSize);
+  });
+
   test('refreshes on a tap', () => {
     expect(findAction(createScene(), 'Refresh')).toEqual({ type: 'refresh' });
   });
@@ -165,6 +179,19 @@ describe('background image', () => {
     expect(scene.nodes[0]).toMatchObject({ type: 'rect', color, frame: scene.size });
   });
 
+  test.each([
+    ...Object.values(COLOR_PRESETS).map(({ background }) => background),
+    '#808080',
+    '#E02020',
+  ])('keeps text readable over white and black with bgColor %s', (bgColor) => {
+    const scene = createScene({ style: { bgImageUri: IMAGE_URL, bgColor } });
+
+    const contrasts = [WHITE, BLACK].map((imageColor) =>
+      getContrastOverImage(scene, getTextNode(scene, 'Mop'), imageColor),
+    );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  });
+
   test("keeps a rule's colour distinct from the other text", () => {
     const scene = createScene({
       cells: { Task: ['Mop', 'Dust'] },
@@ -183,7 +210,7 @@ describe('background image', () => {
       rules: { formats: [createFormat('Task', 'eq', 'Mop', '#C2342A')] },
     });
 
-    expect(getContrastOverWhite(scene, getTextNode(scene, 'Mop'))).toBeGreaterThanOrEqual(3);
+    expect(getContrastOverImage(scene, getTextNode(scene, 'Mop'))).toBeGreaterThanOrEqual(3);
   });
 
   test('leaves the plain background until it is downloaded', () => {

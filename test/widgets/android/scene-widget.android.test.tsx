@@ -79,3 +79,16 @@ test('draws a path over its background colour', async () => {
   expect(pixels.subarray(0, 4).toString('hex')).toBe('09728fff');
   expect(pixels.subarray(-4).toString('hex')).toBe('ffffffff');
 });
+
+test("interpolates a gradient's opacity from top to bottom", async () => {
+  const stops = [
+    { offset: 0, opacity: 0 },
+    { offset: 1, opacity: 1 },
+  ];
+
+  const props = await drawNode({ ...PAINT, type: 'gradient', opacity: 0.5, stops });
+
+  const { pixels, width } = new Resvg(String(props?.svgString)).render();
+  const opacities = [0, 20, 39].map((rowIndex) => pixels[rowIndex * width * 4 + 3] / 255);
+  expect(opacities).toEqual([0, 0.25, 0.5].map((opacity) => expect.closeTo(opacity, 1)));
+});
