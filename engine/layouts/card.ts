@@ -149,7 +149,8 @@ function drawLabelledValue(
   const valueHeight = measureCellHeight(cell, valueStyle, maxValueSize);
 
   // Every cell reserves the same height, which keeps neighbouring labels on one line.
-  const maxScale = theme.lineLimit > 1 ? 2 * TEXT_SCALE : FIGURE_SCALE;
+  const canWrap = theme.lineLimit > 1 && !context.result.totals;
+  const maxScale = canWrap ? 2 * TEXT_SCALE : FIGURE_SCALE;
   const usualHeight =
     getLineHeight(theme) * maxScale * getGrowth(frame.height, BASE_CELL_SIZE.height);
   const reservedHeight = isTile ? frame.height : labelHeight + Math.max(usualHeight, valueHeight);

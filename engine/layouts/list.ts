@@ -74,13 +74,31 @@ function readRowCells(context: LayoutContext, row: FormattedRow): RowCells {
   };
 }
 
-/** Decides once for all rows, so that a narrow list does not mix two row shapes. */
-function hasRoomForValues(context: LayoutContext): boolean {
+/** Reads the most rows that the frame could hold. */
+function readVisibleRows(context: LayoutContext): RowCells[] {
   const { theme, frame, result } = context;
   const maxRowCount = Math.ceil(frame.height / (MIN_ROW_HEIGHT_EMS * theme.fontSize));
+  return result.rows.slice(0, maxRowCount).map((row) => readRowCells(context, row));
+}
+
+/** Centred or right-aligned titles line up only when every row's value takes the same width. */
+function getMinValueWidth(context: LayoutContext): number {
+  const { theme } = context;
+  if (theme.align === 'left') {
+    return 0;
+  }
+  const style = getSecondaryStyle(theme);
+  return Math.max(
+    0,
+    ...readVisibleRows(context).map(({ value }) => measureCellWidth(value, style)),
+  );
+}
+
+/** Decides once for all rows, so that a narrow list does not mix two row shapes. */
+function hasRoomForValues(context: LayoutContext): boolean {
+  const { theme, frame } = context;
   const minTitleWidth = MIN_TITLE_WIDTH_EMS * theme.fontSize;
-  return result.rows.slice(0, maxRowCount).every((row) => {
-    const cells = readRowCells(context, row);
+  return readVisibleRows(context).every((cells) => {
     const { width } = splitLeadingFrames(context, cells, frame).contentFrame;
     const titleWidth = Math.min(measureCellWidth(cells.title, getBodyStyle(theme)), minTitleWidth);
     const valueWidth = measureCellWidth(cells.value, getSecondaryStyle(theme));
@@ -93,7 +111,7 @@ function createRowLine(
   context: LayoutContext,
   row: FormattedRow,
   cells: RowCells,
-  maxHeight: number,
+  { maxHeight, minValueWidth }: Record<'maxHeight' | 'minValueWidth', number>,
 ): Line {
   const { theme, size } = context;
   const { fontSize } = theme;
@@ -105,7 +123,7 @@ function createRowLine(
   };
 
   const contentWidth = splitLeadingFrames(context, cells, context.frame).contentFrame.width;
-  const naturalValueWidth = measureCellWidth(cells.value, secondaryStyle);
+  const naturalValueWidth = Math.max(measureCellWidth(cells.value, secondaryStyle), minValueWidth);
   const valueGap = naturalValueWidth > 0 ? COLUMN_GAP_EMS * fontSize : 0;
   const widthBesideTitle = contentWidth - valueGap - measureCellWidth(cells.title, titleStyle);
   const maxValueWidth = Math.max(contentWidth * MAX_VALUE_SHARE, widthBesideTitle);
@@ -122,7 +140,9 @@ function createRowLine(
 
   const draw = (frame: Frame): SceneNode[] => {
     const { checkboxFrame, imageFrame, contentFrame } = splitLeadingFrames(context, cells, frame);
-    const [valueFrame, textFrame] = splitRight(contentFrame, valueWidth, valueGap);
+    // The value takes half of the gap, in case the platform draws it wider than its estimate.
+    const halfGap = valueGap / 2;
+    const [valueFrame, textFrame] = splitRight(contentFrame, valueWidth + halfGap, halfGap);
     const [titleFrame, subtitleFrame] = stackRows(textFrame, [titleHeight, subtitleHeight]);
     return [
       ...drawCell(context, cells.checkbox, checkboxFrame, { ...titleStyle, align: 'left' }).map(
@@ -152,12 +172,16 @@ export function drawList(baseContext: LayoutContext): LayoutOutput {
     scale: isWide(baseContext.size) ? 1 : NARROW_FONT_SCALE,
   });
   const isValueInline = hasRoomForValues(context);
+  const minValueWidth = isValueInline ? getMinValueWidth(context) : 0;
 
   return drawSections(context, {
     createLine: (rows, index, maxHeight) => {
       const cells = readRowCells(context, rows[index]);
       const stackedCells = { ...cells, subtitle: cells.value ?? cells.subtitle, value: null };
-      return createRowLine(context, rows[index], isValueInline ? cells : stackedCells, maxHeight);
+      return createRowLine(context, rows[index], isValueInline ? cells : stackedCells, {
+        maxHeight,
+        minValueWidth,
+      });
     },
     gap: 0,
     maxStretch: MAX_STRETCH_EMS * context.theme.fontSize,

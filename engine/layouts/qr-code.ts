@@ -45,7 +45,7 @@ const TITLE_GAP_SHARE = 0.025;
 /** A lower frame gives all its height to the code. */
 const MIN_TITLED_HEIGHT = 84;
 
-/** The widget extension has no `TextEncoder`, which `qrcode` would use for a string. */
+/** The widget extension has no `TextEncoder.encode`, which `qrcode` would use for a string. */
 function encodeUtf8(text: string): Uint8Array {
   const units = encodeURIComponent(text).match(/%..|./g) ?? [];
   return Uint8Array.from(units, (unit) =>

@@ -6,6 +6,8 @@ type Font = Pick<TextNode, 'fontFamily' | 'fontWeight' | 'fontSize'>;
 
 /** Platforms round glyph positions differently, and an underestimate would truncate the text. */
 const SAFETY_FACTOR = 1.02;
+/** Every glyph of a monospaced font rounds the same way, so the errors add up. */
+const MONOSPACE_SAFETY_FACTOR = 1.04;
 const SAFETY_MARGIN_EMS = 0.1;
 const MEDIUM_WEIGHT_FACTOR = 1.02;
 
@@ -42,9 +44,8 @@ function getRangeWidth(code: number): number {
 
 /** Estimates the width that `text` needs on one line. It is proportional to the font size. */
 export function measureText(text: string, font: Font): number {
-  return text === ''
-    ? 0
-    : measureAdvance(text, font) * SAFETY_FACTOR + SAFETY_MARGIN_EMS * font.fontSize;
+  const factor = font.fontFamily === 'jetBrainsMono' ? MONOSPACE_SAFETY_FACTOR : SAFETY_FACTOR;
+  return text === '' ? 0 : measureAdvance(text, font) * factor + SAFETY_MARGIN_EMS * font.fontSize;
 }
 
 export function measureWidestText(texts: readonly string[], font: Font): number {

@@ -1,3 +1,4 @@
+import { WIDGET_SIZES } from '@/engine/scene/scene';
 import { createFormat } from '@/test/factories/configuration';
 import {
   createNames,
@@ -80,4 +81,13 @@ test('counts a row that two totals skip once', () => {
   });
 
   expect(getTexts(scene)).toContain('1 not counted');
+});
+
+test('a total reserves no second line on a small widget', () => {
+  const getLabelFrame = (lineLimit: number) => {
+    const options = { cells: { Gain: [5] }, size: WIDGET_SIZES.small, style: { lineLimit } };
+    return getTextNode(createScene({ ...TOTAL_OPTIONS, ...options }), 'TOTAL GAIN').frame;
+  };
+
+  expect(getLabelFrame(2)).toEqual(getLabelFrame(1));
 });

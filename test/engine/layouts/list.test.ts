@@ -70,3 +70,27 @@ test.each([
 
   expect(findAction(scene, label)).toMatchObject({ type: 'toggleCell', slot: 'checkbox' });
 });
+
+test.each(['center', 'right'] as const)(
+  'lines up %s-aligned titles beside unequal values',
+  (align) => {
+    const scene = createScene({
+      cells: { Task: ['Mop', 'Tile'], Cost: ['€5', '€1,249.50'] },
+      slots: { title: 'Task', value: 'Cost' },
+      style: { align },
+    });
+
+    expect(getTextNode(scene, 'Mop').frame.width).toBe(getTextNode(scene, 'Tile').frame.width);
+  },
+);
+
+test('a monospaced value fits when each glyph is rounded up to a whole point', () => {
+  const scene = createScene({
+    cells: { Task: ['Tile'], Cost: ['$1,249.50'] },
+    slots: { title: 'Task', value: 'Cost' },
+    style: { fontFamily: 'jetBrainsMono' },
+  });
+
+  const { text, fontSize, frame } = getTextNode(scene, '$1,249.50');
+  expect(frame.width).toBeGreaterThan(text.length * Math.ceil(0.6 * fontSize));
+});
