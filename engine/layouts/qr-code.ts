@@ -45,17 +45,9 @@ const TITLE_GAP_SHARE = 0.025;
 /** A lower frame gives all its height to the code. */
 const MIN_TITLED_HEIGHT = 84;
 
-/** The widget extension has no `TextEncoder.encode`, which `qrcode` would use for a string. */
-function encodeUtf8(text: string): Uint8Array {
-  const units = encodeURIComponent(text).match(/%..|./g) ?? [];
-  return Uint8Array.from(units, (unit) =>
-    unit.length > 1 ? parseInt(unit.slice(1), 16) : unit.charCodeAt(0),
-  );
-}
-
 /** Returns null when `value` has no code that is readable at `side` points. */
 function createMatrix(value: string, side: number): BitMatrix | null {
-  const data = encodeUtf8(value);
+  const data = new TextEncoder().encode(value);
   if (data.length > MAX_BYTE_COUNT) {
     return null;
   }

@@ -1,8 +1,12 @@
-/**
- * The part of `TextEncoder` that the engine uses. JavaScriptCore has none. It lacks `encode`, so the
- * extension cannot call fflate's `strToU8`, which uses that method when the global exists.
- */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Stands for `TextEncoder`, which JavaScriptCore lacks. */
 export class Utf8Encoder {
+  encode(text: string): Uint8Array {
+    const bytes = new Uint8Array(MAX_BYTES_PER_CODE_UNIT * text.length);
+    return bytes.slice(0, this.encodeInto(text, bytes).written);
+  }
+
   /** `destination` must have room for all of `text`. */
   encodeInto(text: string, destination: Uint8Array): TextEncoderEncodeIntoResult {
     // Each character of the result is one UTF-8 byte.
