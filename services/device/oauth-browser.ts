@@ -7,6 +7,7 @@ import type { OAuthBrowser } from '@/services/sources/oauth/connect-source';
 export const oauthBrowser: OAuthBrowser = {
   // Crypto.getRandomBytes can fall back to Math.random in development; getRandomValues cannot.
   getRandomBytes: (byteCount) => Crypto.getRandomValues(new Uint8Array(byteCount)),
+  createUuid: () => Crypto.randomUUID(),
   computeSha256: (text) =>
     Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text, {
       encoding: Crypto.CryptoEncoding.BASE64,

@@ -12,6 +12,7 @@ const RANDOM_BYTE_COUNT = 32;
 /** The native parts of a sign-in. */
 export interface OAuthBrowser {
   getRandomBytes(byteCount: number): Uint8Array;
+  createUuid(): string;
   /** Resolves to the SHA-256 digest of `text`, in base64. */
   computeSha256(text: string): Promise<string>;
   /** Resolves to the URL that the browser returned with, or to null when the user closed it. */
@@ -75,7 +76,7 @@ async function runAuthorization(
     return exchange;
   }
   const { tokens, accountLabel } = exchange;
-  const id = createRandomString(browser);
+  const id = browser.createUuid();
   await writeConnection(platform, { ...tokens, id, provider, accountLabel, isExpired: false });
   return { status: 'connected', accountLabel };
 }

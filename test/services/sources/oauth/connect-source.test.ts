@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { PROVIDERS } from '@/constants/providers';
 import { readConnection } from '@/services/sources/connections';
@@ -20,6 +20,7 @@ async function getRedirectUrl(url: string, options?: RequestInit) {
 function createBrowser(form: Record<string, string> = {}): OAuthBrowser {
   return {
     getRandomBytes: randomBytes,
+    createUuid: randomUUID,
     computeSha256: async (text) => createHash('sha256').update(text).digest('base64'),
     openAuthSession: async (url) => {
       const body = new URLSearchParams({ email: 'sam@example.com', decision: 'allow', ...form });
@@ -74,6 +75,15 @@ describe.each(PROVIDERS)('%s', (provider) => {
 
     expect(await readConnection(platform, provider)).toBeNull();
   });
+});
+
+test("a connection's id is a UUID", async () => {
+  const platform = getServer().createPlatform();
+
+  await connectSource(platform, 'gsheets', createBrowser());
+
+  const connection = await readConnection(platform, 'gsheets');
+  expect(connection?.id).toMatch(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 });
 
 test('stores nothing when the user declines a scope', async () => {
