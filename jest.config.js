@@ -26,6 +26,9 @@ function createNativeProject(platform, otherPlatform) {
 module.exports = {
   // A test that first loads a screen also waits for Babel to transform it.
   testTimeout: 60_000,
+  // Screen tests grow a worker to gigabytes. Freeing that takes longer than the 500 ms that Jest
+  // gives a worker to exit, which it reports as a leak.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedOptions,
