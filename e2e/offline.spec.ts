@@ -118,3 +118,13 @@ test('a 403 says that the save is not allowed and discards it', async ({
   await expect(page.getByRole('alert').filter({ hasText: 'Not allowed' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Flat' })).toBeVisible();
 });
+
+test('offline detection sends no reachability request', async ({ device: { page } }) => {
+  const methods: string[] = [];
+  page.on('request', (request) => methods.push(request.method()));
+
+  await page.goto('/projects');
+  await page.getByText('No projects yet').waitFor();
+
+  expect(methods).not.toContain('HEAD');
+});

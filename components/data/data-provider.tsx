@@ -15,6 +15,9 @@ import { API_KEY, DEVICE_KEY } from '@/hooks/query-keys';
 import { ServicesContext } from '@/hooks/use-services';
 import type { AppServices } from '@/services/app-services';
 
+// The app reads only `isConnected`. By default, NetInfo also polls a Google URL on iOS.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 const PERSIST_OPTIONS: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'api-cache' }),
   buster: '1',
