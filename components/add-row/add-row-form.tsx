@@ -16,6 +16,7 @@ import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { SourceErrorNotice } from '@/components/widget-detail/source-error-notice';
 import type { Project } from '@/engine/configuration';
 import { createNewCells, isBlankNewRow, listNewRowFields } from '@/engine/rows/new-row';
+import { isRatingColumn } from '@/engine/rows/rating-columns';
 import { getLocalDay } from '@/engine/table/calendar-days';
 import type { Table } from '@/engine/table/table';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -39,7 +40,12 @@ export function AddRowForm({ project, table }: AddRowFormProps): ReactElement {
   const isOnline = useIsOnline();
   const { submitRow, isPending, error, clearError, arrivalStatus, checkArrival } =
     useRowSubmission(project);
-  const [fields] = useState(() => listNewRowFields(table, getLocalDay(clock.getNow())));
+  const [fields] = useState(() =>
+    listNewRowFields(table, getLocalDay(clock.getNow())).map((field) => ({
+      ...field,
+      isRating: field.kind === 'number' && isRatingColumn(field.column, project.widgets),
+    })),
+  );
   const { control, formState, getValues, handleSubmit, setError, setFocus } =
     useForm<RowFormValues>({
       mode: 'onTouched',

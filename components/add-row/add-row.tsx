@@ -2,18 +2,28 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddRowForm } from '@/components/add-row/add-row-form';
+import { SourceErrorState } from '@/components/new-project/source-error-state';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { RowsSkeleton } from '@/components/widget-detail/empty-rows';
-import { SourceErrorNotice } from '@/components/widget-detail/source-error-notice';
 import type { Project } from '@/engine/configuration';
 import type { Table } from '@/engine/table/table';
 import { useCompleteSnapshot } from '@/hooks/use-complete-snapshot';
+import { useRefreshStatus } from '@/hooks/use-refresh';
+import { createFailureError } from '@/services/sync/refresh-status';
 
 /** Shows the form once every column of the source is known. */
 export function AddRow({ project }: { readonly project: Project }): ReactElement {
-  const { t } = useTranslation(['widget-detail', 'editor']);
-  const { snapshot, error, refresh, isRefreshing } = useCompleteSnapshot(project, 'full');
+  const { t } = useTranslation('widget-detail', { keyPrefix: 'addRow.noColumns' });
+  const {
+    snapshot,
+    error: refreshError,
+    refresh,
+    isRefreshing,
+  } = useCompleteSnapshot(project, 'full');
+  // A refresh that another screen had already started reports its failure only as `cause`.
+  const cause = useRefreshStatus(project.id).data?.cause;
+  const error = refreshError ?? (cause && !isRefreshing ? createFailureError(cause) : null);
   // The form keeps its first table, so that no refresh can move or drop typed text.
   const [table, setTable] = useState<Table | null>(null);
   if (table === null && snapshot !== null) {
@@ -26,11 +36,7 @@ export function AddRow({ project }: { readonly project: Project }): ReactElement
   if (table !== null) {
     return (
       <ScreenScrollView>
-        <EmptyState
-          icon="edit-off"
-          title={t('addRow.noColumns.title')}
-          message={t('addRow.noColumns.message')}
-        />
+        <EmptyState icon="edit-off" title={t('title')} message={t('message')} />
       </ScreenScrollView>
     );
   }
@@ -38,14 +44,8 @@ export function AddRow({ project }: { readonly project: Project }): ReactElement
     return <RowsSkeleton />;
   }
   return (
-    <ScreenScrollView contentContainerClassName="pt-4">
-      <SourceErrorNotice
-        provider={project.provider}
-        title={t('editor:source.failedTitle')}
-        error={error}
-        onRetry={refresh}
-        isRetrying={isRefreshing}
-      />
+    <ScreenScrollView>
+      <SourceErrorState provider={project.provider} error={error} onRetry={refresh} />
     </ScreenScrollView>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckboxField, DateField, SelectField } from '@/components/add-row/choice-fields';
 import type { FieldProps } from '@/components/add-row/field-props';
 import { NumberField, SuggestingField } from '@/components/add-row/keyboard-fields';
+import { RatingField } from '@/components/add-row/rating-field';
 import type { TextFieldProps } from '@/components/ui/text-field';
 import {
   type FieldKind,
@@ -29,14 +30,18 @@ export interface RowFormValues {
   readonly texts: string[];
 }
 
-export function usesKeyboard({ kind }: NewRowField): boolean {
-  return CHOICE_FIELDS[kind] === undefined;
+export interface RowFormField extends NewRowField {
+  readonly isRating: boolean;
+}
+
+export function usesKeyboard({ kind, isRating }: RowFormField): boolean {
+  return !isRating && CHOICE_FIELDS[kind] === undefined;
 }
 
 interface FormFieldProps extends Omit<TextFieldProps, 'label'> {
   readonly control: Control<RowFormValues>;
   readonly index: number;
-  readonly field: NewRowField;
+  readonly field: RowFormField;
   readonly table: Table;
 }
 
@@ -69,6 +74,9 @@ export function FormField({
     },
   });
   const fieldProps = { field, value, onChangeText: onChange };
+  if (field.isRating) {
+    return <RatingField {...fieldProps} />;
+  }
   const ChoiceField = CHOICE_FIELDS[field.kind];
   if (ChoiceField) {
     return <ChoiceField {...fieldProps} />;

@@ -1,11 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { View } from '@/engine/configuration';
 import type { Table } from '@/engine/table/table';
 import { SourceError } from '@/services/sources/source-error';
+import { refreshProject } from '@/services/sync/refresh-project';
+import { createMapping } from '@/test/factories/configuration';
+import { createTable } from '@/test/factories/table';
 import { fillFields, pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/render-app';
-import { arrangeProject } from '@/test/support/render-editor';
+import { arrangeProject, pressControl } from '@/test/support/render-editor';
 
 const TABLE: Table = {
   columns: [
@@ -25,8 +29,8 @@ const TAGGED_TABLE: Table = {
 };
 const UNCONFIRMED_ERROR = new SourceError('unconfirmed', 'The append request timed out');
 
-async function openForm(table = TABLE) {
-  const { services, project } = await arrangeProject({ table });
+async function openForm(table = TABLE, view?: Partial<View>) {
+  const { services, project } = await arrangeProject({ table, view });
   await renderApp(services, { name: 'AddRow', params: { projectId: project.id } });
   await screen.findByLabelText('Task');
   return { source: services.source, appendRow: jest.spyOn(services.source, 'appendRow') };
@@ -77,6 +81,18 @@ test("a multi-select column's sheet stays open for a second option", async () =>
   fireEvent.press(screen.getByRole('checkbox', { name: 'Urgent' }));
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
+
+test('takes stars for a column that a view shows as a rating', async () => {
+  const { source } = await openForm(createTable({ Task: ['Mop', 'Dust'], Effort: [3, 1] }), {
+    mappings: [createMapping('title', 'Task'), createMapping('value', 'Effort', 'rating')],
+  });
+  await pressControl('radio', '4 out of 5 stars');
+
+  await pressButton('Add row');
+
+  await screen.findByText('Row added');
+  expect(source.getTable().rows.at(-1)?.cells.Effort).toBe(4);
 });
 
 test('takes a date from the calendar', async () => {
@@ -145,6 +161,23 @@ test('repeats an unconfirmed append only after a check and a confirmation', asyn
 
   await screen.findByText('Row added');
   expect(appendRow).toHaveBeenCalledTimes(2);
+});
+
+test('reports the failure of a refresh that Widget Detail had started', async () => {
+  const { services, project } = await arrangeProject();
+  await refreshProject(services, project.id, { mode: 'background' });
+  let rejectFetch: (error: Error) => void;
+  const fetchRows = jest
+    .spyOn(services.source, 'fetchRows')
+    .mockReturnValue(new Promise((_resolve, reject) => (rejectFetch = reject)));
+  const params = { projectId: project.id, widgetId: project.widgets[0].id };
+  await renderApp(services, { name: 'WidgetDetail', params });
+  await waitFor(() => expect(fetchRows).toHaveBeenCalled());
+  await pressButton('Add a row');
+
+  await act(async () => rejectFetch(new SourceError('unavailable', 'The request timed out')));
+
+  expect(await screen.findByText("Can't reach Google Sheets")).toBeOnTheScreen();
 });
 
 test('cannot submit while offline', async () => {
