@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { PreviewBackdrop } from '@/components/ui/preview-backdrop';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { SceneView } from '@/components/widget/scene-view';
 import type { Size } from '@/engine/scene/scene';
@@ -21,10 +22,16 @@ const PREVIEW_PADDING = 16;
 interface WidgetChoiceCardProps {
   readonly choice: WidgetChoice;
   readonly size: Size;
+  readonly isPlacing: boolean;
   readonly onPress: () => void;
 }
 
-export function WidgetChoiceCard({ choice, size, onPress }: WidgetChoiceCardProps): ReactElement {
+export function WidgetChoiceCard({
+  choice,
+  size,
+  isPlacing,
+  onPress,
+}: WidgetChoiceCardProps): ReactElement {
   const { t } = useTranslation('home-screen');
   const services = useServices();
   const { colorScheme } = useTheme();
@@ -40,7 +47,7 @@ export function WidgetChoiceCard({ choice, size, onPress }: WidgetChoiceCardProp
   const label = t('choice', { widget: choice.widgetName, project: choice.projectName });
 
   return (
-    <Card aria-label={label} onPress={onPress}>
+    <Card aria-label={label} aria-busy={isPlacing} onPress={onPress}>
       <PreviewBackdrop
         aria-hidden
         className="items-center justify-center"
@@ -57,7 +64,7 @@ export function WidgetChoiceCard({ choice, size, onPress }: WidgetChoiceCardProp
             {choice.projectName}
           </Text>
         </View>
-        <Icon name="add-circle" size={28} color="primary" />
+        {isPlacing ? <Spinner /> : <Icon name="add-circle" size={28} color="primary" />}
       </View>
     </Card>
   );

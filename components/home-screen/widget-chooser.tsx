@@ -35,6 +35,12 @@ export function WidgetChooser({ size, onChoose, onCancel }: WidgetChooserProps):
   });
   const selection = useMutation({ mutationFn: onChoose });
 
+  function chooseWidget(widget: WidgetReference): void {
+    if (!selection.isPending) {
+      selection.mutate(widget);
+    }
+  }
+
   async function openApp(): Promise<void> {
     await Linking.openURL(LINK_PREFIX);
     onCancel();
@@ -65,7 +71,12 @@ export function WidgetChooser({ size, onChoose, onCancel }: WidgetChooserProps):
         data={choices.data}
         keyExtractor={(choice) => choice.widgetId}
         renderItem={({ item }) => (
-          <WidgetChoiceCard choice={item} size={size} onPress={() => selection.mutate(item)} />
+          <WidgetChoiceCard
+            choice={item}
+            size={size}
+            isPlacing={selection.isPending && selection.variables.widgetId === item.widgetId}
+            onPress={() => chooseWidget(item)}
+          />
         )}
         ListEmptyComponent={renderWithoutChoices()}
         initialNumToRender={4}

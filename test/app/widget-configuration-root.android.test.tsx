@@ -39,6 +39,17 @@ test('draws the chosen widget and finishes', async () => {
   expect(getDrawnText(placement)).toContain('Buy milk');
 });
 
+test('shows the chosen widget as busy while it is placed', async () => {
+  const { services } = await createWidgetFixture();
+  renderConfiguration(services);
+  await findPreviewText();
+  jest.spyOn(services.fileStorage, 'writeFile').mockReturnValue(new Promise(() => undefined));
+
+  fireEvent.press(screen.getByRole('button', { name: CHOICE_LABEL }));
+
+  expect(await screen.findByRole('button', { name: CHOICE_LABEL, busy: true })).toBeOnTheScreen();
+});
+
 test('stays open with a message when the choice cannot be stored', async () => {
   const { services } = await createWidgetFixture();
   const { setResult } = renderConfiguration(services);
