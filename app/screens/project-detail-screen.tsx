@@ -24,7 +24,7 @@ export function ProjectDetailScreen({
         trailing={
           project && (
             <>
-              <ShareButton project={project} />
+              <ShareButton project={project} isCompact={!isLargeTitleVisible} />
               <ProjectMenu project={project} />
             </>
           )

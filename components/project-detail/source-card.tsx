@@ -37,7 +37,9 @@ export function SourceCard({ project, refresh, isRefreshing }: SourceCardProps):
 
   return (
     <Card className="flex-row items-center py-3 pl-3.5 pr-1">
-      <ProviderIcon provider={project.provider} />
+      <View className="w-10 items-center">
+        {isRefreshing ? <Spinner /> : <ProviderIcon provider={project.provider} />}
+      </View>
       <View className="flex-1 pl-2.5">
         <Text variant="headline" numberOfLines={2}>
           {formatSourcePath(project) || t('untitled')}
@@ -52,14 +54,14 @@ export function SourceCard({ project, refresh, isRefreshing }: SourceCardProps):
           </Text>
         </View>
       </View>
-      {isRefreshing ? (
-        <View className="w-11 items-center">
-          <Spinner />
-        </View>
-      ) : (
-        <IconButton icon="refresh" label={t('refresh')} onPress={refresh.refresh} />
-      )}
-      {canCancel && <IconButton icon="close" label={t('cancel')} onPress={refresh.cancel} />}
+      <View className="w-11">
+        {!isRefreshing && (
+          <IconButton icon="refresh" label={t('refresh')} onPress={refresh.refresh} />
+        )}
+        {isRefreshing && canCancel && (
+          <IconButton icon="close" label={t('cancel')} onPress={refresh.cancel} />
+        )}
+      </View>
     </Card>
   );
 }

@@ -70,19 +70,21 @@ export function InvitePanel({ project, onRevoked, onUpgrade }: InvitePanelProps)
       ) : (
         <ErrorNotice error={error} onRetry={retryInvite} />
       )}
-      <View className="gap-2">
-        <SegmentedControl
-          label={t('share.role')}
-          options={INVITE_ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
-          value={role}
-          onChange={selectRole}
-        />
-        <Text aria-live="polite" variant="caption" color="textMuted" className="px-2 text-center">
-          {roleDescriptions[role]}
-        </Text>
-      </View>
+      {!needsPremium && (
+        <View className="gap-2">
+          <SegmentedControl
+            label={t('share.role')}
+            options={INVITE_ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
+            value={role}
+            onChange={selectRole}
+          />
+          <Text aria-live="polite" variant="caption" color="textMuted" className="px-2 text-center">
+            {roleDescriptions[role]}
+          </Text>
+        </View>
+      )}
       <View className="gap-1">
-        <InviteLinkButtons invite={invite} projectName={project.name} />
+        {!needsPremium && <InviteLinkButtons invite={invite} projectName={project.name} />}
         <Button
           label={t('share.revoke')}
           variant="dangerText"

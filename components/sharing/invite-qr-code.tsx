@@ -15,6 +15,7 @@ const MAX_TILE_SIZE = 236;
 const MAX_WINDOW_HEIGHT_RATIO = 0.3;
 /** The standard's margin of 4 modules, for the 29 modules of an invite link. */
 const QUIET_ZONE_RATIO = 4 / 29;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface InviteQrCodeProps {
   readonly invite: Invite | null;
@@ -54,7 +55,7 @@ export function InviteQrCode({ invite, isLoading }: InviteQrCodeProps): ReactEle
       </View>
       <Text variant="caption" color="textMuted" className="min-h-[18px] text-center">
         {isLoading && t('preparing')}
-        {expiryDate !== null && t('expiry', { date: expiryDate })}
+        {expiryDate !== null && t('expiry', { date: expiryDate.replaceAll(' ', NO_BREAK_SPACE) })}
       </Text>
     </View>
   );

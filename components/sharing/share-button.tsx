@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InvitePanel, type InvitePanelProps } from '@/components/sharing/invite-panel';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { Project } from '@/engine/configuration';
@@ -10,8 +11,14 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { usePullProject } from '@/hooks/use-projects';
 
+interface ShareButtonProps {
+  readonly project: Project;
+  /** Shows only the icon, which leaves the header's width to its title. */
+  readonly isCompact?: boolean;
+}
+
 /** Renders nothing for a collaborator, because only the owner invites. */
-export function ShareButton({ project }: { readonly project: Project }): ReactElement | null {
+export function ShareButton({ project, isCompact = false }: ShareButtonProps): ReactElement | null {
   const { t } = useTranslation('sharing', { keyPrefix: 'share' });
   const [isOpen, setIsOpen] = useState(false);
   const runGatedAction = usePremiumGate();
@@ -32,16 +39,19 @@ export function ShareButton({ project }: { readonly project: Project }): ReactEl
   if (project.role !== 'owner') {
     return null;
   }
+  const buttonProps = {
+    label: t('action'),
+    icon: 'qr-code',
+    // After premium ends, the owner must still be able to revoke an open invite.
+    onPress: () => openSheet({ isAllowed: project.limits.canShare || project.isShared }),
+  } as const;
   return (
     <>
-      <Button
-        label={t('action')}
-        icon="qr-code"
-        variant="tonal"
-        size="pill"
-        // After premium ends, the owner must still be able to revoke an open invite.
-        onPress={() => openSheet({ isAllowed: project.limits.canShare || project.isShared })}
-      />
+      {isCompact ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} variant="tonal" size="pill" />
+      )}
       <Sheet isOpen={isOpen} onClose={closeSheet} title={t('title', { name: project.name })}>
         <ShareSheetContent
           project={project}

@@ -125,6 +125,16 @@ test('an owner whose premium has ended can turn off an open invite', async () =>
   expect(await fetchInvites(owner)).toEqual([]);
 });
 
+test('an owner whose premium has ended is offered no link', async () => {
+  const owner = await createPremiumOwner();
+  refuseRoute(owner, /^POST .*invites/, 402, 'premium_required');
+
+  await pressShare(owner);
+
+  await screen.findByText('Inviting more people needs Premium.');
+  expect(screen.queryByRole('button', { name: 'Send a link' })).toBeNull();
+});
+
 test('requests the invite again after a failure', async () => {
   const owner = await createPremiumOwner();
   dropRoute(owner, /invites/);
