@@ -125,6 +125,21 @@ test("a new widget on a 3,000-row expense log opens as this month's doughnut", a
   await expect(getPreview(page)).toContainText(/2,490.*Food.*1,000.*Rent.*900.*Travel.*590/);
 });
 
+test('the five render types keep their whole labels on a narrow phone', async ({
+  device,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const view = createView({ layout: 'table', mappings: [createMapping('column1', 'Task')] });
+  const project = await device.createProject({ widgets: [createWidget({ views: [view] })] });
+  await openEditor(page, project, 'Data');
+
+  await page.getByRole('button', { name: 'Column 1' }).click();
+
+  const label = page.getByRole('radiogroup', { name: 'Show as' }).getByText('Checkbox');
+  expect(await label.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
 test('a change of sheet keeps the mappings whose columns the new sheet has', async ({
   device,
   page,

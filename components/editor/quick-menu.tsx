@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FloatingButton } from '@/components/ui/floating-button';
 import { playSelectionHaptic } from '@/components/ui/haptics';
@@ -9,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SHADOWS } from '@/constants/theme';
 
 /** Separates the menu from the cards of a similar colour behind it. */
-const SCRIM_STYLE = { backgroundColor: 'rgba(0, 0, 0, 0.25)' };
+const SCRIM_COLOR = 'rgba(0, 0, 0, 0.25)';
 
 interface QuickMenuProps<Value> {
   readonly items: readonly { value: Value; label: string; icon: IconName }[];
@@ -22,6 +23,7 @@ export function QuickMenu<Value extends string>({
   onSelect,
 }: QuickMenuProps<Value>): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
+  const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
@@ -52,8 +54,9 @@ export function QuickMenu<Value extends string>({
             role="button"
             aria-label={t('common:dismiss')}
             onPress={() => setIsOpen(false)}
-            className="absolute inset-0"
-            style={SCRIM_STYLE}
+            className="absolute inset-x-0"
+            // The negative offsets extend it through the screen's safe-area padding.
+            style={{ backgroundColor: SCRIM_COLOR, top: -insets.top, bottom: -insets.bottom }}
           />
           <View
             role="menu"

@@ -97,8 +97,12 @@ export function BarPlot(props: AxisPlotProps): ReactElement {
   const visibleWidth = width - Y_LABEL_WIDTH;
   const fittingStep = visibleWidth / points.length;
   const minStep = hasLongLabels ? MIN_LONG_LABEL_BAR_STEP : MIN_BAR_STEP;
-  const barStep = clampNumber(fittingStep, minStep, MAX_BAR_STEP);
-  const isScrollable = barStep > fittingStep;
+  const isScrollable = fittingStep < minStep;
+  // Half a bar at the edge shows that the plot scrolls.
+  const visibleBarCount = Math.round(visibleWidth / minStep) - 0.5;
+  const barStep = isScrollable
+    ? visibleWidth / visibleBarCount
+    : Math.min(fittingStep, MAX_BAR_STEP);
   const bars = points.map(({ label, day, value, textColor }, index) => {
     const color = ensureContrast(textColor ?? colors.primary, colors.surface, MIN_BAR_CONTRAST);
     return {
