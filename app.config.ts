@@ -18,6 +18,8 @@ if (Boolean(androidFirebaseFile) !== Boolean(iosFirebaseFile)) {
 
 const buildSettings: BuildSettings = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  termsOfUseUrl: process.env.EXPO_PUBLIC_TERMS_OF_USE_URL,
   googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
   googleAndroidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
   microsoftClientId: process.env.EXPO_PUBLIC_MICROSOFT_CLIENT_ID,

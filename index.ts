@@ -2,5 +2,8 @@ import { createDeviceServices } from '@/app/create-device-services';
 import { registerApp } from '@/app/register-app';
 import { getBuildSettings } from '@/config/build-settings';
 import { createEndpoints } from '@/config/endpoints';
+import { getLegalUrls } from '@/config/legal-urls';
 
-registerApp(createDeviceServices(createEndpoints(getBuildSettings())));
+const settings = getBuildSettings();
+
+registerApp(createDeviceServices(createEndpoints(settings), getLegalUrls(settings)));

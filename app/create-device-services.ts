@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { cameraQrScanner } from '@/components/camera/camera-qr-scanner';
 import { getBuildSettings } from '@/config/build-settings';
 import { createDeviceLocale } from '@/locales/device-locale';
-import type { AppServices } from '@/services/app-services';
+import type { AppServices, LegalUrls } from '@/services/app-services';
 import { createWidgetServices } from '@/services/create-widget-services';
 import { billingWithoutStore } from '@/services/device/billing';
 import { createCrashlyticsReporter, disabledCrashReporter } from '@/services/device/crash-reporter';
@@ -17,7 +17,7 @@ import { systemClock } from '@/services/device/system-clock';
 import type { Endpoints } from '@/services/widget-services';
 import { createAndroidHomeScreen } from '@/widgets/android/home-screen';
 
-export function createDeviceServices(endpoints: Endpoints): AppServices {
+export function createDeviceServices(endpoints: Endpoints, legalUrls: LegalUrls): AppServices {
   const widgetServices = createWidgetServices({
     http: axios.create(),
     endpoints,
@@ -36,5 +36,6 @@ export function createDeviceServices(endpoints: Endpoints): AppServices {
     crashReporter: getBuildSettings().isFirebaseConfigured
       ? createCrashlyticsReporter()
       : disabledCrashReporter,
+    legalUrls,
   };
 }

@@ -19,6 +19,8 @@ void i18n.use(initReactI18next).init({
   resources,
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
+  // Otherwise every `t` call canonicalises the whole tag twice, which is a Java call on Android.
+  load: 'languageOnly',
   defaultNS: 'common',
   initAsync: false,
   showSupportNotice: false,

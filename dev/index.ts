@@ -6,6 +6,7 @@ import { API_URL, PROVIDERS_URL } from '@/dev/addresses';
 import { startBrowserPreview } from '@/dev/browser/start-browser-preview';
 import { createDevEndpoints } from '@/dev/endpoints';
 import { createFakeBilling } from '@/dev/fake-billing';
+import { EXAMPLE_LEGAL_URLS } from '@/dev/legal-urls';
 
 if (Platform.OS === 'web') {
   startBrowserPreview();
@@ -16,6 +17,7 @@ if (Platform.OS === 'web') {
       providersUrl: PROVIDERS_URL,
       returnUrl: 'pinrow://oauth',
     }),
+    EXAMPLE_LEGAL_URLS,
   );
   registerApp({ ...services, billing: createFakeBilling(services.fileStorage) });
 }

@@ -17,7 +17,7 @@ async function openSafeUrl(url: string): Promise<void> {
   await Linking.openURL(url.replace(/^\w+/, (scheme) => scheme.toLowerCase()));
 }
 
-/** Returns a function that opens a URL from a source in another app. A toast reports a failure. */
+/** Returns a function that opens a URL in another app. A toast reports a failure. */
 export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation('widget-detail');
   return (url) => void openSafeUrl(url).catch(() => showToast(t('linkFailed'), 'error'));

@@ -49,10 +49,16 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
+export interface LegalUrls {
+  readonly privacyPolicy: string;
+  readonly termsOfUse: string;
+}
+
 /** What differs between production, development and tests. Each entry point hands one in. */
 export interface AppServices extends WidgetServices {
   readonly billing: Billing;
   readonly homeScreen: HomeScreen;
   readonly qrScanner: QrScanner;
   readonly crashReporter: CrashReporter;
+  readonly legalUrls: LegalUrls;
 }

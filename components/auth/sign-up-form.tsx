@@ -8,7 +8,9 @@ import { View } from 'react-native';
 import { EmailField, NameField, NewPasswordField } from '@/components/auth/account-fields';
 import { createFieldSchemas } from '@/components/auth/field-schemas';
 import { Button } from '@/components/ui/button';
+import { LegalLinks } from '@/components/ui/legal-links';
 import { ErrorNotice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSignUp } from '@/hooks/use-session';
@@ -47,14 +49,19 @@ export function SignUpForm({ initialEmail }: { readonly initialEmail: string }):
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={signUp.error} />
-      <View className="gap-1 pt-2">
+      <View className="pt-2">
         <Button label={t('signUp.submit')} isLoading={signUp.isPending} onPress={submitForm} />
-        <Button
-          label={t('signUp.hasAccount')}
-          variant="text"
-          onPress={() => navigation.replace('SignIn', { email: getValues('email') })}
-        />
+        <Text variant="caption" color="textMuted" className="pt-3 text-center">
+          {t('signUp.consent')}
+        </Text>
+        <LegalLinks />
       </View>
+      <Button
+        label={t('signUp.hasAccount')}
+        variant="tonal"
+        onPress={() => navigation.replace('SignIn', { email: getValues('email') })}
+        className="mt-auto"
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { OfferPicker, OffersSkeleton } from '@/components/premium/offer-picker';
 import { UnlockResultNotice } from '@/components/premium/unlock-result-notice';
 import { Button } from '@/components/ui/button';
+import { LegalLinks } from '@/components/ui/legal-links';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { type UnlockMutation, type UnlockRequest, useOffers } from '@/hooks/use-billing';
@@ -58,7 +59,7 @@ export function PurchasePanel({ unlock, onUnlocked }: PurchasePanelProps): React
       )}
       <ErrorNotice error={unlock.error} />
       <OfflineNotice message={t('offline')} />
-      <View className="-mb-2">
+      <View className="-mb-3">
         {isPending && <OffersSkeleton />}
         {selectedOffer && (
           <Button
@@ -71,10 +72,12 @@ export function PurchasePanel({ unlock, onUnlocked }: PurchasePanelProps): React
         <Button
           label={t('restore')}
           variant="text"
+          size="pill"
           isLoading={pendingType === 'restore'}
           isDisabled={!isOnline || pendingType === 'purchase'}
           onPress={() => requestUnlock({ type: 'restore' })}
         />
+        <LegalLinks />
       </View>
     </View>
   );

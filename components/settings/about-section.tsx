@@ -3,9 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WidgetHelpSheet } from '@/components/settings/widget-help-sheet';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
+import { useOpenUrl } from '@/hooks/use-open-url';
+import { useServices } from '@/hooks/use-services';
+import type { LegalUrls } from '@/services/app-services';
 
 export function AboutSection(): ReactElement {
   const { t } = useTranslation('settings');
@@ -19,6 +23,8 @@ export function AboutSection(): ReactElement {
           title={t('widgetHelp.title')}
           onPress={() => setIsHelpOpen(true)}
         />
+        <LegalLinkRow icon="description" documentName="termsOfUse" />
+        <LegalLinkRow icon="privacy-tip" documentName="privacyPolicy" />
         <ListRow
           icon="info-outline"
           title={t('about.version')}
@@ -28,5 +34,26 @@ export function AboutSection(): ReactElement {
       </ListGroup>
       <WidgetHelpSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
     </>
+  );
+}
+
+interface LegalLinkRowProps {
+  readonly icon: IconName;
+  readonly documentName: keyof LegalUrls;
+}
+
+function LegalLinkRow({ icon, documentName }: LegalLinkRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { legalUrls } = useServices();
+  const openUrl = useOpenUrl();
+  return (
+    <ListRow
+      role="link"
+      icon={icon}
+      title={t(`legal.${documentName}`)}
+      trailing={<Icon name="open-in-new" size={18} />}
+      hasChevron={false}
+      onPress={() => openUrl(legalUrls[documentName])}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { createFakeBilling } from '@/dev/fake-billing';
+import { EXAMPLE_LEGAL_URLS } from '@/dev/legal-urls';
 import type { AppServices } from '@/services/app-services';
 import { createWidgetServices } from '@/services/create-widget-services';
 import { createFakePlatformServices } from '@/test/fakes/platform-services';
@@ -19,6 +20,7 @@ export function createFakeAppServices(overrides: Partial<AppServices> = {}): App
       Viewfinder: () => null,
     },
     crashReporter: { reportError: jest.fn() },
+    legalUrls: EXAMPLE_LEGAL_URLS,
     ...overrides,
   };
 }
