@@ -1,14 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BenefitList } from '@/components/premium/benefit-list';
+import { PaywallHeader } from '@/components/premium/paywall-header';
 import { PaywallIllustration } from '@/components/premium/paywall-illustration';
 import { PurchasePanel } from '@/components/premium/purchase-panel';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useUnlockPremium } from '@/hooks/use-billing';
@@ -16,12 +15,17 @@ import { useAccount } from '@/hooks/use-session';
 import { usePaywallStore } from '@/stores/paywall-store';
 import type { RootStackParamList } from '@/types/navigation';
 
+/** Below this window height, divided by the font scale, a footer would hide the benefits. */
+const MIN_HEIGHT_FOR_FOOTER = 520;
+
 export function PaywallScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactElement {
   const { t } = useTranslation(['premium', 'common']);
-  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+  const [isScrolled, setIsScrolled] = useState(false);
   const pendingAction = usePaywallStore((state) => state.pendingAction);
   const setPendingAction = usePaywallStore((state) => state.setPendingAction);
   const unlock = useUnlockPremium();
@@ -37,20 +41,20 @@ export function PaywallScreen({
     pendingAction?.();
   }
 
+  const actions = isAlreadyPremium ? (
+    <Button label={t('common:continue')} onPress={resumePendingAction} />
+  ) : (
+    <PurchasePanel unlock={unlock} onUnlocked={resumePendingAction} />
+  );
   return (
     <Screen isFullBleed>
-      <ScreenScrollView bounces={false}>
+      <PaywallHeader isOpaque={isScrolled} onClose={navigation.goBack} />
+      <ScreenScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      >
         <PaywallIllustration />
-        <View className="absolute left-3 mt-1.5" style={{ top: insets.top }}>
-          <IconButton
-            icon="close"
-            label={t('common:close')}
-            color="text"
-            size={22}
-            onPress={navigation.goBack}
-            className="bg-surface"
-          />
-        </View>
         <View className="gap-3 px-1 pt-5">
           <Text role="heading" variant="largeTitle">
             {isAlreadyPremium ? t('active.title') : t(`titles.${trigger}`)}
@@ -60,14 +64,9 @@ export function PaywallScreen({
           </Text>
           <BenefitList feature={route.params?.feature} />
         </View>
+        {!hasFooter && <View className="pt-6">{actions}</View>}
       </ScreenScrollView>
-      <ScreenFooter>
-        {isAlreadyPremium ? (
-          <Button label={t('common:continue')} onPress={resumePendingAction} />
-        ) : (
-          <PurchasePanel unlock={unlock} onUnlocked={resumePendingAction} />
-        )}
-      </ScreenFooter>
+      {hasFooter && <ScreenFooter>{actions}</ScreenFooter>}
     </Screen>
   );
 }

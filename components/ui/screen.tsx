@@ -52,7 +52,7 @@ export function ScreenFooter({ children }: { readonly children: ReactNode }): Re
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      className="max-h-[70%] shrink-0 grow-0 border-t border-border"
+      className="max-h-[60%] shrink-0 grow-0 border-t border-border"
       contentContainerClassName="gap-3 px-4 py-3"
     >
       {children}
