@@ -9,11 +9,10 @@ import { NewPasswordField } from '@/components/auth/account-fields';
 import { createFieldSchemas, RESET_CODE_LENGTH } from '@/components/auth/field-schemas';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useConfirmPasswordReset, useRequestPasswordReset } from '@/hooks/use-session';
 import { hasErrorCode } from '@/services/api/api-error';
-import { showToast } from '@/stores/toast-store';
 
 export function ResetConfirmationForm({ email }: { readonly email: string }): ReactElement {
   const { t } = useTranslation('auth');
@@ -44,7 +43,7 @@ export function ResetConfirmationForm({ email }: { readonly email: string }): Re
   function resendCode(): void {
     confirmation.reset();
     resetField('code');
-    resetRequest.mutate({ email }, { onSuccess: () => showToast(t('reset.resent'), 'success') });
+    resetRequest.mutate({ email });
   }
 
   return (
@@ -64,6 +63,9 @@ export function ResetConfirmationForm({ email }: { readonly email: string }): Re
         label={t('fields.newPassword')}
         onSubmitEditing={submitForm}
       />
+      {resetRequest.isSuccess && (
+        <Notice icon="mark-email-read" message={t('reset.resent')} shouldAnnounce />
+      )}
       <ErrorNotice error={confirmation.error ?? resetRequest.error} />
       <View className="gap-1 pt-2">
         <Button label={t('reset.submit')} isLoading={confirmation.isPending} onPress={submitForm} />

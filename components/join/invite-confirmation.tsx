@@ -63,7 +63,7 @@ export function InviteConfirmation({ code, onScanAgain }: InviteConfirmationProp
         {preview ? <InviteCard preview={preview} /> : <InviteCardSkeleton />}
       </View>
       {hasErrorCode(join.error, 'limit_exceeded') ? (
-        <Notice tone="danger" message={t('projectFull')} />
+        <Notice tone="danger" message={t('projectFull')} shouldAnnounce />
       ) : (
         <ErrorNotice error={join.error} />
       )}

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 
@@ -18,11 +17,5 @@ export function UnlockResultNotice({
   readonly status: keyof typeof TONES;
 }): ReactElement {
   const { t } = useTranslation('premium');
-  const message = t(`results.${status}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  return <Notice tone={TONES[status]} message={message} />;
+  return <Notice tone={TONES[status]} message={t(`results.${status}`)} shouldAnnounce />;
 }

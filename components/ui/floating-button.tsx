@@ -6,13 +6,13 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SHADOWS } from '@/constants/theme';
 
 const POSITION_STYLE = { position: 'absolute', bottom: 20, right: 20 } as const;
-const RAISED_OFFSET = 64;
+const RAISED_OFFSET = 80;
 
 interface FloatingButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly icon?: IconName;
-  /** Moves the button up by the height of a toast. */
+  /** Moves the button up by the height of a two-line toast. */
   readonly isRaised?: boolean;
 }
 

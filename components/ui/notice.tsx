@@ -21,6 +21,8 @@ interface NoticeProps {
   readonly icon?: IconName;
   /** The first is the main action. */
   readonly actions?: readonly Pick<ButtonProps, 'label' | 'onPress' | 'isLoading'>[];
+  /** Has screen readers read `message` when it appears, as the result of an action. */
+  readonly shouldAnnounce?: boolean;
   readonly className?: string;
 }
 
@@ -30,8 +32,15 @@ export function Notice({
   tone = 'info',
   icon = TONES[tone].icon,
   actions = [],
+  shouldAnnounce = false,
   className,
 }: NoticeProps): ReactElement {
+  useEffect(() => {
+    if (shouldAnnounce) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, shouldAnnounce]);
+
   return (
     <View className={clsx('flex-row gap-2.5 rounded-button p-3', TONES[tone].className, className)}>
       <Icon name={icon} size={20} color={TONES[tone].color} />
@@ -74,15 +83,8 @@ export function ErrorNotice({
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
-
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
   const actions = onRetry && [{ label: t('retry'), onPress: onRetry }];
   return message ? (
-    <Notice tone="danger" message={message} actions={actions} {...noticeProps} />
+    <Notice tone="danger" message={message} actions={actions} shouldAnnounce {...noticeProps} />
   ) : null;
 }

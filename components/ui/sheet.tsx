@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClearSheetBackdrop, SheetBackdrop } from '@/components/ui/sheet-backdrop';
 import { SheetLayer } from '@/components/ui/sheet-layers';
 import { Text } from '@/components/ui/text';
+import { incrementOpenSheetCount } from '@/stores/sheet-store';
 
 const TOP_MARGIN = 24;
 const BOTTOM_PADDING = 16;
@@ -55,6 +56,8 @@ function PresentedSheet({
     modalRef.current?.present();
     presentedModalRef.current = modalRef.current;
   }, []);
+
+  useEffect(() => incrementOpenSheetCount(), []);
 
   // A sheet lies above every screen, so it would cover the one that a link or a paywall opens.
   useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);

@@ -1,5 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { Notice } from '@/components/ui/notice';
 import { Slider } from '@/components/ui/slider';
 import { Spinner } from '@/components/ui/spinner';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -20,4 +22,10 @@ test('live text is a native live region', () => {
   render(<Text aria-live="polite">3 rows</Text>);
 
   expect(screen.getByText('3 rows')).toHaveProp('accessibilityLiveRegion', 'polite');
+});
+
+test('a notice with shouldAnnounce is read by screen readers', () => {
+  render(<Notice message="Code sent" shouldAnnounce />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Code sent');
 });
