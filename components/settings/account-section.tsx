@@ -33,14 +33,14 @@ function SignOutRow(): ReactElement {
   const toggleCount = usePendingWriteCount(isOpen);
   const hasUnsentChanges = saveCount + toggleCount > 0;
 
+  function openSheet(): void {
+    signOut.reset();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <ListRow
-        icon="logout"
-        title={t('action')}
-        hasChevron={false}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListRow icon="logout" title={t('action')} hasChevron={false} onPress={openSheet} />
       <ConfirmSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

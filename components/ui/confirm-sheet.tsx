@@ -45,7 +45,12 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={sheetProps.onClose} />
+        <Button
+          label={cancelLabel ?? t('cancel')}
+          variant="text"
+          isDisabled={isLoading}
+          onPress={sheetProps.onClose}
+        />
       </View>
     </Sheet>
   );

@@ -97,6 +97,19 @@ test('signs out after a confirmation', async () => {
   expect(await readAccount(services)).toBeNull();
 });
 
+test('reopens the sign-out sheet without its earlier error', async () => {
+  const services = await renderSettings(await createSignedInServices());
+  jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Keychain is locked'));
+  await pressButton('Sign out');
+  await pressSheetButton('Sign out of Pinrow?', 'Sign out');
+  await screen.findByRole('alert');
+  await pressButton('Cancel');
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+});
+
 test('warns about an unsent save before signing out', async () => {
   const services = await createSignedInServices();
   const { id: userId } = await fetchUser(services);
