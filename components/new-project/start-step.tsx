@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { StepLayout } from '@/components/new-project/step-layout';
 import { TemplatePreview } from '@/components/new-project/template-preview';
@@ -14,21 +14,26 @@ import { TEMPLATE_KEYS, type TemplateKey } from '@/engine/templates/build-templa
 import { useTemplate } from '@/hooks/use-template';
 import type { NewProjectStepProps } from '@/types/navigation';
 
-const COLUMN_COUNT = 2;
+/** Below this window width, divided by the font scale, a name in two columns breaks mid-word. */
+const MIN_WIDTH_FOR_GRID = 280;
 const CARD_GAP = 12;
 const PREVIEW_HEIGHT = 110;
 const PREVIEW_PADDING = 10;
 
 export function StartStep({ navigation }: NewProjectStepProps<'StartStep'>): ReactElement {
   const { t } = useTranslation('new-project', { keyPrefix: 'start' });
-  const cardWidth = (useContentWidth() - CARD_GAP) / COLUMN_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale >= MIN_WIDTH_FOR_GRID ? 2 : 1;
+  const cardWidth = (useContentWidth() - CARD_GAP * (columnCount - 1)) / columnCount;
   return (
     <StepLayout remainingStepCount={3}>
       <FlatList
+        // FlatList cannot change `numColumns` while it is mounted.
+        key={columnCount}
         data={TEMPLATE_KEYS}
         keyExtractor={(templateKey) => templateKey}
-        numColumns={COLUMN_COUNT}
-        columnWrapperStyle={{ gap: CARD_GAP, paddingBottom: CARD_GAP }}
+        numColumns={columnCount}
+        columnWrapperStyle={columnCount > 1 && { gap: CARD_GAP }}
         contentContainerClassName="px-4 py-3"
         ListHeaderComponent={
           <>
@@ -75,7 +80,7 @@ function TemplateCard({ templateKey, width, onPress }: TemplateCardProps): React
       aria-label={template.name}
       accessibilityHint={t(`${templateKey}.description`)}
       onPress={onPress}
-      style={{ width }}
+      style={{ width, marginBottom: CARD_GAP }}
     >
       <TemplatePreview
         template={template}

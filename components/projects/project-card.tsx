@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ProjectThumbnails } from '@/components/projects/project-thumbnails';
 import { getRemoval, RemoveProjectSheet } from '@/components/projects/remove-project-sheet';
-import { SharedBadge } from '@/components/projects/shared-badge';
 import { SwipeAction } from '@/components/projects/swipe-action';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProviderIcon } from '@/components/ui/provider-icon';
@@ -24,6 +24,9 @@ const SYNC_MARKS = {
   needsAttention: { labelKey: 'card.needsAttention', icon: 'error', color: 'danger' },
   synced: null,
 } as const;
+
+/** Below this window width, divided by the font scale, a badge would crowd the project's name. */
+const MIN_WIDTH_FOR_BADGE = 375;
 
 interface ProjectCardProps {
   readonly project: Project;
@@ -50,13 +53,16 @@ export const ProjectCard = memo(function ProjectCard({
   const syncMark = syncState === 'pending' && !isSendDelayed ? null : SYNC_MARKS[syncState];
 
   const fetchTime = useFetchTime(status?.fetchedAt ?? null, 'short');
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const sharedLabel = project.isShared && t('card.shared');
   const widgetCount = t('card.widgetCount', { count: project.widgets.length });
   const accessibilityLabel = [
     project.name,
     PROVIDER_NAMES[project.provider],
     widgetCount,
     fetchTime && t('source.updated', { time: fetchTime }),
-    project.isShared && t('card.shared'),
+    sharedLabel,
     syncMark && t(syncMark.labelKey),
   ]
     .filter(Boolean)
@@ -98,7 +104,7 @@ export const ProjectCard = memo(function ProjectCard({
                 {project.name}
               </Text>
               <Text variant="caption" color="textMuted">
-                {[widgetCount, fetchTime].filter(Boolean).join(' · ')}
+                {[widgetCount, fetchTime, !isWide && sharedLabel].filter(Boolean).join(' · ')}
               </Text>
               {syncMark && (
                 <View className="flex-row items-center gap-1 pt-0.5">
@@ -114,7 +120,7 @@ export const ProjectCard = memo(function ProjectCard({
                 </View>
               )}
             </View>
-            {project.isShared && <SharedBadge />}
+            {isWide && sharedLabel && <Badge icon="people" label={sharedLabel} />}
             <Icon name="chevron-right" />
           </View>
         </Card>

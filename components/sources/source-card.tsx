@@ -1,6 +1,7 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ConnectionLabel } from '@/components/sources/connection-label';
 import { DisconnectSheet } from '@/components/sources/disconnect-sheet';
@@ -11,6 +12,9 @@ import { PROVIDER_NAMES } from '@/constants/providers';
 import type { Provider } from '@/engine/configuration';
 import type { ConnectionSummary } from '@/hooks/use-connections';
 import { useIsOnline } from '@/hooks/use-is-online';
+
+/** Below this window width, divided by the font scale, every card has its buttons on a new line. */
+const MIN_WIDTH_FOR_INLINE_BUTTONS = 360;
 
 interface SourceCardProps {
   readonly connection: ConnectionSummary;
@@ -26,6 +30,8 @@ export function SourceCard({
 }: SourceCardProps): ReactElement {
   const { t } = useTranslation('sources');
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_INLINE_BUTTONS;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { provider, state, isConfigured } = connection;
   const isOtherProviderPending = pendingProvider !== null && pendingProvider !== provider;
@@ -35,7 +41,7 @@ export function SourceCard({
   return (
     <Card className="min-h-[78px] flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-2 p-3">
       {/* The label takes the free width of a shared line. Buttons that wrap fill their own line. */}
-      <View className="grow-[1000] basis-[170px] flex-row">
+      <View className={clsx('flex-row', isStacked ? 'w-full' : 'grow-[1000] basis-[170px]')}>
         <ConnectionLabel connection={connection} />
       </View>
       <View className="grow flex-row items-center">

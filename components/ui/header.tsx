@@ -33,7 +33,7 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   // Equal widths on both sides centre the title.
-  const sideWidthClass = trailing ? 'min-w-16' : 'min-w-8';
+  const sideWidthClass = trailing ? 'min-w-14' : 'min-w-8';
   return (
     <View className="min-h-[52px] flex-row items-center gap-2 px-4">
       <View className={sideWidthClass}>

@@ -28,6 +28,7 @@ export function SearchField({
     <View
       className={clsx(
         'flex-row items-center gap-2 rounded-button border border-border bg-surface pl-3',
+        value === '' && 'pr-3',
         className,
       )}
     >
