@@ -7,6 +7,8 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
+import { formatCalendarDay } from '@/engine/scene/date-format';
+import { getLocalDay } from '@/engine/table/calendar-days';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLocale } from '@/hooks/use-locale';
 import type { User } from '@/services/account/session';
@@ -43,11 +45,7 @@ function PremiumPlanRow({ premiumUntil }: Pick<User, 'premiumUntil'>): ReactElem
   const { locale } = useLocale();
   const date =
     premiumUntil &&
-    new Date(premiumUntil).toLocaleDateString(locale, {
-      day: 'numeric',
-      month: 'long',
-      year: 'numeric',
-    });
+    formatCalendarDay(getLocalDay(new Date(premiumUntil)), 'longDayMonthYear', locale);
   return (
     <ListRow
       variant="strong"
