@@ -17,6 +17,7 @@ const DEFAULT_MAX_DECIMAL_COUNT = 2;
 const MAX_DECIMAL_COUNT = 20;
 /** A smaller total is the floating-point error of amounts that cancel out. */
 const MIN_SIGNIFICANT_MAGNITUDE = 1e-8;
+const MIN_GROUPED_NUMBER = 1000;
 const ZERO_DIGITS = /^[0.,]+$/;
 const SEPARATORS = /(\D+)/;
 // Within these bounds, floating-point error cannot make `Math.round` differ from Intl's rounding.
@@ -82,7 +83,7 @@ export function formatNumber(
   return addAffixes(digits, value, format);
 }
 
-/** `pattern` alternates digit groups and separators, as in `['1', ',', '000', '.', '00']`. */
+/** `pattern` alternates digit groups and separators, as in `['1', ',', '000']`. */
 function fillPattern(pattern: readonly string[], digits: string): string {
   let endIndex = pattern[0].length;
   let text = digits.slice(0, endIndex);
@@ -103,22 +104,30 @@ export function createNumberFormatter(
   locale: string,
 ): (value: number) => string {
   const { prefix, suffix, decimalCount } = format;
-  const formatter = getFormatters(locale)(decimalCount)(decimalCount);
-  const hasLatinDigits = formatter.format(1).startsWith('1');
+  const oneText = formatDigits(1, locale, decimalCount, decimalCount);
+  const decimalSeparator = oneText.charAt(1);
+  const hasLatinDigits = oneText.startsWith('1');
   if (!hasLatinDigits || decimalCount > MAX_DECIMAL_COUNT) {
     return (value) => formatNumber(value, format, locale);
   }
   const getPattern = memoizeByKey((digitCount: number) =>
-    formatter.format(10 ** (digitCount - decimalCount - 1)).split(SEPARATORS),
+    formatDigits(10 ** (digitCount - 1), locale, 0, 0).split(SEPARATORS),
   );
-  const scale = getMagnitude(10 ** decimalCount, format);
+  const groupDigits = (digits: string): string => fillPattern(getPattern(digits.length), digits);
+  const unit = 10 ** decimalCount;
+  const scale = getMagnitude(unit, format);
   return (value) => {
     const scaled = Math.abs(value * scale);
     const rounded = Math.round(scaled);
     if (rounded < MAX_SCALED_MAGNITUDE && Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
-      const digits = `${rounded}`.padStart(decimalCount + 1, '0');
+      const fraction = rounded % unit;
+      const integer = (rounded - fraction) / unit;
       const sign = value < 0 && rounded > 0 ? '-' : '';
-      return sign + prefix + fillPattern(getPattern(digits.length), digits) + suffix;
+      let digits = integer < MIN_GROUPED_NUMBER ? `${integer}` : groupDigits(`${integer}`);
+      if (decimalCount > 0) {
+        digits += decimalSeparator + `${fraction}`.padStart(decimalCount, '0');
+      }
+      return sign + prefix + digits + suffix;
     }
     return formatNumber(value, format, locale);
   };

@@ -54,6 +54,7 @@ export function appendCurrencies(
   rowCurrencies: readonly string[],
 ): void {
   if (
+    rowCurrencies.length === 0 ||
     !isAmountHeader(columnName) ||
     findCurrencies(rowCurrencies).length < 2 ||
     findCurrencies(displayTexts).length > 0

@@ -108,8 +108,12 @@ function hasWiderRowsBelow(
 function isHeaderBelowTitles(sample: readonly IndexedRow[], index: number): boolean {
   const candidate = sample[index];
   const width = countFilledCells(candidate);
-  const titleWidth = Math.max(...sample.slice(0, index).map(countFilledCells));
-  if (width <= titleWidth || !hasWiderRowsBelow(sample, index, titleWidth)) {
+  const titleRows = sample.slice(0, index);
+  if (titleRows.some((row) => countFilledCells(row) >= width)) {
+    return false;
+  }
+  const titleWidth = Math.max(...titleRows.map(countFilledCells));
+  if (!hasWiderRowsBelow(sample, index, titleWidth)) {
     return false;
   }
   const followsBlankRow = candidate.rowIndex - sample[0].rowIndex > index;

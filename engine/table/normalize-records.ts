@@ -37,7 +37,7 @@ export function buildRecordTable(
   const blankCells = createBlankCells(keptColumns);
   const rows = rowIds.map((id): Row => ({ id, cells: { ...blankCells } }));
   const columns = keptColumns.map((column) =>
-    buildColumn({ ...column, rowCurrencies }, column.buffer, rows, locale),
+    buildColumn({ rowCurrencies, ...column }, column.buffer, rows, locale),
   );
   return { columns, rows };
 }

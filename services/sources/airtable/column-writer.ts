@@ -24,6 +24,8 @@ export function createColumnWriter(
   const { values, displayTexts } = buffer;
   const isPlainText = PLAIN_TEXT_TYPES.includes(schema.type);
   const isPlainNumber = PLAIN_NUMBER_TYPES.includes(schema.type);
+  const isDate = type === 'date';
+  const isCheckbox = type === 'boolean';
   const formatDisplayText = createDisplayTextFormatter(getNumberStyle(schema), locale);
   const readCell = createFieldReader(schema, locale);
 
@@ -31,13 +33,11 @@ export function createColumnWriter(
     records.forEach((record, index) => {
       const value = localFormula ? computeLocalValue(localFormula, record) : record.fields[id];
       const rowIndex = firstRowIndex + index;
-      if (typeof value === 'string' && isPlainText) {
+      if (isPlainText && typeof value === 'string') {
         bufferText(buffer, rowIndex, value);
-      } else if (typeof value === 'string' && type === 'date') {
+      } else if ((isDate && typeof value === 'string') || (isCheckbox && value === true)) {
         values[rowIndex] = value;
-      } else if (typeof value === 'boolean' && type === 'boolean') {
-        values[rowIndex] = value;
-      } else if (typeof value === 'number' && isPlainNumber) {
+      } else if (isPlainNumber && typeof value === 'number') {
         values[rowIndex] = value;
         const displayText = formatDisplayText(value);
         if (displayText !== undefined) {

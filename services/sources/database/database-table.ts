@@ -15,7 +15,7 @@ interface DatabaseRecords {
 export function createBufferedColumn<Field extends DatabaseField>(
   field: Field,
 ): Field & BufferedColumn {
-  return { ...field, isComputed: field.inputType === undefined, buffer: createColumnBuffer() };
+  return { isComputed: field.inputType === undefined, buffer: createColumnBuffer(), ...field };
 }
 
 /** An unchecked checkbox counts as empty. */
