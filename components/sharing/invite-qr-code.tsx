@@ -8,6 +8,8 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { COLORS } from '@/constants/theme';
 import { getInviteLink } from '@/engine/links';
+import { formatCalendarDay } from '@/engine/scene/date-format';
+import { getLocalDay } from '@/engine/table/calendar-days';
 import { useLocale } from '@/hooks/use-locale';
 import type { Invite } from '@/services/api/invites';
 
@@ -29,8 +31,7 @@ export function InviteQrCode({ invite, isLoading }: InviteQrCodeProps): ReactEle
   const windowHeight = useWindowDimensions().height;
   const tileSize = Math.min(MAX_TILE_SIZE, Math.round(windowHeight * MAX_WINDOW_HEIGHT_RATIO));
   const expiryDate =
-    invite &&
-    new Date(invite.expiresAt).toLocaleDateString(locale, { day: 'numeric', month: 'long' });
+    invite && formatCalendarDay(getLocalDay(new Date(invite.expiresAt)), 'longDayMonth', locale);
   const placeholder = isLoading ? <Spinner /> : <Icon name="qr-code" size={48} />;
 
   return (

@@ -11,6 +11,8 @@ const DATE_STYLES = {
   longWeekday: { weekday: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  longDayMonth: { day: 'numeric', month: 'long' },
+  longDayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'short' },
   longMonth: { month: 'long' },
   monthYear: { month: 'short', year: 'numeric' },
@@ -22,12 +24,19 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** Days up to this far from today are named relative to it. */
 const NEAR_DAY_COUNT = 6;
 
-// Constructing a formatter costs far more than building a whole scene. A formatter keeps the time
-// zone of its construction, so these work in UTC and stay right when the device's zone changes.
+const COMMON_OPTIONS: Intl.DateTimeFormatOptions = {
+  // A formatter keeps the time zone of its construction. UTC stays right when the device's changes.
+  timeZone: 'UTC',
+  // Hermes on Android resolves a tag that it has no data for, such as `fr-US`, to the device's
+  // locale with 'best fit'. With 'lookup' it resolves to `fr` and keeps the hour cycle.
+  localeMatcher: 'lookup',
+};
+
+// Constructing a formatter costs far more than building a whole scene.
 const getFormatters = memoizeByKey((locale: string) =>
   memoizeByKey(
     (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], ...COMMON_OPTIONS }),
   ),
 );
 

@@ -14,6 +14,8 @@ function createLocale(language: Language, overrides: Partial<LocaleSettings> = {
   return getFormatLocale(language, createDeviceLocale({ ...US_SETTINGS, ...overrides }));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['en', 'en-US', true, /^00:41$/],
   ['en', 'en-GB', false, /^12:41\sam$/],
@@ -61,6 +63,18 @@ test('a number keeps Latin digits on a device that uses others', () => {
 
 test("a month is named in the app's language", () => {
   expect(formatCalendarDay('2027-01-09', 'longMonth', createLocale('fr'))).toBe('janvier');
+});
+
+test("a date uses the lookup matcher, which keeps the app's language in Hermes on Android", () => {
+  const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+  const locale = createLocale('it', { languageTag: 'ja-JP' });
+
+  formatCalendarDay('2027-01-09', 'longMonth', locale);
+
+  expect(constructorSpy).toHaveBeenCalledWith(
+    locale,
+    expect.objectContaining({ localeMatcher: 'lookup' }),
+  );
 });
 
 test.each([
