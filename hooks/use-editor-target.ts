@@ -1,16 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Widget } from '@/engine/configuration';
 import type { EditorTarget } from '@/hooks/use-editor-draft';
 import { useMe } from '@/hooks/use-me';
-import { useProject, useProjectsPull } from '@/hooks/use-projects';
+import { useProject } from '@/hooks/use-projects';
 import type { RootStackParamList } from '@/types/navigation';
 
-export type UnavailableReason = 'projectRemoved' | 'widgetRemoved' | 'readOnly';
+export type UnavailableReason = 'widgetRemoved' | 'readOnly';
 
 type TargetResult =
   | { readonly status: 'pending' }
-  | { readonly status: 'error'; readonly error: Error; readonly retry: () => void }
+  | { readonly status: 'missingProject'; readonly projectQuery: UseQueryResult }
   | { readonly status: 'unavailable'; readonly reason: UnavailableReason }
   | { readonly status: 'ready'; readonly target: EditorTarget };
 
@@ -22,8 +23,8 @@ export function useEditorTarget({
   newProject,
 }: RootStackParamList['WidgetEditor']): TargetResult {
   const limits = useMe().data?.limits;
-  const { data: project, error, refetch } = useProject(projectId);
-  const isFirstPullRunning = useProjectsPull().isLoading;
+  const projectQuery = useProject(projectId);
+  const project = projectQuery.data;
   // Once found, the widget is kept, so that a deletion on another device does not drop the draft.
   const [foundWidget, setFoundWidget] = useState<Widget | null>(null);
   const widget = project?.widgets.find(({ id }) => id === widgetId) ?? foundWidget;
@@ -44,14 +45,11 @@ export function useEditorTarget({
       target: { project: unsavedProject, widget: newProject.widgets.at(0) ?? null },
     };
   }
-  if (project === undefined && error) {
-    return { status: 'error', error, retry: () => void refetch() };
-  }
-  if (project === undefined || (project === null && isFirstPullRunning)) {
+  if (projectQuery.isPending) {
     return { status: 'pending' };
   }
-  if (project === null) {
-    return { status: 'unavailable', reason: 'projectRemoved' };
+  if (!project) {
+    return { status: 'missingProject', projectQuery };
   }
   if (project.role === 'viewer') {
     return { status: 'unavailable', reason: 'readOnly' };

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { PreviewSkeleton } from '@/components/editor/source-states';
 import { UnavailableState } from '@/components/editor/unavailable-state';
 import { WidgetEditor } from '@/components/editor/widget-editor';
-import { ErrorState } from '@/components/ui/error-state';
+import { MissingProjectState } from '@/components/project-detail/missing-project-state';
 import { Header } from '@/components/ui/header';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { useEditorTarget } from '@/hooks/use-editor-target';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -31,11 +31,7 @@ function ScreenBody(params: RootStackParamList['WidgetEditor']): ReactElement {
     <>
       <Header title={t('title')} leading="close" />
       {result.status === 'pending' && <PreviewSkeleton />}
-      {result.status === 'error' && (
-        <ScreenScrollView>
-          <ErrorState error={result.error} onRetry={result.retry} />
-        </ScreenScrollView>
-      )}
+      {result.status === 'missingProject' && <MissingProjectState query={result.projectQuery} />}
       {result.status === 'unavailable' && <UnavailableState reason={result.reason} />}
     </>
   );

@@ -268,6 +268,15 @@ describe('loading', () => {
 
     expect(await screen.findByText('Project removed')).toBeOnTheScreen();
   });
+
+  test('asks for a connection when an offline device lacks the project', async () => {
+    const services = await createSignedInServices();
+    onlineManager.setOnline(false);
+
+    await renderEditor({ services, project: createProject() });
+
+    expect(await screen.findByText(/This project isn't on this phone/)).toBeOnTheScreen();
+  });
 });
 
 describe('roles and plans', () => {
