@@ -30,7 +30,7 @@ import {
   getSecondaryStyle,
   measureTextStack,
 } from '@/engine/scene/text';
-import { measureText } from '@/engine/scene/text-metrics';
+import { measureText, measureWidestText } from '@/engine/scene/text-metrics';
 import {
   addDays,
   countDaysBetween,
@@ -133,7 +133,22 @@ function drawOverview(context: LayoutContext, items: readonly CalendarItem[]): O
   return isTall(context.size) ? drawMonth(context, items) : drawWeek(context, items);
 }
 
-function createItemLine(context: LayoutContext, item: CalendarItem, maxHeight: number): Line {
+/** Centred or right-aligned titles line up only when every item's date takes the same width. */
+function getMinDateWidth(context: LayoutContext, items: readonly CalendarItem[]): number {
+  const { theme, frame } = context;
+  if (theme.align === 'left') {
+    return 0;
+  }
+  const maxItemCount = Math.ceil(frame.height / getLineHeight(theme));
+  const dateTexts = items.slice(0, maxItemCount).map(({ row }) => readText(context, row, 'date'));
+  return measureWidestText(dateTexts, getSecondaryStyle(theme));
+}
+
+function createItemLine(
+  context: LayoutContext,
+  item: CalendarItem,
+  { maxHeight, minDateWidth }: Record<'maxHeight' | 'minDateWidth', number>,
+): Line {
   const { theme, size } = context;
   const { row } = item;
   const titleStyle = {
@@ -148,9 +163,8 @@ function createItemLine(context: LayoutContext, item: CalendarItem, maxHeight: n
   const isDateInline = isWide(size) && title.text !== '';
   const texts = isDateInline ? [title] : [title, date];
   const maxDateWidth = context.frame.width * MAX_DATE_SHARE;
-  const dateWidth = isDateInline
-    ? Math.min(measureText(date.text, date.style) + MARKER_GAP, maxDateWidth)
-    : 0;
+  const naturalDateWidth = Math.max(measureText(date.text, date.style), minDateWidth);
+  const dateWidth = isDateInline ? Math.min(naturalDateWidth + MARKER_GAP, maxDateWidth) : 0;
   const padding = (isWide(size) ? ITEM_PADDING_EMS : STACKED_ITEM_PADDING_EMS) * theme.fontSize;
   const textWidth = context.frame.width - MARKER_WIDTH - MARKER_GAP - dateWidth;
   const textHeight = sumNumbers(
@@ -187,15 +201,15 @@ function drawNextItems(
     rows: nextItems.map((item) => item.row),
     filteredRowCount: result.filteredRowCount - pastRowCount,
   };
-  return drawSections(
-    { ...context, frame, result: nextResult },
-    {
-      createLine: (_, index, maxHeight) => createItemLine(context, nextItems[index], maxHeight),
-      gap: 0,
-      maxStretch: MAX_STRETCH_EMS * theme.fontSize,
-      hasDividers: isWide(size),
-    },
-  );
+  const listContext = { ...context, frame, result: nextResult };
+  const minDateWidth = getMinDateWidth(listContext, nextItems);
+  return drawSections(listContext, {
+    createLine: (_, index, maxHeight) =>
+      createItemLine(context, nextItems[index], { maxHeight, minDateWidth }),
+    gap: 0,
+    maxStretch: MAX_STRETCH_EMS * theme.fontSize,
+    hasDividers: isWide(size),
+  });
 }
 
 /** Shows today, the week or the month, by size, above the next items. */

@@ -17,7 +17,7 @@ import {
   getHeadlineStyle,
   measureTextStack,
 } from '@/engine/scene/text';
-import { SCRIM_OPACITY, type Theme } from '@/engine/scene/theme';
+import type { Theme } from '@/engine/scene/theme';
 
 const TITLE_SCALE = 1.1;
 const TALL_TITLE_SCALE = 1.6;
@@ -57,7 +57,7 @@ function drawFade(
     type: 'gradient',
     frame,
     color: theme.colors.background,
-    opacity: SCRIM_OPACITY,
+    opacity: theme.scrimOpacity,
     tintedOpacity: 0,
     stops: edge === 'top' ? stops : stops.reverse(),
   };

@@ -12,7 +12,7 @@ import { type Scene, WIDGET_SIZES } from '@/engine/scene/scene';
 import type { SceneInput } from '@/engine/scene/scene-input';
 import { drawScrim } from '@/engine/scene/shapes';
 import { sanitizeText } from '@/engine/scene/text';
-import { createImageTheme, createTheme, SCRIM_OPACITY } from '@/engine/scene/theme';
+import { createImageTheme, createTheme } from '@/engine/scene/theme';
 import { getActiveView } from '@/engine/scene/widget-state';
 
 const TALL_BODY_MARGIN = 5;
@@ -88,7 +88,9 @@ export function buildScene(reportedInput: SceneInput): Scene {
     link: getProjectLink(projectId),
     accessibilitySummary: summarizeScene(input, view, body, footerContext),
     nodes: [
-      ...(backgroundImage ? [drawScrim(widgetFrame, theme.colors.background, SCRIM_OPACITY)] : []),
+      ...(backgroundImage
+        ? [drawScrim(widgetFrame, theme.colors.background, theme.scrimOpacity)]
+        : []),
       ...(photo ? drawPhotoBackdrop(theme, photo, widgetFrame, { topNodes, bottomNodes }) : []),
       ...topNodes,
       ...bottomNodes,

@@ -19,15 +19,18 @@ export interface Theme extends Pick<Style, 'fontFamily' | 'fontSize' | 'align' |
   readonly colors: WidgetColors;
   readonly onAccentColor: string;
   readonly secondaryOpacity: number;
+  /** The background colour covers an image at this opacity. */
+  readonly scrimOpacity: number;
   /** Adjusts a format rule's or a warning's colour so that it is readable on this background. */
   readonly getReadableColor: (color: string) => string;
 }
 
 /** Tiles and chips are the text colour at this opacity. */
 export const SURFACE_OPACITY = 0.07;
-/** The background colour covers a background image at this opacity. */
-export const SCRIM_OPACITY = 0.58;
 
+const DEFAULT_SCRIM_OPACITY = 0.58;
+/** A style's `fontColor` gets the first of these at which it is readable without adjustment. */
+const SCRIM_OPACITIES = [DEFAULT_SCRIM_OPACITY, 0.66, 0.74, 0.82];
 /** Black and white text tie at 4.58. Above that, the backdrop has the same tone as its scrim. */
 const MIN_SCRIM_CONTRAST = 4.6;
 const SCRIM_BLEND_STEP = 0.2;
@@ -53,6 +56,7 @@ function assembleTheme(
     colors,
     onAccentColor: ensureContrast(colors.background, colors.accent),
     secondaryOpacity: secondaryOpacity ?? 1,
+    scrimOpacity: DEFAULT_SCRIM_OPACITY,
     fontFamily: style.fontFamily,
     fontSize: style.fontSize * (environment.fontScale ?? 1) * sizeScale,
     align: style.align,
@@ -69,19 +73,28 @@ export function createTheme(style: Style, environment: SceneEnvironment): Theme 
   return assembleTheme(style, environment, colors, isSameTone ? surface : colors.background);
 }
 
-/**
- * Darkens a dark `color`, or lightens a light one, until text can be read over any image under it.
- * `backdrop` is the least favourable colour that results.
- */
-function resolveScrim(color: string): { background: string; backdrop: string } {
-  const [textColor, limitColor] = isDarkColor(color) ? [WHITE, BLACK] : [BLACK, WHITE];
-  // An image in the text's own colour leaves the least contrast.
-  const getBackdrop = (scrim: string): string => blendColors(scrim, textColor, SCRIM_OPACITY);
-  let background = color;
-  while (getContrast(textColor, getBackdrop(background)) < MIN_SCRIM_CONTRAST) {
-    background = blendColors(limitColor, background, SCRIM_BLEND_STEP);
+/** Returns the least favourable colour behind text: a dark scrim over white, or the reverse. */
+function getScrimBackdrop(scrimColor: string, opacity = DEFAULT_SCRIM_OPACITY): string {
+  return blendColors(scrimColor, isDarkColor(scrimColor) ? WHITE : BLACK, opacity);
+}
+
+/** Darkens a dark `bgColor`, or lightens a light one, until text is readable over any image. */
+function getScrimColor(bgColor: string): string {
+  const [textColor, limitColor] = isDarkColor(bgColor) ? [WHITE, BLACK] : [BLACK, WHITE];
+  let scrimColor = bgColor;
+  while (getContrast(textColor, getScrimBackdrop(scrimColor)) < MIN_SCRIM_CONTRAST) {
+    scrimColor = blendColors(limitColor, scrimColor, SCRIM_BLEND_STEP);
   }
-  return { background, backdrop: getBackdrop(background) };
+  return scrimColor;
+}
+
+function getScrimOpacity(scrimColor: string, fontColor: string | null): number {
+  if (fontColor === null) {
+    return DEFAULT_SCRIM_OPACITY;
+  }
+  const isReadable = (opacity: number): boolean =>
+    getContrast(fontColor, getScrimBackdrop(scrimColor, opacity)) >= MIN_TEXT_CONTRAST;
+  return SCRIM_OPACITIES.find(isReadable) ?? Math.max(...SCRIM_OPACITIES);
 }
 
 /** Creates a theme whose text is readable over any image under a scrim of its background colour. */
@@ -89,7 +102,9 @@ export function createImageTheme(style: Style, environment: SceneEnvironment): T
   const hasDarkText = style.fontColor !== null && isDarkColor(style.fontColor);
   const bgColor = style.bgColor ?? (hasDarkText ? WHITE : BLACK);
   const { text } = resolveColors({ ...style, bgColor }, environment.colorScheme);
-  const { background, backdrop } = resolveScrim(bgColor);
+  const background = getScrimColor(bgColor);
+  const scrimOpacity = getScrimOpacity(background, style.fontColor);
+  const backdrop = getScrimBackdrop(background, scrimOpacity);
   const colors = {
     background,
     text: ensureContrast(text, backdrop),
@@ -97,6 +112,7 @@ export function createImageTheme(style: Style, environment: SceneEnvironment): T
   };
   return {
     ...assembleTheme(style, environment, colors, backdrop),
+    scrimOpacity,
     getReadableColor: memoizeByKey((color: string) =>
       ensureContrast(color, backdrop, MIN_IMAGE_RULE_CONTRAST),
     ),

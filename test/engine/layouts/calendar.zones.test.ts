@@ -57,3 +57,16 @@ test('says when nothing is coming up', () => {
     'Nothing coming up',
   );
 });
+
+test.each(['center', 'right'] as const)(
+  'lines up %s-aligned titles beside unequal dates',
+  (align) => {
+    const cells = { Event: ['School', 'Concert'], Date: ['2027-01-09', '2027-01-12'] };
+
+    const scene = createScene({ ...OPTIONS, cells, style: { align } });
+
+    expect(getTextNode(scene, 'School').frame.width).toBe(
+      getTextNode(scene, 'Concert').frame.width,
+    );
+  },
+);

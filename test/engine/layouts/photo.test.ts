@@ -1,3 +1,4 @@
+import { BLACK, WHITE } from '@/engine/scene/colors';
 import { WIDGET_SIZES } from '@/engine/scene/scene';
 import {
   createScene,
@@ -54,3 +55,21 @@ test('an inactive tab is readable over a white photo', () => {
 
   expect(getContrastOverImage(scene, getTextNode(scene, 'List'))).toBeGreaterThanOrEqual(4.5);
 });
+
+test.each(['#FFD166', '#7A1FA2'])('the title keeps fontColor %s over a photo', (fontColor) => {
+  const scene = createScene({ ...OPTIONS, style: { fontColor } });
+
+  expect(getTextNode(scene, 'Dolomites').color).toBe(fontColor);
+});
+
+test.each(['#FFD166', '#7A1FA2', '#E02020', '#808080'])(
+  'the title is readable over a white and a black photo with fontColor %s',
+  (fontColor) => {
+    const scene = createScene({ ...OPTIONS, style: { fontColor } });
+
+    const contrasts = [WHITE, BLACK].map((imageColor) =>
+      getContrastOverImage(scene, getTextNode(scene, 'Dolomites'), imageColor),
+    );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  },
+);
