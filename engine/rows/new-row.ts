@@ -118,8 +118,12 @@ export function isBlankNewRow(fields: readonly NewRowField[], texts: readonly st
   );
 }
 
-function createCell({ column, kind }: NewRowField, text: string, locale: string): NewCell {
+function createCell({ column, kind }: NewRowField, input: string, locale: string): NewCell {
+  const text = input.trim();
   switch (kind) {
+    // An option's name can have outer spaces, and Airtable accepts only the exact name.
+    case 'select':
+      return { column: column.name, value: input };
     case 'checkbox':
       return { column: column.name, value: text === CHECKED_TEXT };
     case 'date':
@@ -142,7 +146,7 @@ export function createNewCells(
   return fields.flatMap((field, index) =>
     field.kind !== 'checkbox' && isBlankText(field, texts[index])
       ? []
-      : createCell(field, texts[index].trim(), locale),
+      : createCell(field, texts[index], locale),
   );
 }
 

@@ -1,18 +1,29 @@
 /** Separates the options in a multi-select cell's text. */
 const OPTION_SEPARATOR = ', ';
 
-/** Lists the options in `text`. A name in `options` stays whole even if it contains a comma. */
+function splitSegments(text: string): string[] {
+  return text.split(',').map((segment) => segment.trim());
+}
+
+/** Returns the longest of `options` that `segments` start with. */
+function findLeadingOption(
+  segments: readonly string[],
+  options: readonly string[],
+): string | undefined {
+  return options
+    .filter((option) => splitSegments(option).every((part, index) => part === segments[index]))
+    .sort((first, second) => splitSegments(second).length - splitSegments(first).length)
+    .at(0);
+}
+
+/** Lists the options in `text`. A name in `options` keeps its commas and its outer spaces. */
 export function splitOptions(text: string, options: readonly string[]): string[] {
-  const segments = text.split(',');
+  const segments = splitSegments(text);
   const names: string[] = [];
-  const joinSegments = (count: number): string => segments.slice(0, count).join(',').trim();
   while (segments.length > 0) {
-    let segmentCount = segments.length;
-    while (segmentCount > 1 && !options.includes(joinSegments(segmentCount))) {
-      segmentCount--;
-    }
-    names.push(joinSegments(segmentCount));
-    segments.splice(0, segmentCount);
+    const name = findLeadingOption(segments, options) ?? segments[0];
+    names.push(name);
+    segments.splice(0, splitSegments(name).length);
   }
   return names.filter(Boolean);
 }

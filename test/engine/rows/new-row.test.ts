@@ -93,6 +93,12 @@ test('keeps the leading zero of a code', () => {
   expect(createNewCells(createFields({ Zip: [10115] }), ['01067'], 'en-GB')[0].value).toBe('01067');
 });
 
+test("keeps the outer spaces of a select column's option", () => {
+  const table: Table = { columns: [{ name: 'List', type: 'text', options: ['Home '] }], rows: [] };
+
+  expect(createNewCells(listNewRowFields(table, TODAY), ['Home '], 'en-GB')[0].value).toBe('Home ');
+});
+
 test('writes no cell for a blank field or a lone minus sign', () => {
   expect(
     createNewCells(createFields({ Item: ['Milk'], Amount: [-1] }), [' ', '-'], 'en-GB'),

@@ -19,3 +19,7 @@ test("adds an option in the column's order", () => {
 test('removes a selected option', () => {
   expect(toggleOption('Food, drink, Work', 'Food, drink', OPTIONS)).toBe('Work');
 });
+
+test('restores the outer spaces of a name in options', () => {
+  expect(splitOptions('Home, Work', ['Home ', ' Work'])).toEqual(['Home ', ' Work']);
+});
