@@ -42,10 +42,11 @@ export function FormatForm({
         <Text variant="label" className="px-1">
           {t('formats.color')}
         </Text>
+        {/* Seven 44-point swatches fit a 320-point window only by using the sheet's padding. */}
         <View
           role="radiogroup"
           aria-label={t('formats.color')}
-          className="flex-row flex-wrap gap-1"
+          className="-mx-3.5 flex-row justify-evenly"
         >
           {TEXT_COLORS.map(({ name, color }) => (
             <ColorSwatch

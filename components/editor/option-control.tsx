@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 
-/** The share of the window's width that one segment needs at the default text size, in points. */
+/** The window width that each segment needs at the default text size, in points. */
 const MIN_SEGMENT_WIDTH = 72;
 
 interface OptionControlProps<Value> {
