@@ -11,7 +11,7 @@ import { useOpenInSource } from '@/hooks/use-open-url';
 import { useSourceSignIn } from '@/hooks/use-source-sign-in';
 import { hasSharedFileScope } from '@/services/sources/oauth/oauth-scopes';
 import type { RefreshFailureCause } from '@/services/storage/refresh-attempts';
-import { createFailureError } from '@/services/sync/refresh-status';
+import { createFailureError, type RefreshStatus } from '@/services/sync/refresh-status';
 
 type ActionName =
   'signIn' | 'allowSharedFiles' | 'switchAccount' | 'chooseSheet' | 'openSource' | 'retry';
@@ -50,7 +50,7 @@ function describeProblem(cause: RefreshFailureCause, { role, provider }: Project
 
 interface RefreshProblemNoticeProps extends SourceProps {
   readonly cause: RefreshFailureCause;
-  readonly isOwnerSnapshot: boolean;
+  readonly status: RefreshStatus;
 }
 
 /** Says why the latest refresh failed, and offers the actions that can resolve it. */
@@ -58,9 +58,9 @@ export function RefreshProblemNotice({
   project,
   refresh,
   cause,
-  isOwnerSnapshot,
+  status,
 }: RefreshProblemNoticeProps): ReactElement {
-  const { t } = useTranslation(['projects', 'common']);
+  const { t } = useTranslation(['projects', 'common', 'sharing']);
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const { mutate: openInSource } = useOpenInSource(project);
@@ -106,11 +106,18 @@ export function RefreshProblemNotice({
   const message = textKey
     ? t(`problems.${textKey}.message`, { provider: PROVIDER_NAMES[project.provider] })
     : getErrorMessage(createFailureError(cause));
+  const lacksSourceAccess = textKey === 'signInNeeded' || textKey === 'askOwner';
+  const sentences = [message];
+  if (status.isOwnerSnapshot) {
+    sentences.push(t('problems.ownerSnapshot'));
+  } else if (lacksSourceAccess && project.role !== 'owner' && status.fetchedAt === null) {
+    sentences.push(t('sharing:ownerSnapshotPending'));
+  }
   return (
     <Notice
       tone="warning"
       title={t(textKey ? `problems.${textKey}.title` : 'problems.updateFailed')}
-      message={isOwnerSnapshot ? `${message} ${t('problems.ownerSnapshot')}` : message}
+      message={sentences.join(' ')}
       actions={actionNames.map((name) => actions[name])}
     />
   );

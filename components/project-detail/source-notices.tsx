@@ -23,7 +23,7 @@ export function SourceNotices({ project, refresh }: SourceProps): ReactElement |
     return null;
   }
 
-  const { cause, isOwnerSnapshot, pendingWriteCount, reloadsOnlyInApp, writeRefusal } = status;
+  const { cause, pendingWriteCount, reloadsOnlyInApp, writeRefusal } = status;
   const provider = PROVIDER_NAMES[project.provider];
   const isExplainedByOfflineNotice = cause === 'unavailable' && !isOnline;
   // A source's failure is stored as `cause`. One such as a full disk cannot be.
@@ -39,12 +39,7 @@ export function SourceNotices({ project, refresh }: SourceProps): ReactElement |
     <>
       <ErrorNotice error={unstoredError} />
       {cause !== null && !isExplainedByOfflineNotice && (
-        <RefreshProblemNotice
-          project={project}
-          refresh={refresh}
-          cause={cause}
-          isOwnerSnapshot={isOwnerSnapshot}
-        />
+        <RefreshProblemNotice project={project} refresh={refresh} cause={cause} status={status} />
       )}
       {writeRefusal !== null && (
         <Notice

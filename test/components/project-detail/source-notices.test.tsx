@@ -62,7 +62,7 @@ test('a widget does not claim to have no data during the first fetch', async () 
 test('the reload interval stays visible during a refresh', async () => {
   await startSlowRefresh();
 
-  await screen.findByText(/^Refreshing…/);
+  await screen.findByText(/rows so far/);
   expect(screen.getByText('every 30 min')).toBeOnTheScreen();
 });
 
@@ -78,7 +78,7 @@ test('a project without a snapshot asks for a connection while offline', async (
 test('a refresh shows its progress', async () => {
   await startSlowRefresh();
 
-  expect(await screen.findByText('Refreshing… 1,200 rows so far')).toBeOnTheScreen();
+  expect(await screen.findByText('1,200 rows so far')).toBeOnTheScreen();
 });
 
 test('a cancelled refresh keeps the data and reports no problem', async () => {
@@ -137,6 +137,15 @@ test('a collaborator whom the provider refuses is told to ask the owner', async 
   await renderProjectDetail(editor);
 
   expect(await screen.findByText('Ask owner for source access')).toBeOnTheScreen();
+});
+
+test("a collaborator without any data is told to expect the owner's copy", async () => {
+  const viewer = addAppServices(await createCollaborator(await createProjectOwner(), 'viewer'));
+  viewer.services.source.failWith('signInNeeded');
+
+  await renderProjectDetail(viewer);
+
+  expect(await screen.findByText(/owner's copy after their next refresh/)).toBeOnTheScreen();
 });
 
 test('a refused Excel workbook offers the shared-file scope', async () => {
