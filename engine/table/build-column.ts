@@ -1,6 +1,6 @@
 import { setOwnProperty } from '@/engine/table/cell-values';
 import type { ColumnBuffer } from '@/engine/table/column-buffer';
-import { appendCurrencies, findCurrencies } from '@/engine/table/currencies';
+import { appendCurrencies, hasMixedCurrencies } from '@/engine/table/currencies';
 import { inferColumnType, isPlainTextColumn } from '@/engine/table/infer-column-type';
 import { inferNumberFormat } from '@/engine/table/number-format';
 import { type ColumnReading, parseColumnTexts } from '@/engine/table/parse-column';
@@ -42,7 +42,7 @@ function describeNumbers(
   if (numberFormat && rowCurrencies.length === 0) {
     return { numberFormat };
   }
-  if (findCurrencies(buffer.displayTexts).length > 1) {
+  if (hasMixedCurrencies(buffer.displayTexts)) {
     return { hasMixedCurrencies: true };
   }
   const inferredFormat = inferNumberFormat(buffer);

@@ -71,10 +71,11 @@ export function createColumnSums(locale: string): ColumnSums {
   }
 
   function addRow(row: GridRow): void {
-    while (sums.length < row.length) {
+    const cellCount = row.length;
+    while (sums.length < cellCount) {
       sums.push({ sectionSum: 0, sectionTermCount: 0, earlierSectionsSum: 0, textCount: 0 });
     }
-    for (let index = 0; index < row.length; index++) {
+    for (let index = 0; index < cellCount; index++) {
       const cell = row[index];
       const sum = sums[index];
       if (cell && (sum.textCount < MAX_TEXT_COUNT || typeof cell.value === 'number')) {

@@ -3,6 +3,8 @@ import { foldAccents } from '@/engine/table/fold-text';
 import { CURRENCY } from '@/engine/table/parse-number';
 
 const AFFIXES = /[^\d.,\n]+/g;
+/** Joined amounts that hold one character besides digits and separators, as in `£5.00£12.50`. */
+const ONE_SYMBOL = /^[\d.,-]*([^\d.,-])[\d.,-]*(?:\1[\d.,-]*)*$/;
 const CURRENCY_MARKS = new RegExp(CURRENCY, 'g');
 /** The first spelling of each stands for the others. */
 const CURRENCY_SPELLINGS = [
@@ -36,6 +38,11 @@ export function findCurrencies(displayTexts: readonly (string | undefined)[]): s
   // A column has few distinct affixes, so the slower pattern reads only those.
   const affixes = new Set(displayTexts.join('\n').match(AFFIXES));
   return listDistinctCurrencies(Array.from(affixes).join('\n').match(CURRENCY_MARKS) ?? []);
+}
+
+export function hasMixedCurrencies(displayTexts: readonly (string | undefined)[]): boolean {
+  // Most columns repeat one symbol, which is quicker to test than listing their currencies.
+  return !ONE_SYMBOL.test(displayTexts.join('')) && findCurrencies(displayTexts).length > 1;
 }
 
 export function isCurrencyHeader(columnName: string): boolean {

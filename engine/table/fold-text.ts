@@ -1,4 +1,5 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+export const NON_ASCII = /[^ -~]/;
 const SPACES = /[\s\u200b]+/g;
 
 /** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
@@ -8,5 +9,8 @@ export function foldText(text: string): string {
 
 /** Like `foldText`, and also ignores accents. For matching against built-in word lists. */
 export function foldAccents(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').trim().toLowerCase();
+  const baseText = NON_ASCII.test(text)
+    ? text.normalize('NFKD').replace(COMBINING_ACCENTS, '')
+    : text;
+  return baseText.trim().toLowerCase();
 }

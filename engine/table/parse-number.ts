@@ -1,3 +1,4 @@
+import { NON_ASCII } from '@/engine/table/fold-text';
 import { type DecimalReading, getDecimalReadings } from '@/engine/table/locale-readings';
 
 const MAX_TEXT_LENGTH = 40;
@@ -26,7 +27,6 @@ const DIGIT_PATTERNS: Record<DecimalReading, RegExp> = {
   decimalComma: /^(0?|[1-9]\d{0,14}|[1-9]\d{0,2}(?:[.' ]\d{3}){1,4})(?:,(\d+))?$/,
 };
 const INTERNATIONAL_PHONE_NUMBER = /^\+(?:\d ?){8,}$/;
-const NON_ASCII = /[^ -~]/;
 
 /** Replaces typographic and full-width characters. NFKC on the whole text would read 5² as 52. */
 export function normalizePunctuation(text: string): string {

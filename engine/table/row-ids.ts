@@ -63,6 +63,10 @@ export function hashRow(row: GridRow, columns: readonly IdColumn[]): string {
 
 /** Suffixes every row of a repeated id, the first included, so that the id shows the ambiguity. */
 export function suffixRepeatedIds(rows: readonly Row[]): void {
+  const distinctIds = new Set(rows.map((row) => row.id));
+  if (distinctIds.size === rows.length) {
+    return;
+  }
   const firstRows = new Map<string, Row>();
   const repeatCounts = new Map<string, number>();
   rows.forEach((row) => {

@@ -53,11 +53,13 @@ export interface ObjectValue {
 
 export type AirtableValue = string | number | boolean | null | ObjectValue | AirtableValue[];
 
-export interface AirtableRecord {
+/** By field id. Empty cells and unchecked checkboxes are absent. */
+export type RecordFields = Readonly<Partial<Record<string, AirtableValue>>>;
+
+interface AirtableRecord {
   readonly id: string;
   readonly createdTime: string;
-  /** By field id. Empty cells and unchecked checkboxes are absent. */
-  readonly fields: Readonly<Partial<Record<string, AirtableValue>>>;
+  readonly fields: RecordFields;
 }
 
 export interface RecordPage {

@@ -1,6 +1,6 @@
 import { bufferCell, bufferText } from '@/engine/table/column-buffer';
 import type { BufferedColumn } from '@/engine/table/normalize-records';
-import type { AirtableRecord } from '@/services/sources/airtable/airtable-types';
+import type { RecordFields } from '@/services/sources/airtable/airtable-types';
 import { type AirtableField, getNumberStyle } from '@/services/sources/airtable/field-types';
 import { computeLocalValue } from '@/services/sources/airtable/local-formulas';
 import { createFieldReader } from '@/services/sources/airtable/read-field';
@@ -19,7 +19,7 @@ export type AirtableColumn = AirtableField & BufferedColumn;
 export function createColumnWriter(
   { schema, type, buffer }: AirtableColumn,
   locale: string,
-): (records: readonly AirtableRecord[], firstRowIndex: number) => void {
+): (records: readonly RecordFields[], firstRowIndex: number) => void {
   const { id, localFormula } = schema;
   const { values, displayTexts } = buffer;
   const isPlainText = PLAIN_TEXT_TYPES.includes(schema.type);
@@ -30,8 +30,8 @@ export function createColumnWriter(
   const readCell = createFieldReader(schema, locale);
 
   return (records, firstRowIndex) =>
-    records.forEach((record, index) => {
-      const value = localFormula ? computeLocalValue(localFormula, record) : record.fields[id];
+    records.forEach((fields, index) => {
+      const value = localFormula ? computeLocalValue(localFormula, fields) : fields[id];
       const rowIndex = firstRowIndex + index;
       if (isPlainText && typeof value === 'string') {
         bufferText(buffer, rowIndex, value);

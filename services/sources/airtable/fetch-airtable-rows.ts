@@ -7,7 +7,7 @@ import type {
   TableLocation,
 } from '@/services/sources/airtable/airtable-api';
 import { StaleSchemaError } from '@/services/sources/airtable/airtable-schema';
-import type { AirtableRecord, RecordPage } from '@/services/sources/airtable/airtable-types';
+import type { RecordFields, RecordPage } from '@/services/sources/airtable/airtable-types';
 import { type AirtableColumn, createColumnWriter } from '@/services/sources/airtable/column-writer';
 import { type AirtableField, getValueType } from '@/services/sources/airtable/field-types';
 import { getRequiredFieldIds } from '@/services/sources/airtable/local-formulas';
@@ -53,13 +53,12 @@ async function visitPages(
   } while (offset !== undefined);
 }
 
-function assertKnownFields(
-  records: readonly AirtableRecord[],
-  fieldIds: ReadonlySet<string>,
-): void {
-  // Without a JIT compiler, one native merge is faster than a loop over each record's keys.
-  const mergedFields: object = Object.assign({}, ...records.map((record) => record.fields));
-  if (Object.keys(mergedFields).some((fieldId) => !fieldIds.has(fieldId))) {
+function assertKnownFields(records: readonly RecordFields[], fieldIds: ReadonlySet<string>): void {
+  // An unknown field can only replace a requested one, so most pages need no full scan.
+  const hasEveryField = [...fieldIds].every((id) => records.some((fields) => id in fields));
+  const hasUnknownField = (fields: RecordFields): boolean =>
+    Object.keys(fields).some((id) => !fieldIds.has(id));
+  if (!hasEveryField && records.some(hasUnknownField)) {
     throw new StaleSchemaError();
   }
 }
@@ -81,8 +80,9 @@ async function fetchRecords(
   const ids: string[] = [];
   const createdTimes: string[] = [];
   await visitPages(api, request, query, ({ records }) => {
-    assertKnownFields(records, fieldIds);
-    writers.forEach((writeColumn) => writeColumn(records, ids.length));
+    const recordFields = records.map((record) => record.fields);
+    assertKnownFields(recordFields, fieldIds);
+    writers.forEach((writeColumn) => writeColumn(recordFields, ids.length));
     ids.push(...records.map((record) => record.id));
     createdTimes.push(...records.map((record) => record.createdTime));
     const columnCount = fields.length;

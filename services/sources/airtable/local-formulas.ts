@@ -10,9 +10,9 @@ import {
 } from '@/engine/templates/template-formula';
 import type { TemplateFormula } from '@/engine/templates/template-table';
 import type {
-  AirtableRecord,
   AirtableValue,
   FieldSchema,
+  RecordFields,
   TableSchema,
 } from '@/services/sources/airtable/airtable-types';
 
@@ -51,9 +51,6 @@ export function getRequiredFieldIds({ id, localFormula }: FieldSchema): string[]
   return localFormula ? getFormulaColumns(localFormula) : [id];
 }
 
-export function computeLocalValue(
-  formula: TemplateFormula,
-  { fields }: AirtableRecord,
-): AirtableValue {
+export function computeLocalValue(formula: TemplateFormula, fields: RecordFields): AirtableValue {
   return evaluateFormula(formula, fields) ?? { error: '#ERROR!' };
 }

@@ -44,6 +44,9 @@ export function buildDatabaseTable(
   // This runs first, because `buildRecordTable` parses a buffered text such as `No` to false.
   const emptyIndexes = findEmptyIndexes(sortedIndexes, columns);
   const table = buildRecordTable(ids, columns, { locale, isKept });
-  const rowIndexes = sortedIndexes.filter((index) => !emptyIndexes.has(index));
+  const rowIndexes =
+    emptyIndexes.size === 0
+      ? sortedIndexes
+      : sortedIndexes.filter((index) => !emptyIndexes.has(index));
   return { ...table, rows: rowIndexes.map((index) => table.rows[index]) };
 }

@@ -100,9 +100,9 @@ test('fetches rows when the schema cannot be cached', async () => {
   expect(await fetchCells()).toHaveLength(1);
 });
 
-test('rejects a page whose later record holds an unknown field id', async () => {
+test('rejects a page in which only a later record holds a replaced field', async () => {
   const { fetchCells } = await openScriptedTable(
-    [],
+    [{ id: 'fldOld', name: 'Done', type: 'checkbox' }],
     [
       { id: 'rec1', createdTime: CREATED_TIME, fields: { task: 'Mop' } },
       { id: 'rec2', createdTime: CREATED_TIME, fields: { task: 'Dust', fldNew: true } },
