@@ -8,7 +8,7 @@ const MAX_LABEL_LENGTH = 40;
 /** A label is among a row's first text cells. */
 const MAX_LABEL_CELL_COUNT = 3;
 /** A cheap test that rejects nearly every row before any text is folded. */
-const TOTAL_STEM = /tota|s[uo]m|samt/i;
+const TOTAL_STEM = /tota|s(?:um(?:a|me)?\b|omm[ae]\b|amt)/i;
 const TOTAL_WORD =
   '(?:total(?:s|es|e|i)?|totaux|sum|suma|somme|somma|summe|gesamt(?:summe|betrag)?)';
 const QUALIFIER =
@@ -18,6 +18,7 @@ const TOTAL_LABEL = new RegExp(
 );
 const SUBTOTAL_LABEL = new RegExp(`\\b(?:(?:sub|sous)[ -]?${TOTAL_WORD}|zwischensumme)\\b`);
 const AVERAGE_LABEL = /^(?:average|avg|promedio|moyenne|durchschnitt)[ :.]*$/i;
+const TOTAL_STEM_OR_AVERAGE = new RegExp(`${TOTAL_STEM.source}|${AVERAGE_LABEL.source}`, 'i');
 const POSSIBLE_LABEL = new RegExp(`^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}[ :]*$`);
 const PERIOD_WORD = /^(?:q[1-4]|20\d\d|week|month|year)$/;
 
@@ -47,19 +48,19 @@ function isPeriodWord(word: string): boolean {
 function findLabelIndex(row: GridRow): number {
   let textCount = 0;
   const cellCount = row.length;
-  for (let index = 0; index < cellCount && textCount < MAX_LABEL_CELL_COUNT; index++) {
+  for (let index = 0; index < cellCount; index++) {
     const cell = row[index];
-    if (!cell || typeof cell.value !== 'string' || cell.kind || !cell.value) {
+    const text = cell?.value;
+    if (typeof text !== 'string' || !text || cell?.kind) {
       continue;
     }
-    const text = cell.value;
-    const isLabel =
-      text.length <= MAX_LABEL_LENGTH &&
-      (TOTAL_STEM.test(text) || (textCount === 0 && AVERAGE_LABEL.test(text)));
-    if (isLabel) {
+    const pattern = textCount === 0 ? TOTAL_STEM_OR_AVERAGE : TOTAL_STEM;
+    if (text.length <= MAX_LABEL_LENGTH && pattern.test(text)) {
       return index;
     }
-    textCount++;
+    if (++textCount === MAX_LABEL_CELL_COUNT) {
+      break;
+    }
   }
   return -1;
 }
