@@ -1,6 +1,11 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-export const NON_ASCII = /[^ -~]/;
+const NON_ASCII = /[^ -~]/;
 const SPACES = /[\s\u200b]+/g;
+
+/** Replaces each run of spaces with one. */
+export function collapseSpaces(text: string): string {
+  return text.includes('  ') ? text.replace(/ {2,}/g, ' ') : text;
+}
 
 /** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
 export function foldText(text: string): string {

@@ -1,7 +1,7 @@
 import { formatDay, isValidDay, padNumber } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { DATE_STOP_WORDS, MONTHS_BY_WORD, WEEKDAY_WORDS } from '@/engine/table/date-words';
-import { foldAccents } from '@/engine/table/fold-text';
+import { collapseSpaces, foldAccents } from '@/engine/table/fold-text';
 import { type DateOrder, getDateOrders } from '@/engine/table/locale-readings';
 import { normalizePunctuation } from '@/engine/table/parse-number';
 
@@ -36,7 +36,7 @@ function parseNumericDay(text: string, order: DateOrder): string | null {
   if (!yearLast) {
     return null;
   }
-  const [, first, , second, year] = yearLast;
+  const { 1: first, 3: second, 4: year } = yearLast;
   return order === 'dayFirst'
     ? createDay(year, Number(second), first)
     : createDay(year, Number(first), second);
@@ -88,10 +88,12 @@ export function parseDateWithOrder(text: string, order: DateOrder): string | nul
   if (text.length > MAX_TEXT_LENGTH || !TWO_NUMBERS.test(text)) {
     return null;
   }
-  if (getCalendarDay(text) === text) {
-    return text;
+  // Most dates are three plain numbers, which need no folding.
+  const plainDay = getCalendarDay(text) === text ? text : parseNumericDay(text, order);
+  if (plainDay !== null) {
+    return plainDay;
   }
-  const foldedText = foldAccents(normalizePunctuation(text)).replace(/ {2,}/g, ' ');
+  const foldedText = collapseSpaces(foldAccents(normalizePunctuation(text)));
   const timeMatch = TIME_SUFFIX.exec(foldedText);
   if (!timeMatch) {
     return parseDay(foldedText, order);

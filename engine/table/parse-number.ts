@@ -1,16 +1,23 @@
-import { NON_ASCII } from '@/engine/table/fold-text';
+import { collapseSpaces } from '@/engine/table/fold-text';
 import { type DecimalReading, getDecimalReadings } from '@/engine/table/locale-readings';
 
 const MAX_TEXT_LENGTH = 40;
+/** The currencies that are written in letters alone. */
+export const CURRENCY_WORDS = [
+  ...'USD EUR GBP CHF JPY CNY CAD AUD NZD INR MXN BRL ARS COP CLP'.split(' '),
+  ...'SEK NOK DKK PLN CZK HUF ZAR SGD HKD kr Rs Fr zł Kč Ft Euros euros Euro euro'.split(' '),
+];
 /** The source of a regular expression. */
 export const CURRENCY = [
   '[A-Z]{0,2}\\$(?: ?(?:US|CA))?',
   '[€£¥₹₩₽₺₪฿₫₴₦₱円元원]',
-  'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|NZD|INR|MXN|BRL|ARS|COP|CLP|SEK|NOK|DKK|PLN|CZK|HUF|ZAR|SGD|HKD',
-  '(?:kr|Rs|Fr)\\.?|zł|Kč|Ft|[Ee]uros?',
+  '(?:kr|Rs|Fr)\\.',
+  ...CURRENCY_WORDS,
 ].join('|');
+/** The lookahead saves trying each currency where a digit or nothing follows. */
+const CURRENCY_MARK = `(?=\\D)(?:${CURRENCY})`;
 const AFFIXED_NUMBER = new RegExp(
-  `^([(+-]?) ?(?:${CURRENCY})? ?([(+-]?)([\\d.,' ]*\\d)(?:[eE]([+-]\\d{1,3}))? ?(\\)?) ?(?:(%)|${CURRENCY})?([)-]?)$`,
+  `^([(+-]?) ?(?:${CURRENCY_MARK})? ?([(+-]?)([\\d.,' ]*\\d)(?:[eE]([+-]\\d{1,3}))? ?(\\)?) ?(?:(%)|${CURRENCY_MARK})?([)-]?)$`,
 );
 const SIGNS = new Map([
   ['', 1],
@@ -26,11 +33,13 @@ const DIGIT_PATTERNS: Record<DecimalReading, RegExp> = {
     /^(0?|[1-9]\d{0,14}|[1-9]\d{0,2}(?:[,' ]\d{3}){1,4}|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
   decimalComma: /^(0?|[1-9]\d{0,14}|[1-9]\d{0,2}(?:[.' ]\d{3}){1,4})(?:,(\d+))?$/,
 };
+/** Matches every character that `normalizePunctuation` replaces, and no common currency symbol. */
+const TYPOGRAPHIC_CHARACTER = /[^ -~€£¥₹]/;
 const INTERNATIONAL_PHONE_NUMBER = /^\+(?:\d ?){8,}$/;
 
 /** Replaces typographic and full-width characters. NFKC on the whole text would read 5² as 52. */
 export function normalizePunctuation(text: string): string {
-  if (!NON_ASCII.test(text)) {
+  if (!TYPOGRAPHIC_CHARACTER.test(text)) {
     return text;
   }
   return text
@@ -45,13 +54,16 @@ function matchAffixedNumber(text: string): RegExpExecArray | null {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const normalizedText = normalizePunctuation(text).trim().replace(/ {2,}/g, ' ');
-  const match = AFFIXED_NUMBER.exec(normalizedText);
-  return match && !INTERNATIONAL_PHONE_NUMBER.test(normalizedText) ? match : null;
+  const normalizedText = collapseSpaces(normalizePunctuation(text).trim());
+  const isPhoneNumber =
+    normalizedText[0] === '+' && INTERNATIONAL_PHONE_NUMBER.test(normalizedText);
+  return isPhoneNumber ? null : AFFIXED_NUMBER.exec(normalizedText);
 }
 
 function parseAffixedNumber(match: RegExpExecArray, reading: DecimalReading): number | null {
-  const [, outerPrefix, innerPrefix, digits, exponent, innerSuffix, percent, outerSuffix] = match;
+  // Array destructuring would run an iterator, which takes longer than the match itself.
+  const { 1: outerPrefix, 2: innerPrefix, 3: digits, 4: exponent } = match;
+  const { 5: innerSuffix, 6: percent, 7: outerSuffix } = match;
   const sign = SIGNS.get(outerPrefix + innerPrefix + innerSuffix + outerSuffix);
   const parts = DIGIT_PATTERNS[reading].exec(digits.trim());
   if (sign === undefined || !parts) {

@@ -2,7 +2,7 @@ import { CHECKBOX_WORD_PAIRS, parseCheckboxText } from '@/engine/table/checkbox-
 import { DATE_STOP_WORDS, MONTHS_BY_WORD, WEEKDAY_WORDS } from '@/engine/table/date-words';
 import { foldAccents } from '@/engine/table/fold-text';
 import { parseDateText } from '@/engine/table/parse-date';
-import { CURRENCY, parseNumberText } from '@/engine/table/parse-number';
+import { CURRENCY_WORDS, parseNumberText } from '@/engine/table/parse-number';
 import type { ColumnType } from '@/engine/table/table';
 
 const IMAGE_URL = /^https?:\/\/[^\s?#]+\.(?:png|jpe?g|gif|webp|avif|heic|bmp)(?:[?#]\S*)?$/i;
@@ -11,8 +11,11 @@ const EARLY_DIGIT = /^\D{0,24}[\d０-９]/;
 const MAX_CHECKBOX_WORD_LENGTH = 'verdadero'.length;
 /** A locale changes which value a text has, but not whether it has one. */
 const ANY_LOCALE = 'en';
-const PLACEHOLDER =
-  /^(?:[-–—?.]+|n\/?[ad]|n\.[ad]\.|tb[acd]|none|null|nan|unknown|#[a-z/0]+[!?]|#n\/a)$/i;
+const PLACEHOLDER_WORDS = ['na', 'nd', 'tba', 'tbc', 'tbd', 'none', 'null', 'nan', 'unknown'];
+const PLACEHOLDER = new RegExp(
+  `^(?:[-–—?.]+|n/[ad]|n\\.[ad]\\.|#[a-z/0]+[!?]|#n/a|${PLACEHOLDER_WORDS.join('|')})$`,
+  'i',
+);
 /** Two or more letters of the Latin, Greek, Cyrillic, Arabic, Indic or East Asian scripts. */
 const LEADING_WORD = /^[A-Za-z\u00c0-\u0dff\u3040-\ud7a3]{2,}/;
 const VALUE_WORDS = new Set([
@@ -20,8 +23,11 @@ const VALUE_WORDS = new Set([
   ...WEEKDAY_WORDS,
   ...DATE_STOP_WORDS,
   ...CHECKBOX_WORD_PAIRS.flat().map((word) => foldAccents(word ?? '')),
+  ...CURRENCY_WORDS.map(foldAccents),
+  ...PLACEHOLDER_WORDS,
+  'http',
+  'https',
 ]);
-const VALUE_PREFIX = new RegExp(`^(?:https?:|${CURRENCY})`, 'i');
 
 /** Tests for text such as `n/a` or `TBD`, which stands for a missing value of any type. */
 export function isPlaceholder(text: string): boolean {
@@ -31,12 +37,8 @@ export function isPlaceholder(text: string): boolean {
 /** Tests for a first word with which no number, date, URL, checkbox or placeholder starts. */
 export function startsWithOrdinaryWord(text: string): boolean {
   const word = LEADING_WORD.exec(text)?.[0];
-  return (
-    word !== undefined &&
-    !VALUE_WORDS.has(foldAccents(word)) &&
-    !VALUE_PREFIX.test(text) &&
-    !isPlaceholder(text)
-  );
+  // Any letters can precede a dollar sign, as in `NZ$5`.
+  return word !== undefined && !VALUE_WORDS.has(foldAccents(word)) && text[word.length] !== '$';
 }
 
 /** Returns the type of value that the trimmed `text` spells. */
@@ -47,6 +49,9 @@ export function getTextType(text: string): ColumnType {
   if (!EARLY_DIGIT.test(text)) {
     const isCheckbox = text.length <= MAX_CHECKBOX_WORD_LENGTH && parseCheckboxText(text) !== null;
     return isCheckbox ? 'boolean' : 'text';
+  }
+  if (startsWithOrdinaryWord(text)) {
+    return 'text';
   }
   if (parseNumberText(text, ANY_LOCALE) !== null) {
     return 'number';

@@ -1,6 +1,6 @@
 import { startsWithOrdinaryWord } from '@/engine/table/text-types';
 
-test.each(['Dinner for 2', 'café', 'Обед', '毎週 市場'])(
+test.each(['Dinner for 2', 'Fruit 2', 'café', 'Обед', '毎週 市場'])(
   '%s starts with an ordinary word',
   (text) => {
     expect(startsWithOrdinaryWord(text)).toBe(true);
@@ -11,6 +11,8 @@ test.each([
   '3 kg',
   'Euros 5',
   'US$5',
+  'NZ$5',
+  'Rs. 40',
   'Kč 120',
   'January 4th',
   'Févr. 4, 2027',
