@@ -83,6 +83,9 @@ export function formatNumber(
   return addAffixes(digits, value, format);
 }
 
+/** Returns `1.0` in the digits and the decimal separator of `locale`. */
+const formatOne = memoizeByKey((locale: string) => formatDigits(1, locale, 1, 1));
+
 /** `pattern` alternates digit groups and separators, as in `['1', ',', '000']`. */
 function fillPattern(pattern: readonly string[], digits: string): string {
   let endIndex = pattern[0].length;
@@ -104,7 +107,7 @@ export function createNumberFormatter(
   locale: string,
 ): (value: number) => string {
   const { prefix, suffix, decimalCount } = format;
-  const oneText = formatDigits(1, locale, decimalCount, decimalCount);
+  const oneText = formatOne(locale);
   const decimalSeparator = oneText.charAt(1);
   const hasLatinDigits = oneText.startsWith('1');
   if (!hasLatinDigits || decimalCount > MAX_DECIMAL_COUNT) {
@@ -116,18 +119,20 @@ export function createNumberFormatter(
   const groupDigits = (digits: string): string => fillPattern(getPattern(digits.length), digits);
   const unit = 10 ** decimalCount;
   const scale = getMagnitude(unit, format);
+  const negativePrefix = `-${prefix}`;
+  const { abs, round } = Math;
   return (value) => {
-    const scaled = Math.abs(value * scale);
-    const rounded = Math.round(scaled);
-    if (rounded < MAX_SCALED_MAGNITUDE && Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
+    const scaled = abs(value * scale);
+    const rounded = round(scaled);
+    if (rounded < MAX_SCALED_MAGNITUDE && abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
       const fraction = rounded % unit;
       const integer = (rounded - fraction) / unit;
-      const sign = value < 0 && rounded > 0 ? '-' : '';
-      let digits = integer < MIN_GROUPED_NUMBER ? `${integer}` : groupDigits(`${integer}`);
+      let text = value < 0 && rounded > 0 ? negativePrefix : prefix;
+      text += integer < MIN_GROUPED_NUMBER ? `${integer}` : groupDigits(`${integer}`);
       if (decimalCount > 0) {
-        digits += decimalSeparator + `${fraction}`.padStart(decimalCount, '0');
+        text += decimalSeparator + `${fraction}`.padStart(decimalCount, '0');
       }
-      return sign + prefix + digits + suffix;
+      return text + suffix;
     }
     return formatNumber(value, format, locale);
   };

@@ -157,7 +157,8 @@ export function createHeaderMatcher(headerRow: GridRow): (row: GridRow) => boole
     return () => false;
   }
   const [firstIndex] = indexes;
+  const firstValue = headerRow[firstIndex]?.value;
   return (row) =>
-    row[firstIndex]?.value === headerRow[firstIndex]?.value &&
+    row[firstIndex]?.value === firstValue &&
     indexes.every((index) => row[index]?.value === headerRow[index]?.value);
 }

@@ -111,7 +111,7 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
     if (isRepeatedHeader(row)) {
       return;
     }
-    assertWithinLimit('rows', ++rowCount);
+    rowCount++;
     // A column with a blank header exists from its first filled cell on.
     for (let index = firstUnusedIndex; index < row.length; index++) {
       if (!columnIndexes.has(index) && isFilledCell(row[index])) {
@@ -151,7 +151,10 @@ export function createSheetReader(options: GridOptions, visitRow: RowVisitor): S
   }
 
   return {
-    appendRows: (rows) => rows.forEach(appendRow),
+    appendRows: (rows) => {
+      rows.forEach(appendRow);
+      assertWithinLimit('rows', rowCount);
+    },
     getRowId: (row) => hashRow(row, idColumns),
     getProgress: () => {
       if (!sample) {

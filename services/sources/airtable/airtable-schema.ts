@@ -48,8 +48,11 @@ async function readCachedFields(
   { fileStorage, clock }: PlatformServices,
   { location, columnNames }: SchemaRequest,
 ): Promise<readonly FieldSchema[] | null> {
+  if (!columnNames) {
+    return null;
+  }
   const schema = await readStoredFile<CachedSchema>(fileStorage, getSchemaFile(location));
-  if (!schema || !columnNames?.every((name) => findColumn(schema.fields, name))) {
+  if (!schema || !columnNames.every((name) => findColumn(schema.fields, name))) {
     return null;
   }
   const ageMs = clock.getNow().getTime() - schema.fetchedAt;

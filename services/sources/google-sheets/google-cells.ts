@@ -20,7 +20,8 @@ function readFilledCell(cell: CellData, effectiveValue: ExtendedValue): GridCell
   } else if (value === null && effectiveValue.errorValue !== undefined) {
     return { value, text, kind: 'error', isFormula };
   }
-  return { value, text, isFormula };
+  // `kind` gives this cell the object shape of a date cell, which keeps property reads fast.
+  return { value, text, kind: undefined, isFormula };
 }
 
 export function readGoogleRow({ values = [] }: RowData, rowIndex: number): GridRow {

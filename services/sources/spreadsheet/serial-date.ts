@@ -12,9 +12,10 @@ const ISO_DAY_LENGTH = 10;
 const ISO_TIME_LENGTH = 19;
 
 // `toISOString` is slow, and sheets repeat their days.
-const formatEpochDay = memoizeByKey((epochDay: number) =>
-  new Date(epochDay * SECONDS_PER_DAY * 1000).toISOString().slice(0, ISO_DAY_LENGTH),
-);
+const formatDaySerial = memoizeByKey((serial: number) => {
+  const epochMs = (serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY * 1000;
+  return new Date(epochMs).toISOString().slice(0, ISO_DAY_LENGTH);
+});
 const formatMinuteSuffix = memoizeByKey(
   (minute: number) =>
     `T${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
@@ -32,18 +33,18 @@ export function convertSerialToIso(serial: number): string | null {
   if (serial < YEAR_1_SERIAL || serial >= YEAR_10000_SERIAL) {
     return null;
   }
-  if (Number.isInteger(serial)) {
-    return formatEpochDay(serial - UNIX_EPOCH_SERIAL);
-  }
-  const seconds = Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY);
-  const epochDay = Math.floor(seconds / SECONDS_PER_DAY);
-  const secondOfDay = seconds - epochDay * SECONDS_PER_DAY;
-  const day = formatEpochDay(epochDay);
+  const daySerial = Math.floor(serial);
+  const secondOfDay = serial === daySerial ? 0 : Math.round((serial - daySerial) * SECONDS_PER_DAY);
   if (secondOfDay === 0) {
-    return day;
+    return formatDaySerial(daySerial);
   }
-  const minuteSuffix = formatMinuteSuffix(Math.floor(secondOfDay / SECONDS_PER_MINUTE));
-  return day + minuteSuffix + SECOND_SUFFIXES[secondOfDay % SECONDS_PER_MINUTE];
+  if (secondOfDay === SECONDS_PER_DAY) {
+    return convertSerialToIso(daySerial + 1);
+  }
+  const second = secondOfDay % SECONDS_PER_MINUTE;
+  const minuteOfDay = (secondOfDay - second) / SECONDS_PER_MINUTE;
+  const timeSuffix = formatMinuteSuffix(minuteOfDay) + SECOND_SUFFIXES[second];
+  return formatDaySerial(daySerial) + timeSuffix;
 }
 
 /** Takes a calendar day or a wall-clock time. */
