@@ -1,10 +1,9 @@
-import { setOwnProperty } from '@/engine/table/cell-values';
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import type { ColumnDraft } from '@/engine/table/column-draft';
 import { appendCurrencies, hasMixedCurrencies } from '@/engine/table/currencies';
 import { inferColumnType, isPlainTextColumn } from '@/engine/table/infer-column-type';
 import { inferNumberFormat } from '@/engine/table/number-format';
 import { type ColumnReading, parseColumnTexts } from '@/engine/table/parse-column';
-import type { CellValue, Column, ColumnType, NumberFormat, Row } from '@/engine/table/table';
+import type { Column, ColumnType, NumberFormat } from '@/engine/table/table';
 import { findColumnUnit } from '@/engine/table/units';
 import { isYearlessColumn } from '@/engine/table/yearless-dates';
 
@@ -17,96 +16,65 @@ export interface ColumnDefinition {
   readonly isMultiSelect?: boolean;
   /** The format of every cell. When omitted, the displayed cells decide it. */
   readonly numberFormat?: NumberFormat;
-  /** The cells of the table's Currency column, by row index. */
-  readonly rowCurrencies?: readonly string[];
 }
 
-function inferColumnReading(buffer: ColumnBuffer): ColumnReading {
-  if (isPlainTextColumn(buffer)) {
+interface TableContext {
+  readonly locale: string;
+  /** The cells of the table's Currency column, by row index. Empty without such a column. */
+  readonly rowCurrencies: readonly string[];
+}
+
+function inferColumnReading(draft: ColumnDraft): ColumnReading {
+  if (draft.textRows.length === 0) {
+    return { type: inferColumnType(draft) };
+  }
+  if (isPlainTextColumn(draft)) {
     return { type: 'text' };
   }
-  const unit = findColumnUnit(buffer);
+  const unit = findColumnUnit(draft);
   if (unit) {
     return { type: 'number', unit };
   }
-  return isYearlessColumn(buffer)
+  return isYearlessColumn(draft)
     ? { type: 'date', isYearless: true }
-    : { type: inferColumnType(buffer) };
+    : { type: inferColumnType(draft) };
 }
 
 function describeNumbers(
-  { numberFormat, rowCurrencies = [] }: ColumnDefinition,
-  buffer: ColumnBuffer,
+  { numberFormat }: ColumnDefinition,
+  draft: ColumnDraft,
+  rowCurrencies: readonly string[],
 ): Pick<Column, 'numberFormat' | 'hasMixedCurrencies'> {
   // A Currency column can add a currency to each display text, which `numberFormat` lacks.
-  if (numberFormat && rowCurrencies.length === 0) {
+  if (numberFormat && !rowCurrencies.some(Boolean)) {
     return { numberFormat };
   }
-  if (hasMixedCurrencies(buffer.displayTexts)) {
+  if (hasMixedCurrencies(draft.numberTexts)) {
     return { hasMixedCurrencies: true };
   }
-  const inferredFormat = inferNumberFormat(buffer);
+  const inferredFormat = inferNumberFormat(draft);
   return inferredFormat ? { numberFormat: inferredFormat } : {};
 }
 
-/** Rows start as copies of the result, which is quicker than adding each property to each row. */
-export function createBlankCells(definitions: readonly ColumnDefinition[]): Row['cells'] {
-  return Object.fromEntries(
-    definitions.map((definition) => [definition.name, getBlankValue(definition)]),
-  );
-}
-
-/** Airtable omits an unchecked checkbox from its record. */
-function getBlankValue({ type }: ColumnDefinition): CellValue {
-  return type === 'boolean' ? false : null;
-}
-
-function writeCells(
-  rows: readonly Row[],
-  columnName: string,
-  { values, displayTexts }: ColumnBuffer,
-  blankValue: CellValue,
-): void {
-  if (columnName === '__proto__') {
-    // Babel compiles a spread to `Object.assign`, which does not copy a property of this name.
-    rows.forEach((row) => setOwnProperty(row.cells, columnName, blankValue));
-  }
-  values.forEach((value, rowIndex) => {
-    if (value !== undefined) {
-      rows[rowIndex].cells[columnName] = value;
-    }
-  });
-  displayTexts.forEach((displayText, rowIndex) => {
-    if (displayText !== undefined) {
-      setOwnProperty((rows[rowIndex].displayText ??= {}), columnName, displayText);
-    }
-  });
-}
-
-/**
- * Decides the column's type, parses the texts in `buffer` and writes its cells into `rows`,
- * whose cells are copies of `createBlankCells`.
- */
+/** Decides the column's type, and parses its texts in the rows of `draft`. */
 export function buildColumn(
   definition: ColumnDefinition,
-  buffer: ColumnBuffer,
-  rows: readonly Row[],
-  locale: string,
+  draft: ColumnDraft,
+  { locale, rowCurrencies }: TableContext,
 ): Column {
-  const { name, isComputed, options, isMultiSelect, rowCurrencies = [] } = definition;
+  const { name, isComputed, options, isMultiSelect } = definition;
   const reading: ColumnReading = definition.type
     ? { type: definition.type }
-    : inferColumnReading(buffer);
+    : inferColumnReading(draft);
   const { type, isYearless } = reading;
-  const assumedReading = parseColumnTexts(buffer, reading, locale);
-  appendCurrencies(name, buffer, rowCurrencies);
-  writeCells(rows, name, buffer, getBlankValue(definition));
+  const assumedReading = parseColumnTexts(draft, reading, locale);
+  appendCurrencies(draft, rowCurrencies);
 
   return {
     name,
     type,
     ...(isComputed && { isComputed }),
-    ...(type === 'number' && describeNumbers(definition, buffer)),
+    ...(type === 'number' && describeNumbers(definition, draft, rowCurrencies)),
     ...(assumedReading && { assumedReading }),
     ...(isYearless && { isYearless }),
     ...(options && { options: [...options] }),

@@ -45,6 +45,12 @@ export function formatCellValue(value: CellValue): string {
   return value === null ? '' : `${value}`;
 }
 
+/** Returns undefined for a cell that displays its value. */
+export function findDisplayText(row: Row, columnName: string): string | undefined {
+  const text = row.displayText?.[columnName];
+  return typeof text === 'string' ? text : undefined;
+}
+
 export function getDisplayText(row: Row, columnName: string): string {
   const text = row.displayText?.[columnName];
   if (typeof text === 'string') {
@@ -52,6 +58,10 @@ export function getDisplayText(row: Row, columnName: string): string {
   }
   const value = row.cells[columnName];
   return typeof value === 'string' ? value : formatCellValue(getCell(row, columnName));
+}
+
+export function setDisplayText(row: Row, columnName: string, text: string): void {
+  setOwnProperty((row.displayText ??= {}), columnName, text);
 }
 
 /** An error cell is null but not empty: it displays its error text. */

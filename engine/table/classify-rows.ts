@@ -11,6 +11,8 @@ interface RowClassifier {
   classifyRow(row: GridRow): RowKind;
   /** Tests whether a sheet of amounts alone ends with their sum, which no label can confirm. */
   endsWithPossibleTotal(): boolean;
+  /** Releases the rows so far, which are retained for their sums. */
+  flushRows(): void;
 }
 
 export function createRowClassifier(locale: string): RowClassifier {
@@ -72,6 +74,7 @@ export function createRowClassifier(locale: string): RowClassifier {
 
   return {
     classifyRow,
+    flushRows: sums.flushRows,
     endsWithPossibleTotal: () => !lastDataRow.some(isLabelCell) && sums.endsWithSum(lastDataRow),
   };
 }

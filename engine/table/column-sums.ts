@@ -20,7 +20,10 @@ interface ColumnSum {
 type SumMatch = 'equal' | 'near' | 'none';
 
 interface ColumnSums {
+  /** Most sheets never need a sum, so `row` is only retained until one is read. */
   addRow(row: GridRow): void;
+  /** Sums the retained rows and releases them. */
+  flushRows(): void;
   endSection(): void;
   /** Compares the amounts of `row` with the sums of the rows added so far. */
   compareRow(row: GridRow): SumMatch;
@@ -62,6 +65,7 @@ function isSumOfOtherTerms(term: number, sum: ColumnSum): boolean {
 export function createColumnSums(locale: string): ColumnSums {
   /** By sheet column index. */
   const sums: ColumnSum[] = [];
+  let pendingRows: GridRow[] = [];
 
   function readAmount({ value, kind }: GridCell): number | null {
     if (typeof value === 'string' && !kind) {
@@ -70,7 +74,7 @@ export function createColumnSums(locale: string): ColumnSums {
     return typeof value === 'number' ? value : null;
   }
 
-  function addRow(row: GridRow): void {
+  function sumRow(row: GridRow): void {
     const cellCount = row.length;
     while (sums.length < cellCount) {
       sums.push({ sectionSum: 0, sectionTermCount: 0, earlierSectionsSum: 0, textCount: 0 });
@@ -90,8 +94,14 @@ export function createColumnSums(locale: string): ColumnSums {
     }
   }
 
+  function flushRows(): void {
+    pendingRows.forEach(sumRow);
+    pendingRows = [];
+  }
+
   /** Zero is the sum of every blank column, so it is left out. */
   function listAmounts(row: GridRow): { amount: number; sum: ColumnSum }[] {
+    flushRows();
     return sums.flatMap((sum, index) => {
       const cell = row[index];
       const amount = cell && readAmount(cell);
@@ -100,8 +110,10 @@ export function createColumnSums(locale: string): ColumnSums {
   }
 
   return {
-    addRow,
+    addRow: (row) => pendingRows.push(row),
+    flushRows,
     endSection: () => {
+      flushRows();
       for (const sum of sums) {
         sum.earlierSectionsSum += sum.sectionSum;
         sum.sectionSum = 0;

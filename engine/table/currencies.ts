@@ -1,4 +1,5 @@
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { formatCellValue, getDisplayText, setDisplayText } from '@/engine/table/cell-values';
+import type { ColumnDraft } from '@/engine/table/column-draft';
 import { foldAccents } from '@/engine/table/fold-text';
 import { CURRENCY } from '@/engine/table/parse-number';
 
@@ -40,7 +41,7 @@ export function findCurrencies(displayTexts: readonly (string | undefined)[]): s
   return listDistinctCurrencies(Array.from(affixes).join('\n').match(CURRENCY_MARKS) ?? []);
 }
 
-export function hasMixedCurrencies(displayTexts: readonly (string | undefined)[]): boolean {
+export function hasMixedCurrencies(displayTexts: readonly string[]): boolean {
   // Most columns repeat one symbol, which is quicker to test than listing their currencies.
   return !ONE_SYMBOL.test(displayTexts.join('')) && findCurrencies(displayTexts).length > 1;
 }
@@ -54,23 +55,30 @@ export function isAmountHeader(columnName: string): boolean {
   return AMOUNT_HEADER.test(foldAccents(columnName));
 }
 
+/** Returns the cells of the first Currency column by row index, or none without such a column. */
+export function listRowCurrencies(drafts: readonly ColumnDraft[]): string[] {
+  const draft = drafts.find(({ name }) => isCurrencyHeader(name));
+  return draft?.rows.map((row) => formatCellValue(row.cells[draft.name])) ?? [];
+}
+
 /** Adds each row's entry of a Currency column to its displayed amount, if the entries differ. */
 export function appendCurrencies(
-  columnName: string,
-  { values, displayTexts }: ColumnBuffer,
+  { name, rows, numberTexts }: ColumnDraft,
   rowCurrencies: readonly string[],
 ): void {
   if (
     rowCurrencies.length === 0 ||
-    !isAmountHeader(columnName) ||
+    !isAmountHeader(name) ||
     findCurrencies(rowCurrencies).length < 2 ||
-    findCurrencies(displayTexts).length > 0
+    findCurrencies(numberTexts).length > 0
   ) {
     return;
   }
-  values.forEach((value, rowIndex) => {
-    if (typeof value === 'number' && rowCurrencies[rowIndex]) {
-      displayTexts[rowIndex] = `${displayTexts[rowIndex] ?? value} ${rowCurrencies[rowIndex]}`;
+  rows.forEach((row, rowIndex) => {
+    if (typeof row.cells[name] === 'number' && rowCurrencies[rowIndex]) {
+      const text = `${getDisplayText(row, name)} ${rowCurrencies[rowIndex]}`;
+      setDisplayText(row, name, text);
+      numberTexts.push(text);
     }
   });
 }

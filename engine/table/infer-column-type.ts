@@ -1,6 +1,10 @@
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import {
+  type ColumnDraft,
+  countTypedCells,
+  listTexts,
+  sampleTexts,
+} from '@/engine/table/column-draft';
 import { memoizeByKey } from '@/engine/table/memoize';
-import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { ColumnType } from '@/engine/table/table';
 import { getTextType, isPlaceholder, startsWithOrdinaryWord } from '@/engine/table/text-types';
 
@@ -14,8 +18,7 @@ const LEADING_ZERO_CODE = /^0\d+$/;
 const DIGITS = /^\d+$/;
 
 /** Returns each text's type, or null for one that suggests none, such as `n/a`. */
-function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (ColumnType | null)[] {
-  const texts = rowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
+function classifyTexts(texts: readonly string[]): (ColumnType | null)[] {
   // One postcode with a leading zero shows that the other digit strings are codes too.
   const hasCodes = texts.some((text) => LEADING_ZERO_CODE.test(text));
   const classifyText = memoizeByKey((text: string) => {
@@ -27,17 +30,19 @@ function classifyTexts(buffer: ColumnBuffer, rowIndexes: readonly number[]): (Co
   return texts.map(classifyText);
 }
 
-function countTypes(buffer: ColumnBuffer): Record<ColumnType, number> {
-  const { textRowIndexes } = buffer;
-  const counts = { ...buffer.typeCounts, text: 0 };
-  // Most columns are uniform, so every text is classified only when a probe finds a mixture.
-  const probeTypes = classifyTexts(buffer, sampleEvenly(textRowIndexes, PROBE_SIZE));
-  const [firstType] = probeTypes;
-  if (firstType && probeTypes.every((type) => type === firstType)) {
-    counts[firstType] += textRowIndexes.length;
+function countTypes(draft: ColumnDraft): Record<ColumnType, number> {
+  const counts = { ...draft.typeCounts, text: 0 };
+  if (draft.textRows.length === 0) {
     return counts;
   }
-  for (const type of classifyTexts(buffer, textRowIndexes)) {
+  // Most columns are uniform, so every text is classified only when a probe finds a mixture.
+  const probeTypes = classifyTexts(sampleTexts(draft, PROBE_SIZE));
+  const [firstType] = probeTypes;
+  if (firstType && probeTypes.every((type) => type === firstType)) {
+    counts[firstType] += draft.textRows.length;
+    return counts;
+  }
+  for (const type of classifyTexts(listTexts(draft))) {
     if (type) {
       counts[type]++;
     }
@@ -46,18 +51,16 @@ function countTypes(buffer: ColumnBuffer): Record<ColumnType, number> {
 }
 
 /** Detects most text columns without the number, unit and date parsers. False is inconclusive. */
-export function isPlainTextColumn({ values, textRowIndexes }: ColumnBuffer): boolean {
+export function isPlainTextColumn(draft: ColumnDraft): boolean {
   return (
-    textRowIndexes.length > values.length / 2 &&
-    sampleEvenly(textRowIndexes, PROBE_SIZE).every((rowIndex) =>
-      startsWithOrdinaryWord(String(values[rowIndex])),
-    )
+    draft.textRows.length > countTypedCells(draft) &&
+    Array.from(new Set(sampleTexts(draft, PROBE_SIZE))).every(startsWithOrdinaryWord)
   );
 }
 
 /** Returns the most frequent type among the filled cells; text when there are none. */
-export function inferColumnType(buffer: ColumnBuffer): ColumnType {
-  const counts = countTypes(buffer);
+export function inferColumnType(draft: ColumnDraft): ColumnType {
+  const counts = countTypes(draft);
   const type = TYPE_PRECEDENCE.reduce((best, next) => (counts[next] > counts[best] ? next : best));
   return counts[type] === 0 ? 'text' : type;
 }

@@ -1,9 +1,9 @@
-import { buildColumn, type ColumnDefinition, createBlankCells } from '@/engine/table/build-column';
-import { formatCellValue } from '@/engine/table/cell-values';
-import { bufferCells, type ColumnBuffer, createColumnBuffer } from '@/engine/table/column-buffer';
-import { isCurrencyHeader } from '@/engine/table/currencies';
+import { buildColumn, type ColumnDefinition } from '@/engine/table/build-column';
+import { writeCells } from '@/engine/table/column-draft';
+import { listRowCurrencies } from '@/engine/table/currencies';
 import type { GridOptions, GridRow } from '@/engine/table/grid';
-import type { Row, Table } from '@/engine/table/table';
+import type { Table } from '@/engine/table/table';
+import { createTableDraft } from '@/engine/table/table-draft';
 import { assertWithinLimit } from '@/engine/table/table-limits';
 
 interface SourceRecord {
@@ -12,47 +12,22 @@ interface SourceRecord {
   readonly cells: GridRow;
 }
 
-export interface BufferedColumn extends ColumnDefinition {
-  readonly buffer: ColumnBuffer;
-}
-
-function listRowCurrencies(columns: readonly BufferedColumn[]): string[] {
-  const values = columns.find(({ name }) => isCurrencyHeader(name))?.buffer.values ?? [];
-  return values.map((value) => formatCellValue(value ?? null));
-}
-
-/**
- * Builds a table with one row for each of `rowIds`, from the columns that pass `isKept`. No row is
- * marked as a total, because that would depend on which fields were fetched.
- */
-export function buildRecordTable(
-  rowIds: readonly string[],
-  bufferedColumns: readonly BufferedColumn[],
-  { locale, isKept = () => true }: { locale: string; isKept?: (column: BufferedColumn) => boolean },
-): Table {
-  assertWithinLimit('columns', bufferedColumns.length);
-  assertWithinLimit('rows', rowIds.length);
-  const rowCurrencies = listRowCurrencies(bufferedColumns);
-  const keptColumns = bufferedColumns.filter(isKept);
-  const blankCells = createBlankCells(keptColumns);
-  const rows = rowIds.map((id): Row => ({ id, cells: { ...blankCells } }));
-  const columns = keptColumns.map((column) =>
-    buildColumn({ rowCurrencies, ...column }, column.buffer, rows, locale),
-  );
-  return { columns, rows };
-}
-
+/** Builds a table with one row for each of `records`. */
 export function normalizeRecords(
   definitions: readonly ColumnDefinition[],
   records: readonly SourceRecord[],
   { locale }: Pick<GridOptions, 'locale'>,
 ): Table {
-  const columns = definitions.map((definition, columnIndex) => {
-    const buffer = createColumnBuffer();
-    const cells = records.map((record) => record.cells[columnIndex]);
-    bufferCells(buffer, cells);
-    return { ...definition, buffer };
+  assertWithinLimit('columns', definitions.length);
+  assertWithinLimit('rows', records.length);
+  const { rows, addColumns, addRow } = createTableDraft();
+  const drafts = addColumns(definitions);
+  records.forEach(({ id }) => addRow(id));
+  drafts.forEach((draft, index) => {
+    const cells = records.map((record) => record.cells[index]);
+    writeCells(draft, cells);
   });
-  const rowIds = records.map(({ id }) => id);
-  return buildRecordTable(rowIds, columns, { locale });
+  const context = { locale, rowCurrencies: listRowCurrencies(drafts) };
+  const columns = drafts.map((draft, index) => buildColumn(definitions[index], draft, context));
+  return { columns, rows };
 }

@@ -1,5 +1,7 @@
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
-import type { NumberFormat } from '@/engine/table/table';
+import { findDisplayText } from '@/engine/table/cell-values';
+import type { ColumnDraft } from '@/engine/table/column-draft';
+import { memoizeByKey } from '@/engine/table/memoize';
+import type { NumberFormat, Row } from '@/engine/table/table';
 
 const SAMPLE_SIZE = 20;
 /** Bounds the decimals that an unformatted number, such as a third, gives to totals. */
@@ -24,42 +26,41 @@ function readNumberFormat(value: number, displayText: string): NumberFormat | nu
   return { prefix, suffix, decimalCount: isDecimal ? groupLength : 0, isPercent };
 }
 
-/** Reads the formats of the first numbers for which `getText` returns a text. */
-function sampleFormats(
-  { values, displayTexts }: ColumnBuffer,
-  getText: (value: number, displayText: string | undefined) => string | undefined,
-): NumberFormat[] {
-  const formats: NumberFormat[] = [];
-  for (let index = 0; index < values.length && formats.length < SAMPLE_SIZE; index++) {
-    const value = values[index];
-    if (typeof value !== 'number') {
-      continue;
-    }
-    const text = getText(value, displayTexts[index]);
-    const format = text ? readNumberFormat(value, text) : null;
-    if (format) {
-      formats.push(format);
-    }
-  }
-  return formats;
+function readCellFormat(row: Row, columnName: string): NumberFormat | null {
+  const value = Number(row.cells[columnName]);
+  const text =
+    findDisplayText(row, columnName) ?? `${Number(value.toFixed(MAX_PLAIN_DECIMAL_COUNT))}`;
+  return readNumberFormat(value, text);
 }
 
 /** Returns null when the column's first formatted numbers have no common prefix and suffix. */
-export function inferNumberFormat(buffer: ColumnBuffer): NumberFormat | null {
-  if (buffer.displayTexts.length === 0) {
+export function inferNumberFormat({ name, rows, numberTexts }: ColumnDraft): NumberFormat | null {
+  if (numberTexts.length === 0) {
     return null;
   }
-  const formats = sampleFormats(buffer, (_, displayText) => displayText);
+  // The two samples usually hold the same rows.
+  const readRowFormat = memoizeByKey((row: Row) => readCellFormat(row, name));
+
+  /** Reads the formats of the first numbers whose row passes `isSampled`. */
+  function sampleFormats(isSampled: (row: Row) => boolean): NumberFormat[] {
+    const formats: NumberFormat[] = [];
+    for (let index = 0; index < rows.length && formats.length < SAMPLE_SIZE; index++) {
+      const row = rows[index];
+      const format = typeof row.cells[name] === 'number' && isSampled(row) && readRowFormat(row);
+      if (format) {
+        formats.push(format);
+      }
+    }
+    return formats;
+  }
+
+  const formats = sampleFormats((row) => findDisplayText(row, name) !== undefined);
   const units = new Set(formats.map(({ prefix, suffix }) => prefix.trim() + suffix.trim()));
   if (units.size !== 1) {
     return null;
   }
   // Whole numbers at the top of a column must not round away the decimals of its total.
-  const fractionFormats = sampleFormats(buffer, (value, displayText) =>
-    Number.isInteger(value)
-      ? undefined
-      : (displayText ?? `${Number(value.toFixed(MAX_PLAIN_DECIMAL_COUNT))}`),
-  );
+  const fractionFormats = sampleFormats((row) => !Number.isInteger(row.cells[name]));
   const decimalCounts = [...formats, ...fractionFormats].map((format) => format.decimalCount);
   return { ...formats[0], decimalCount: Math.max(...decimalCounts) };
 }

@@ -1,6 +1,6 @@
-import { formatCellValue } from '@/engine/table/cell-values';
+import { findDisplayText } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { type ColumnDraft, listTexts, writeDisplayText } from '@/engine/table/column-draft';
 import { getDateOrders, getDecimalReadings } from '@/engine/table/locale-readings';
 import { parseDateWithOrder } from '@/engine/table/parse-date';
 import { parseNumberWithReading } from '@/engine/table/parse-number';
@@ -76,18 +76,19 @@ function removeUnit(text: string, unit: string): string {
 }
 
 /**
- * Replaces the texts in `buffer` that spell a value of `type`, keeping each as display text.
+ * Replaces the texts in `draft` that spell a value of `type`, keeping each as display text.
  * Returns the reading in use when the texts themselves did not decide it.
  */
 export function parseColumnTexts(
-  buffer: ColumnBuffer,
+  draft: ColumnDraft,
   { type, unit, isYearless }: ColumnReading,
   locale: string,
 ): AssumedReading | undefined {
-  if (type === 'text' || type === 'image' || buffer.textRowIndexes.length === 0) {
+  const { name, textRows } = draft;
+  if (type === 'text' || type === 'image' || textRows.length === 0) {
     return undefined;
   }
-  const texts = buffer.textRowIndexes.map((rowIndex) => String(buffer.values[rowIndex]));
+  const texts = listTexts(draft);
   const distinctTexts = Array.from(new Set(texts));
   const unitlessTexts = unit ? distinctTexts.map((text) => removeUnit(text, unit)) : distinctTexts;
   const { values, assumedReading } = parseTexts(unitlessTexts, type, locale);
@@ -100,13 +101,11 @@ export function parseColumnTexts(
   // Every string in a date column is a valid ISO date, so rules compare dates without parsing them.
   const keepsOtherText = type !== 'date';
 
-  buffer.textRowIndexes.forEach((rowIndex, index) => {
+  textRows.forEach((row, index) => {
     const text = texts[index];
     const value = valuesByText.get(text) ?? (keepsOtherText ? text : null);
-    buffer.values[rowIndex] = value;
-    if (formatCellValue(value) !== text) {
-      buffer.displayTexts[rowIndex] ??= text;
-    }
+    row.cells[name] = value;
+    writeDisplayText(draft, row, value, findDisplayText(row, name) ?? text);
   });
   return assumedReading;
 }

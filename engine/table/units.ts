@@ -1,6 +1,5 @@
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { type ColumnDraft, countTypedCells, sampleTexts } from '@/engine/table/column-draft';
 import { CURRENCY } from '@/engine/table/parse-number';
-import { sampleEvenly } from '@/engine/table/sample-evenly';
 
 // Weeks and months are absent, since interval recurrence would read `2 weeks` as two days.
 const MEASURE =
@@ -28,15 +27,11 @@ export function splitQuantity(text: string): { amount: string; unit: string | nu
 }
 
 /** Returns the unit that follows every sampled number. Mixed units give null: they do not add up. */
-export function findColumnUnit({
-  values,
-  textRowIndexes,
-  typeCounts,
-}: ColumnBuffer): string | null {
-  if (Object.values(typeCounts).some((count) => count > 0)) {
+export function findColumnUnit(draft: ColumnDraft): string | null {
+  if (countTypedCells(draft) > 0) {
     return null;
   }
-  const texts = sampleEvenly(textRowIndexes, SAMPLE_SIZE).map((index) => String(values[index]));
+  const texts = sampleTexts(draft, SAMPLE_SIZE);
   const quantities = texts.filter((text) => DIGIT.test(text));
   const unit = quantities.length > texts.length / 2 ? splitQuantity(quantities[0]).unit : null;
   return unit && quantities.every((text) => splitQuantity(text).unit === unit) ? unit : null;

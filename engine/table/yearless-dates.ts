@@ -1,6 +1,5 @@
-import type { ColumnBuffer } from '@/engine/table/column-buffer';
+import { type ColumnDraft, countTypedCells, sampleTexts } from '@/engine/table/column-draft';
 import { parseDateWithOrder } from '@/engine/table/parse-date';
-import { sampleEvenly } from '@/engine/table/sample-evenly';
 
 /** Stands for a missing year, as it does in address books. It is a leap year. */
 export const PLACEHOLDER_YEAR = '1604';
@@ -24,8 +23,8 @@ function isMonthSeries(texts: readonly string[]): boolean {
 }
 
 /** Tests whether most of a column's filled cells are dates without a year. */
-export function isYearlessColumn({ values, textRowIndexes, typeCounts }: ColumnBuffer): boolean {
-  const sample = sampleEvenly(textRowIndexes, SAMPLE_SIZE).map((index) => String(values[index]));
+export function isYearlessColumn(draft: ColumnDraft): boolean {
+  const sample = sampleTexts(draft, SAMPLE_SIZE);
   // A majority has at least one member in the first half.
   if (!sample.slice(0, Math.ceil(sample.length / 2)).some(parseYearlessDay)) {
     return false;
@@ -34,7 +33,7 @@ export function isYearlessColumn({ values, textRowIndexes, typeCounts }: ColumnB
   if (isMonthSeries(yearlessTexts)) {
     return false;
   }
-  const typedCount = Object.values(typeCounts).reduce((sum, count) => sum + count);
-  const yearlessCount = (yearlessTexts.length / sample.length) * textRowIndexes.length;
-  return yearlessCount > (typedCount + textRowIndexes.length) / 2;
+  const textCount = draft.textRows.length;
+  const yearlessCount = (yearlessTexts.length / sample.length) * textCount;
+  return yearlessCount > (countTypedCells(draft) + textCount) / 2;
 }

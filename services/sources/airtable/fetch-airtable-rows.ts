@@ -1,4 +1,4 @@
-import { bufferCells, createColumnBuffer } from '@/engine/table/column-buffer';
+import { writeCells } from '@/engine/table/column-draft';
 import type { GridCell } from '@/engine/table/grid';
 import type { Table } from '@/engine/table/table';
 import type {
@@ -14,8 +14,8 @@ import { getRequiredFieldIds } from '@/services/sources/airtable/local-formulas'
 import { createTextCell } from '@/services/sources/database/database-cells';
 import { selectFields } from '@/services/sources/database/database-field';
 import {
-  buildDatabaseTable,
-  createBufferedColumn,
+  createDatabaseTableBuilder,
+  type DatabaseTableBuilder,
 } from '@/services/sources/database/database-table';
 import { assertWithinLimits } from '@/services/sources/source-limits';
 import type { FetchRowsOptions } from '@/services/sources/source-provider';
@@ -31,12 +31,11 @@ interface RowsRequest {
   readonly locale: string;
 }
 
-/** In the order of the listing. */
 interface FetchedRecords {
-  readonly ids: string[];
-  /** ISO timestamps in UTC, which compare as strings. */
-  readonly createdTimes: string[];
-  readonly columns: AirtableColumn[];
+  /** By row index. ISO timestamps in UTC, which compare as strings. */
+  readonly createdTimes: readonly string[];
+  /** The link columns that hold a link. Their cells are still blank. */
+  readonly linkColumns: readonly AirtableColumn[];
 }
 
 async function visitPages(
@@ -63,36 +62,45 @@ function assertKnownFields(records: readonly RecordFields[], fieldIds: ReadonlyS
   }
 }
 
+function isLinkColumn({ field }: AirtableColumn): boolean {
+  return getValueType(field.schema).type === 'multipleRecordLinks';
+}
+
+/** Adds every record to `builder`. */
 async function fetchRecords(
   api: AirtableApi,
   request: RowsRequest,
-  fields: readonly AirtableField[],
+  builder: DatabaseTableBuilder<AirtableField>,
   allFields: readonly AirtableField[],
 ): Promise<FetchedRecords> {
   const { options, locale } = request;
+  const { columns, rows } = builder;
+  const columnCounts = { columnCount: columns.length, retainedColumnCount: columns.length };
 
-  const fieldIds = new Set(fields.flatMap(({ schema }) => getRequiredFieldIds(schema)));
+  const fieldIds = new Set(columns.flatMap(({ field }) => getRequiredFieldIds(field.schema)));
   const requiredFields = allFields.filter(({ schema }) => fieldIds.has(schema.id));
   // Requesting by name makes Airtable check the cached schema: a renamed field fails the request.
   const query = { fields: requiredFields.map(({ name }) => name) };
-  const columns = fields.map(createBufferedColumn);
-  const writers = columns.map((column) => createColumnWriter(column, locale));
-  const ids: string[] = [];
+  const writers = columns
+    .filter((column) => !isLinkColumn(column))
+    .map((column) => createColumnWriter(column, locale));
+  const allLinkColumns = columns.filter(isLinkColumn);
+  const linkColumns = new Set<AirtableColumn>();
   const createdTimes: string[] = [];
   await visitPages(api, request, query, ({ records }) => {
     const recordFields = records.map((record) => record.fields);
     assertKnownFields(recordFields, fieldIds);
-    writers.forEach((writeColumn) => writeColumn(recordFields, ids.length));
-    ids.push(...records.map((record) => record.id));
+    const firstRowIndex = rows.length;
+    builder.addRecords(records);
+    assertWithinLimits({ ...columnCounts, rowCount: rows.length }, options);
+    writers.forEach((writeColumn) => writeColumn(recordFields, firstRowIndex));
+    allLinkColumns
+      .filter(({ field }) => recordFields.some((fields) => field.schema.id in fields))
+      .forEach((column) => linkColumns.add(column));
     createdTimes.push(...records.map((record) => record.createdTime));
-    const columnCount = fields.length;
-    assertWithinLimits(
-      { rowCount: ids.length, columnCount, retainedColumnCount: columnCount },
-      options,
-    );
-    options.onProgress?.(ids.length);
+    options.onProgress?.(rows.length);
   });
-  return { ids, createdTimes, columns };
+  return { createdTimes, linkColumns: Array.from(linkColumns) };
 }
 
 /** Airtable's own order is arbitrary, and a view would also apply its filters. */
@@ -115,32 +123,21 @@ function readLinkedNames(text: unknown): GridCell | null {
   return createTextCell(text.replace(QUOTED_NAME, (_, name: string) => name.replace(/""/g, '"')));
 }
 
-/** Replaces linked records' ids with their names, which only a second listing, as text, gives. */
-async function resolveLinks(
+/** Writes the names of linked records, which only a second listing, as text, gives. */
+async function fetchLinkedNames(
   api: AirtableApi,
   request: RowsRequest,
-  { ids, columns }: FetchedRecords,
-): Promise<AirtableColumn[]> {
-  const linkColumns = columns
-    .filter(({ schema }) => getValueType(schema).type === 'multipleRecordLinks')
-    .filter(({ buffer }) => buffer.values.length > 0);
-  if (linkColumns.length === 0) {
-    return columns;
-  }
+  linkColumns: readonly AirtableColumn[],
+): Promise<void> {
   const textsByRecordId = new Map<string, Readonly<Record<string, unknown>>>();
-  const query = { ...TEXT_FORMAT, fields: linkColumns.map(({ schema }) => schema.id) };
+  const query = { ...TEXT_FORMAT, fields: linkColumns.map(({ field }) => field.schema.id) };
   await visitPages(api, request, query, (page) => {
     page.records.forEach((record) => textsByRecordId.set(record.id, record.fields));
   });
-  return columns.map((column) => {
-    if (!linkColumns.includes(column)) {
-      return column;
-    }
-    const buffer = createColumnBuffer();
-    const cells = ids.map((id) => readLinkedNames(textsByRecordId.get(id)?.[column.schema.id]));
-    bufferCells(buffer, cells);
-    return { ...column, buffer };
-  });
+  for (const { field, draft } of linkColumns) {
+    const texts = draft.rows.map(({ id }) => textsByRecordId.get(id)?.[field.schema.id]);
+    writeCells(draft, texts.map(readLinkedNames));
+  }
 }
 
 export async function fetchAirtableRows(
@@ -154,13 +151,10 @@ export async function fetchAirtableRows(
     columnCount: allFields.length,
     retainedColumnCount: fields.length,
   });
-  const records = await fetchRecords(api, request, fields, allFields);
-  const columns = await resolveLinks(api, request, records);
-  const sortedIndexes = sortIndexesByCreation(records.createdTimes);
-  const { options, locale } = request;
-  return buildDatabaseTable(
-    { ids: records.ids, columns, sortedIndexes },
-    options.keepColumns,
-    locale,
-  );
+  const builder = createDatabaseTableBuilder(fields, request.options.keepColumns);
+  const { createdTimes, linkColumns } = await fetchRecords(api, request, builder, allFields);
+  if (linkColumns.length > 0) {
+    await fetchLinkedNames(api, request, linkColumns);
+  }
+  return builder.build(request.locale, sortIndexesByCreation(createdTimes));
 }

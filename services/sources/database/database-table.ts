@@ -1,52 +1,103 @@
-import { createColumnBuffer } from '@/engine/table/column-buffer';
+import { buildColumn } from '@/engine/table/build-column';
+import { findDisplayText } from '@/engine/table/cell-values';
+import type { ColumnDraft } from '@/engine/table/column-draft';
 import { findColumn } from '@/engine/table/columns';
-import { type BufferedColumn, buildRecordTable } from '@/engine/table/normalize-records';
-import type { Table } from '@/engine/table/table';
+import { listRowCurrencies } from '@/engine/table/currencies';
+import type { Row, Table } from '@/engine/table/table';
+import { createTableDraft, type TableDraft } from '@/engine/table/table-draft';
 import type { DatabaseField } from '@/services/sources/database/database-field';
 
-interface DatabaseRecords {
-  readonly ids: readonly string[];
-  /** Their buffers are in the order of `ids`. */
-  readonly columns: readonly BufferedColumn[];
-  /** The indexes of `ids` in the table's order. The default keeps the order of `ids`. */
-  readonly sortedIndexes?: readonly number[];
+export interface DatabaseColumn<Field extends DatabaseField = DatabaseField> {
+  readonly field: Field;
+  readonly draft: ColumnDraft;
 }
 
-export function createBufferedColumn<Field extends DatabaseField>(
-  field: Field,
-): Field & BufferedColumn {
-  return { isComputed: field.inputType === undefined, buffer: createColumnBuffer(), ...field };
+export interface DatabaseTableBuilder<Field extends DatabaseField> {
+  /** One for each field, whether or not the table keeps it. The caller writes their cells. */
+  readonly columns: readonly DatabaseColumn<Field>[];
+  /** One for each record so far. */
+  readonly rows: readonly Row[];
+  /** Adds a blank row for each of `records`. */
+  addRecords(records: readonly { readonly id: string }[]): void;
+  /** Adds a column after the others. The table keeps it. */
+  addField(field: DatabaseField): ColumnDraft;
+  /** Drops the empty records. `sortedIndexes` lists the indexes of `rows` in the table's order. */
+  build(locale: string, sortedIndexes?: readonly number[]): Table;
 }
 
-/** An unchecked checkbox counts as empty. */
-function findEmptyIndexes(
-  indexes: readonly number[],
-  columns: readonly BufferedColumn[],
-): Set<number> {
-  let emptyIndexes = indexes;
-  for (const { buffer } of columns) {
-    const { values } = buffer;
-    emptyIndexes = emptyIndexes.filter(
-      (index) => values[index] === undefined || values[index] === false,
-    );
+function addFields<Field extends DatabaseField>(
+  table: TableDraft,
+  fields: readonly Field[],
+): DatabaseColumn<Field>[] {
+  return table.addColumns(fields).map((draft, index) => ({ field: fields[index], draft }));
+}
+
+/** An unchecked checkbox counts as empty, and an error does not. */
+function findEmptyIndexes(indexes: readonly number[], drafts: readonly ColumnDraft[]): Set<number> {
+  const hasFullColumn = drafts.some(({ rows, textRows }) => textRows.length === rows.length);
+  let emptyIndexes = hasFullColumn ? [] : indexes;
+  for (const { name, rows } of drafts) {
+    emptyIndexes = emptyIndexes.filter((index) => {
+      const value = rows[index].cells[name];
+      return value === null ? findDisplayText(rows[index], name) === undefined : value === false;
+    });
   }
   return new Set(emptyIndexes);
 }
 
-/** Drops the empty records, and the fields that `selectFields` added to `keepColumns`. */
-export function buildDatabaseTable(
-  { ids, columns, sortedIndexes = ids.map((_, index) => index) }: DatabaseRecords,
+/** No row is marked as a total, because that would depend on which fields were fetched. */
+export function createDatabaseTableBuilder<Field extends DatabaseField>(
+  fields: readonly Field[],
   keepColumns: readonly string[] | undefined,
-  locale: string,
-): Table {
-  const keptColumns = keepColumns?.map((name) => findColumn(columns, name)) ?? columns;
-  const isKept = (column: BufferedColumn): boolean => keptColumns.includes(column);
-  // This runs first, because `buildRecordTable` parses a buffered text such as `No` to false.
-  const emptyIndexes = findEmptyIndexes(sortedIndexes, columns);
-  const table = buildRecordTable(ids, columns, { locale, isKept });
-  const rowIndexes =
-    emptyIndexes.size === 0
-      ? sortedIndexes
-      : sortedIndexes.filter((index) => !emptyIndexes.has(index));
-  return { ...table, rows: rowIndexes.map((index) => table.rows[index]) };
+): DatabaseTableBuilder<Field> {
+  const namedFields = keepColumns?.map((name) => findColumn(fields, name)) ?? fields;
+  const keptFields = fields.filter((field) => namedFields.includes(field));
+  const otherFields = fields.filter((field) => !namedFields.includes(field));
+  const table = createTableDraft();
+  /** Holds the fields that `selectFields` added to `keepColumns`. Its rows align with `table`'s. */
+  const auxiliaryTable = createTableDraft();
+  const keptColumns = addFields(table, keptFields);
+  const auxiliaryColumns = addFields(auxiliaryTable, otherFields);
+  const addedColumns: DatabaseColumn[] = [];
+  const { rows, addRow } = table;
+  const columns = [...keptColumns, ...auxiliaryColumns].sort(
+    (first, second) => fields.indexOf(first.field) - fields.indexOf(second.field),
+  );
+
+  function build(
+    locale: string,
+    sortedIndexes: readonly number[] = rows.map((_, index) => index),
+  ): Table {
+    const drafts = [...columns, ...addedColumns].map(({ draft }) => draft);
+    // This runs first, because `buildColumn` parses a text such as `No` to false.
+    const emptyIndexes = findEmptyIndexes(sortedIndexes, drafts);
+    const rowIndexes =
+      emptyIndexes.size === 0
+        ? sortedIndexes
+        : sortedIndexes.filter((index) => !emptyIndexes.has(index));
+    const context = { locale, rowCurrencies: listRowCurrencies(drafts) };
+    return {
+      columns: [...keptColumns, ...addedColumns].map(({ field, draft }) =>
+        buildColumn({ isComputed: field.inputType === undefined, ...field }, draft, context),
+      ),
+      rows: rowIndexes.map((index) => rows[index]),
+    };
+  }
+
+  return {
+    columns,
+    rows,
+    addRecords: (records) => {
+      records.forEach(({ id }) => addRow(id));
+      if (auxiliaryColumns.length > 0) {
+        records.forEach(({ id }) => auxiliaryTable.addRow(id));
+      }
+    },
+    addField: (field) => {
+      const [column] = addFields(table, [field]);
+      addedColumns.push(column);
+      return column.draft;
+    },
+    build,
+  };
 }

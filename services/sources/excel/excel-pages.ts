@@ -102,7 +102,11 @@ export async function readExcelPages(
   const pageRowCount = Math.ceil(pageByteCount / TYPICAL_CELL_BYTE_COUNT / columnCount);
   const readDate = createDateReader();
   if (bounds.rowIndex > 0) {
-    onPage({ rows: Array.from({ length: bounds.rowIndex }, () => []), locale: null });
+    onPage({
+      rows: Array.from({ length: bounds.rowIndex }, () => []),
+      locale: null,
+      isLast: false,
+    });
   }
 
   // A suspended loop would keep its last page in memory while the next one is parsed.
@@ -115,7 +119,7 @@ export async function readExcelPages(
     const rows = range.values.map((_, pageRowIndex) =>
       readRow(range, pageRowIndex, startIndex + pageRowIndex, readDate),
     );
-    onPage({ rows, locale: null });
+    onPage({ rows, locale: null, isLast: lastRowIndex === endRowIndex - 1 });
   }
 
   for (let startIndex = bounds.rowIndex; startIndex < endRowIndex; startIndex += pageRowCount) {

@@ -99,10 +99,10 @@ export async function readGooglePages(
     size.rowCount += pageSize.rowCount;
     size.byteCount += pageSize.byteCount;
     const length = Math.min(endRowIndex, gridRowCount) - startRowIndex;
-    const rows = Array.from({ length }, (_, index) =>
-      readGoogleRow(page.rows[index] ?? {}, range.startRowIndex + index),
-    );
-    onPage({ rows, locale: page.locale });
+    const filledRows = page.rows.map((row, index) => readGoogleRow(row, startRowIndex + index));
+    // A response omits its trailing blank rows.
+    const rows = filledRows.concat(Array.from({ length: length - filledRows.length }, () => []));
+    onPage({ rows, locale: page.locale, isLast: endRowIndex >= gridRowCount });
     startRowIndex = endRowIndex;
   }
 

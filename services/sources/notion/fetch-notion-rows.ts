@@ -1,13 +1,10 @@
-import { bufferCells } from '@/engine/table/column-buffer';
+import { writeCells } from '@/engine/table/column-draft';
 import { findColumn, isSameColumnName } from '@/engine/table/columns';
 import type { GridCell } from '@/engine/table/grid';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Table } from '@/engine/table/table';
 import { createNumberReader } from '@/services/sources/database/database-cells';
 import { selectFields } from '@/services/sources/database/database-field';
-import {
-  buildDatabaseTable,
-  createBufferedColumn,
-} from '@/services/sources/database/database-table';
+import { createDatabaseTableBuilder } from '@/services/sources/database/database-table';
 import type { NotionApi } from '@/services/sources/notion/notion-api';
 import { type NotionProperty, readProperties } from '@/services/sources/notion/notion-schema';
 import type { NotionPage, PropertyValue } from '@/services/sources/notion/notion-types';
@@ -77,36 +74,39 @@ export async function fetchNotionRows(
 
   const propertyIds = properties.map(({ schema }) => schema.id);
   const { titles: relatedTitles, loadTitles } = createRelatedTitleLoader(api, options);
-  // Most databases have no covers or icons, and their empty columns would only clutter the editor.
-  const defaultColumnNames = new Set(properties.map(({ name }) => name));
-  const readers = [
-    ...properties.map((property) => createPropertyReader(property, { relatedTitles, locale })),
-    ...pageFields.map((field) => (page: NotionPage) => readFile(page[field.key])),
-  ];
-  const columns = [...properties, ...pageFields].map(createBufferedColumn);
-  const ids: string[] = [];
+  const builder = createDatabaseTableBuilder(properties, options.keepColumns);
+  const { columns, rows } = builder;
+  const readers = columns.map(({ field }) =>
+    createPropertyReader(field, { relatedTitles, locale }),
+  );
+  /** In the order of `pageFields`. */
+  const pageFieldCells = pageFields.map((): (GridCell | null)[] => []);
   let cursor: string | null = null;
   do {
     const result = await api.queryPages({ dataSourceId, propertyIds, cursor }, options);
     // Notion's own limit equals MAX_ROW_COUNT, and the first page already reports exceeding it.
-    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : ids.length + result.items.length;
+    const rowCount = result.isTruncated ? MAX_ROW_COUNT + 1 : rows.length + result.items.length;
     assertWithinLimits({ ...columnCounts, rowCount }, options);
     for (const { schema } of properties) {
       await loadTitles(schema, result.items);
     }
-    columns.forEach(({ buffer }, index) => {
-      bufferCells(buffer, result.items.map(readers[index]), ids.length);
+    const firstRowIndex = rows.length;
+    builder.addRecords(result.items);
+    columns.forEach(({ draft }, index) => {
+      writeCells(draft, result.items.map(readers[index]), firstRowIndex);
     });
-    ids.push(...result.items.map(({ id }) => id));
-    for (const { name, key } of pageFields) {
-      if (result.items.some((page) => page[key] && readFile(page[key]))) {
-        defaultColumnNames.add(name);
-      }
-    }
-    options.onProgress?.(ids.length);
+    pageFields.forEach(({ key }, index) => {
+      pageFieldCells[index].push(...result.items.map((page) => readFile(page[key])));
+    });
+    options.onProgress?.(rows.length);
     cursor = result.nextCursor;
   } while (cursor !== null);
 
-  const keepColumns = options.keepColumns ?? Array.from(defaultColumnNames);
-  return buildDatabaseTable({ ids, columns }, keepColumns, locale);
+  pageFields.forEach((field, index) => {
+    // Most databases have no covers or icons, and their empty columns would only clutter the editor.
+    if (options.keepColumns || pageFieldCells[index].some(Boolean)) {
+      writeCells(builder.addField(field), pageFieldCells[index]);
+    }
+  });
+  return builder.build(locale);
 }

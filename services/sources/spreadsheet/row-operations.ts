@@ -92,6 +92,9 @@ export function createRowOperations(
       // The spreadsheet's own locale arrives with its first page.
       builder ??= createTableBuilder({ ...gridOptions, locale: page.locale ?? locale });
       builder.appendRows(page.rows);
+      if (!page.isLast) {
+        builder.releasePages();
+      }
       assertAtMost('cellCount', builder.getCellCount(), maxCellCount);
       options.onProgress?.(builder.getRowCount());
     });

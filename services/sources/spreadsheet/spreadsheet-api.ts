@@ -10,6 +10,7 @@ export interface SheetPage {
   readonly rows: readonly GridRow[];
   /** The spreadsheet's BCP 47 tag, where the provider reports one. */
   readonly locale: string | null;
+  readonly isLast: boolean;
 }
 
 export interface SheetCell {

@@ -36,6 +36,7 @@ function buildPagedTable(rows: readonly CellInput[][], pageSize: number) {
   const builder = createTableBuilder(GRID_OPTIONS);
   for (let index = 0; index < rows.length; index += pageSize) {
     builder.appendRows(createGrid(rows.slice(index, index + pageSize)));
+    builder.releasePages();
   }
   return builder.build();
 }
@@ -63,6 +64,20 @@ test('leaves a column of formulas writable when a later page has a typed value',
   const { columns } = buildPagedTable([['Cost'], ...formulaRows, [7]], 40);
 
   expect(columns).toEqual([{ name: 'Cost', type: 'number' }]);
+});
+
+test('recognises a typed sum of the rows of released pages', () => {
+  const itemRows = createSequence(250).map((number) => [`Item ${number}`, 2]);
+
+  const { rows } = buildPagedTable([['Item', 'Cost'], ...itemRows, [null, 500]], 120);
+
+  expect(rows[250].isTotal).toBe(true);
+});
+
+test('gives earlier rows a blank cell in a column that starts far down', () => {
+  const { rows } = createSheetTable([['A'], ...createNumberRows(250), [251, 'late']]);
+
+  expect([rows[0].cells['Column B'], rows[250].cells['Column B']]).toEqual([null, 'late']);
 });
 
 test('builds with keepColumns the full table without the other columns', () => {

@@ -1,19 +1,16 @@
 import type { AirtableValue, FieldType } from '@/services/sources/airtable/airtable-types';
 import { createColumnWriter } from '@/services/sources/airtable/column-writer';
 import { describeFields } from '@/services/sources/airtable/field-types';
-import {
-  buildDatabaseTable,
-  createBufferedColumn,
-} from '@/services/sources/database/database-table';
+import { createDatabaseTableBuilder } from '@/services/sources/database/database-table';
 
 const PRICE_FIELD = { type: 'currency', options: { precision: 2, symbol: '£' } };
 
 function readValue(field: FieldType, value: AirtableValue) {
-  const columns = describeFields([{ id: 'fld1', name: 'Field', ...field }]).map(
-    createBufferedColumn,
-  );
-  createColumnWriter(columns[0], 'en-GB')([{ fld1: value }], 0);
-  return buildDatabaseTable({ ids: ['rec1'], columns }, undefined, 'en-GB');
+  const fields = describeFields([{ id: 'fld1', name: 'Field', ...field }]);
+  const builder = createDatabaseTableBuilder(fields, undefined);
+  builder.addRecords([{ id: 'rec1' }]);
+  createColumnWriter(builder.columns[0], 'en-GB')([{ fld1: value }], 0);
+  return builder.build('en-GB');
 }
 
 test.each<[string, AirtableValue, unknown]>([
