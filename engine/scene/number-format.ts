@@ -120,11 +120,10 @@ export function createNumberFormatter(
   const unit = 10 ** decimalCount;
   const scale = getMagnitude(unit, format);
   const negativePrefix = `-${prefix}`;
-  const { abs, round } = Math;
   return (value) => {
-    const scaled = abs(value * scale);
-    const rounded = round(scaled);
-    if (rounded < MAX_SCALED_MAGNITUDE && abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
+    const scaled = Math.abs(value * scale);
+    const rounded = Math.round(scaled);
+    if (rounded < MAX_SCALED_MAGNITUDE && Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
       const fraction = rounded % unit;
       const integer = (rounded - fraction) / unit;
       let text = value < 0 && rounded > 0 ? negativePrefix : prefix;

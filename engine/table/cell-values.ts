@@ -52,8 +52,8 @@ export function findDisplayText(row: Row, columnName: string): string | undefine
 }
 
 export function getDisplayText(row: Row, columnName: string): string {
-  const text = row.displayText?.[columnName];
-  if (typeof text === 'string') {
+  const text = row.displayText && findDisplayText(row, columnName);
+  if (text !== undefined) {
     return text;
   }
   const value = row.cells[columnName];

@@ -11,7 +11,7 @@ export interface ColumnDraft {
   readonly rows: readonly Row[];
   /** The rows whose cell the provider typed as plain text. */
   readonly textRows: Row[];
-  /** The display texts of the column's numbers, in any order. */
+  /** Every display text that a number was given, in any order. Currency detection reads it. */
   readonly numberTexts: string[];
   /** The number of cells of each type other than plain text. Only type inference reads it. */
   readonly typeCounts: Record<Exclude<ColumnType, 'text'>, number>;

@@ -12,8 +12,6 @@ const HIGH_MULTIPLIER = 0x85ebca6b | 0;
 const LANE_DIGIT_COUNT = 6;
 const BYTES_PER_WORD = 4;
 const WORDS_PER_BLOCK = 2;
-const PADDING_BYTE_COUNT = WORDS_PER_BLOCK * BYTES_PER_WORD;
-const PADDING = '\0'.repeat(PADDING_BYTE_COUNT);
 
 const { imul } = Math;
 const encoder = new TextEncoder();
@@ -31,7 +29,9 @@ function encodeText(text: string): number {
     textWords = new Int32Array(2 * requiredWordCount);
     textBytes = new Uint8Array(textWords.buffer);
   }
-  return encoder.encodeInto(text + PADDING, textBytes).written - PADDING_BYTE_COUNT;
+  const byteCount = encoder.encodeInto(text, textBytes).written;
+  textBytes.fill(0, byteCount, byteCount + WORDS_PER_BLOCK * BYTES_PER_WORD);
+  return byteCount;
 }
 
 /**

@@ -36,7 +36,9 @@ function parseNumericDay(text: string, order: DateOrder): string | null {
   if (!yearLast) {
     return null;
   }
-  const { 1: first, 3: second, 4: year } = yearLast;
+  const first = yearLast[1];
+  const second = yearLast[3];
+  const year = yearLast[4];
   return order === 'dayFirst'
     ? createDay(year, Number(second), first)
     : createDay(year, Number(first), second);

@@ -99,7 +99,8 @@ export function createTableBuilder(options: GridOptions): TableBuilder {
     } else if (kind === 'possibleTotal') {
       row.isPossibleTotal = true;
     }
-    if (batch.push(gridRow) === BATCH_ROW_COUNT) {
+    batch.push(gridRow);
+    if (batch.length === BATCH_ROW_COUNT) {
       writeBatch();
     }
   });

@@ -18,6 +18,7 @@ const PLACEHOLDER = new RegExp(
 );
 /** Two or more letters of the Latin, Greek, Cyrillic, Arabic, Indic or East Asian scripts. */
 const LEADING_WORD = /^[A-Za-z\u00c0-\u0dff\u3040-\ud7a3]{2,}/;
+const DOLLAR_SIGNS = ['$', '＄'];
 const VALUE_WORDS = new Set([
   ...MONTHS_BY_WORD.keys(),
   ...WEEKDAY_WORDS,
@@ -38,7 +39,11 @@ export function isPlaceholder(text: string): boolean {
 export function startsWithOrdinaryWord(text: string): boolean {
   const word = LEADING_WORD.exec(text)?.[0];
   // Any letters can precede a dollar sign, as in `NZ$5`.
-  return word !== undefined && !VALUE_WORDS.has(foldAccents(word)) && text[word.length] !== '$';
+  return (
+    word !== undefined &&
+    !VALUE_WORDS.has(foldAccents(word)) &&
+    !DOLLAR_SIGNS.includes(text[word.length])
+  );
 }
 
 /** Returns the type of value that the trimmed `text` spells. */

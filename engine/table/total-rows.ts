@@ -20,6 +20,7 @@ const SUBTOTAL_LABEL = new RegExp(`\\b(?:(?:sub|sous)[ -]?${TOTAL_WORD}|zwischen
 const AVERAGE_LABEL = /^(?:average|avg|promedio|moyenne|durchschnitt)[ :.]*$/i;
 const TOTAL_STEM_OR_AVERAGE = new RegExp(`${TOTAL_STEM.source}|${AVERAGE_LABEL.source}`, 'i');
 const POSSIBLE_LABEL = new RegExp(`^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}[ :]*$`);
+const LABEL_PATTERNS = [TOTAL_LABEL, SUBTOTAL_LABEL, AVERAGE_LABEL, POSSIBLE_LABEL];
 const PERIOD_WORD = /^(?:q[1-4]|20\d\d|week|month|year)$/;
 
 /**
@@ -44,6 +45,11 @@ function isPeriodWord(word: string): boolean {
   return MONTHS_BY_WORD.has(word) || PERIOD_WORD.test(word);
 }
 
+function isLabelText(text: string): boolean {
+  const label = foldAccents(text);
+  return LABEL_PATTERNS.some((pattern) => pattern.test(label));
+}
+
 /** The label can follow the name of its group, as in `January, Total`. */
 function findLabelIndex(row: GridRow): number {
   let textCount = 0;
@@ -55,7 +61,7 @@ function findLabelIndex(row: GridRow): number {
       continue;
     }
     const pattern = textCount === 0 ? TOTAL_STEM_OR_AVERAGE : TOTAL_STEM;
-    if (text.length <= MAX_LABEL_LENGTH && pattern.test(text)) {
+    if (text.length <= MAX_LABEL_LENGTH && pattern.test(text) && isLabelText(text)) {
       return index;
     }
     if (++textCount === MAX_LABEL_CELL_COUNT) {

@@ -9,6 +9,7 @@ import type { DatabaseColumn } from '@/services/sources/database/database-table'
 
 const PLAIN_TEXT_TYPES = ['singleLineText', 'singleSelect', 'url', 'email', 'phoneNumber'];
 const PLAIN_NUMBER_TYPES = ['number', 'currency', 'percent'];
+const PLAIN_DATE_TYPES = ['date', 'dateTime'];
 
 export type AirtableColumn = DatabaseColumn<AirtableField>;
 
@@ -60,15 +61,25 @@ function createNumberWriter(
     });
 }
 
-function createDateOrCheckboxWriter(
-  { id, draft, writeOtherValue }: PlainField,
-  isDate: boolean,
-): ColumnWriter {
+function createDateWriter({ id, draft, writeOtherValue }: PlainField): ColumnWriter {
   const { name, rows } = draft;
   return (records, firstRowIndex) =>
     records.forEach((fields, index) => {
       const value = fields[id];
-      if ((isDate && typeof value === 'string') || (!isDate && value === true)) {
+      if (typeof value === 'string') {
+        rows[firstRowIndex + index].cells[name] = value;
+      } else if (value !== undefined) {
+        writeOtherValue(value, firstRowIndex + index);
+      }
+    });
+}
+
+function createCheckboxWriter({ id, draft, writeOtherValue }: PlainField): ColumnWriter {
+  const { name, rows } = draft;
+  return (records, firstRowIndex) =>
+    records.forEach((fields, index) => {
+      const value = fields[id];
+      if (value === true) {
         rows[firstRowIndex + index].cells[name] = value;
       } else if (value !== undefined) {
         writeOtherValue(value, firstRowIndex + index);
@@ -81,7 +92,7 @@ function createDateOrCheckboxWriter(
  * also skip `typeCounts`, which a field with a declared `type` does not need.
  */
 export function createColumnWriter({ field, draft }: AirtableColumn, locale: string): ColumnWriter {
-  const { schema, type } = field;
+  const { schema } = field;
   const { id, localFormula } = schema;
   const plainField: PlainField = {
     id,
@@ -96,8 +107,11 @@ export function createColumnWriter({ field, draft }: AirtableColumn, locale: str
     const formatDisplayText = createDisplayTextFormatter(getNumberStyle(schema), locale);
     return createNumberWriter(plainField, formatDisplayText);
   }
-  if (type === 'date' || type === 'boolean') {
-    return createDateOrCheckboxWriter(plainField, type === 'date');
+  if (PLAIN_DATE_TYPES.includes(schema.type)) {
+    return createDateWriter(plainField);
+  }
+  if (schema.type === 'checkbox') {
+    return createCheckboxWriter(plainField);
   }
   const readCell = createFieldReader(schema, locale);
   return (records, firstRowIndex) => {

@@ -20,12 +20,12 @@ export interface DatabaseTableBuilder<Field extends DatabaseField> {
   /** Adds a blank row for each of `records`. */
   addRecords(records: readonly { readonly id: string }[]): void;
   /** Adds a column after the others. The table keeps it. */
-  addField(field: DatabaseField): ColumnDraft;
+  appendKeptField(field: DatabaseField): ColumnDraft;
   /** Drops the empty records. `sortedIndexes` lists the indexes of `rows` in the table's order. */
   build(locale: string, sortedIndexes?: readonly number[]): Table;
 }
 
-function addFields<Field extends DatabaseField>(
+function addDatabaseColumns<Field extends DatabaseField>(
   table: TableDraft,
   fields: readonly Field[],
 ): DatabaseColumn<Field>[] {
@@ -34,6 +34,7 @@ function addFields<Field extends DatabaseField>(
 
 /** An unchecked checkbox counts as empty, and an error does not. */
 function findEmptyIndexes(indexes: readonly number[], drafts: readonly ColumnDraft[]): Set<number> {
+  // Usually every record has a name, which saves the scan.
   const hasFullColumn = drafts.some(({ rows, textRows }) => textRows.length === rows.length);
   let emptyIndexes = hasFullColumn ? [] : indexes;
   for (const { name, rows } of drafts) {
@@ -56,8 +57,8 @@ export function createDatabaseTableBuilder<Field extends DatabaseField>(
   const table = createTableDraft();
   /** Holds the fields that `selectFields` added to `keepColumns`. Its rows align with `table`'s. */
   const auxiliaryTable = createTableDraft();
-  const keptColumns = addFields(table, keptFields);
-  const auxiliaryColumns = addFields(auxiliaryTable, otherFields);
+  const keptColumns = addDatabaseColumns(table, keptFields);
+  const auxiliaryColumns = addDatabaseColumns(auxiliaryTable, otherFields);
   const addedColumns: DatabaseColumn[] = [];
   const { rows, addRow } = table;
   const columns = [...keptColumns, ...auxiliaryColumns].sort(
@@ -93,8 +94,8 @@ export function createDatabaseTableBuilder<Field extends DatabaseField>(
         records.forEach(({ id }) => auxiliaryTable.addRow(id));
       }
     },
-    addField: (field) => {
-      const [column] = addFields(table, [field]);
+    appendKeptField: (field) => {
+      const [column] = addDatabaseColumns(table, [field]);
       addedColumns.push(column);
       return column.draft;
     },

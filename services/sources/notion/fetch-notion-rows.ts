@@ -105,7 +105,7 @@ export async function fetchNotionRows(
   pageFields.forEach((field, index) => {
     // Most databases have no covers or icons, and their empty columns would only clutter the editor.
     if (options.keepColumns || pageFieldCells[index].some(Boolean)) {
-      writeCells(builder.addField(field), pageFieldCells[index]);
+      writeCells(builder.appendKeptField(field), pageFieldCells[index]);
     }
   });
   return builder.build(locale);

@@ -33,13 +33,13 @@ export function convertSerialToIso(serial: number): string | null {
   if (serial < YEAR_1_SERIAL || serial >= YEAR_10000_SERIAL) {
     return null;
   }
-  const daySerial = Math.floor(serial);
-  const secondOfDay = serial === daySerial ? 0 : Math.round((serial - daySerial) * SECONDS_PER_DAY);
-  if (secondOfDay === 0) {
-    return formatDaySerial(daySerial);
+  if (Number.isInteger(serial)) {
+    return formatDaySerial(serial);
   }
-  if (secondOfDay === SECONDS_PER_DAY) {
-    return convertSerialToIso(daySerial + 1);
+  const daySerial = Math.floor(serial);
+  const secondOfDay = Math.round((serial - daySerial) * SECONDS_PER_DAY);
+  if (secondOfDay === 0 || secondOfDay === SECONDS_PER_DAY) {
+    return convertSerialToIso(Math.round(serial));
   }
   const second = secondOfDay % SECONDS_PER_MINUTE;
   const minuteOfDay = (secondOfDay - second) / SECONDS_PER_MINUTE;

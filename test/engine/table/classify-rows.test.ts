@@ -18,6 +18,7 @@ function getRowKinds(rows: CellInput[][], header = HEADER, keepColumns?: string[
 test.each([
   ["its group's name", ['January', 'Total', 50]],
   ['a group name that resembles a label', ['Summer', 'Total', 50]],
+  ['a group name that ends like a label', ['Gypsum', 'Total', 50]],
   ['a note', ['Total', null, 50, 'under budget']],
   ['a date', ['2027-01-31', 'Total', 50]],
   ['a longer label', ['Total January', null, 50]],

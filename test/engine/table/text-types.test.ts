@@ -12,6 +12,7 @@ test.each([
   'Euros 5',
   'US$5',
   'NZ$5',
+  'NT＄500',
   'Rs. 40',
   'Kč 120',
   'January 4th',
