@@ -3,8 +3,6 @@ import type { GridCell } from '@/engine/table/grid';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
 import type { CellValue, ColumnType, Row } from '@/engine/table/table';
 
-const NUMBER_START_CHARACTERS = '-0123456789';
-
 /** A column whose cells are in `rows`, but whose type is undecided and whose texts are unparsed. */
 export interface ColumnDraft {
   readonly name: string;
@@ -30,8 +28,8 @@ export function writeDisplayText(
   text: string,
 ): void {
   if (typeof value === 'number') {
-    // Printing a fraction is slow, so a text such as `£5.20` is ruled out by its first character.
-    if (NUMBER_START_CHARACTERS.includes(text[0]) && text === `${value}`) {
+    // Printing a fraction is slow, so a text such as `£5.20` is ruled out first.
+    if (Number(text) === value && text === `${value}`) {
       return;
     }
     draft.numberTexts.push(text);

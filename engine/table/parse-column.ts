@@ -24,23 +24,40 @@ interface ParsedTexts {
   readonly assumedReading?: AssumedReading;
 }
 
+/** Returns undefined unless a sampled text fits only `reading`, and no text fits only `otherReading`. */
+function parseUniformTexts<Reading extends AssumedReading>(
+  texts: readonly string[],
+  parseText: (text: string, reading: Reading) => CellValue,
+  [reading, otherReading]: readonly [Reading, Reading],
+): CellValue[] | undefined {
+  const hasEvidence = sampleEvenly(texts, READING_SAMPLE_SIZE).some(
+    (text) => parseText(text, otherReading) === null && parseText(text, reading) !== null,
+  );
+  if (!hasEvidence) {
+    return undefined;
+  }
+  const values = texts.map((text) => parseText(text, reading));
+  const hasConflict = values.some(
+    (value, index) => value === null && parseText(texts[index], otherReading) !== null,
+  );
+  return hasConflict ? undefined : values;
+}
+
 /** Texts that fit only one reading decide for the column. `localeReading` breaks a tie. */
 function parseWithOneReading<Reading extends AssumedReading>(
   texts: readonly string[],
   parseText: (text: string, reading: Reading) => CellValue,
   [localeReading, otherReading]: readonly [Reading, Reading],
 ): ParsedTexts {
-  const localValues = texts.map((text) => parseText(text, localeReading));
-  // Most columns fit the locale throughout, and a sample already rules out the other reading.
-  const sample = sampleEvenly(texts, READING_SAMPLE_SIZE);
-  if (
-    !localValues.includes(null) &&
-    sample.some((text) => parseText(text, otherReading) === null)
-  ) {
-    return { values: localValues };
+  // Most columns fit one reading throughout, which saves parsing each text twice.
+  const uniformValues =
+    parseUniformTexts(texts, parseText, [localeReading, otherReading]) ??
+    parseUniformTexts(texts, parseText, [otherReading, localeReading]);
+  if (uniformValues) {
+    return { values: uniformValues };
   }
-  const candidates = texts.map((text, index) => ({
-    local: localValues[index],
+  const candidates = texts.map((text) => ({
+    local: parseText(text, localeReading),
     other: parseText(text, otherReading),
   }));
   const differing = candidates.filter(({ local, other }) => local !== other);

@@ -118,6 +118,10 @@ describe('values', () => {
       ['7,125', '1.050,40'],
       [7.125, 1050.4],
     ],
+    [
+      ['7,125', 'n/a', '1.050,40'],
+      [7.125, 'n/a', 1050.4],
+    ],
   ])('lets the unambiguous value in %j decide against the locale', (texts, expected) => {
     const { values, assumedReading } = readColumn(texts, 'en-US');
 
