@@ -51,7 +51,7 @@ function isLabelText(text: string): boolean {
 }
 
 /** The label can follow the name of its group, as in `January, Total`. */
-function findLabelIndex(row: GridRow): number {
+function findLabelIndex(row: GridRow, minIndex: number): number {
   let textCount = 0;
   const cellCount = row.length;
   for (let index = 0; index < cellCount; index++) {
@@ -61,7 +61,12 @@ function findLabelIndex(row: GridRow): number {
       continue;
     }
     const pattern = textCount === 0 ? TOTAL_STEM_OR_AVERAGE : TOTAL_STEM;
-    if (text.length <= MAX_LABEL_LENGTH && pattern.test(text) && isLabelText(text)) {
+    if (
+      text.length <= MAX_LABEL_LENGTH &&
+      pattern.test(text) &&
+      index >= minIndex &&
+      isLabelText(text)
+    ) {
       return index;
     }
     if (++textCount === MAX_LABEL_CELL_COUNT) {
@@ -76,8 +81,12 @@ function findLabelIndex(row: GridRow): number {
  * is a petrol station, so with other words in the row, only formulas are conclusive.
  */
 export function getTotalEvidence(row: GridRow): TotalEvidence {
-  const labelIndex = findLabelIndex(row);
-  return labelIndex < 0 ? 'none' : getLabelEvidence(row, labelIndex);
+  const labelIndex = findLabelIndex(row, 0);
+  const evidence = labelIndex < 0 ? 'none' : getLabelEvidence(row, labelIndex);
+  // A weak label can be the name of a group, as in `Dim sum, Subtotal`.
+  const nextIndex = evidence === 'weak' ? findLabelIndex(row, labelIndex + 1) : -1;
+  const nextEvidence = nextIndex < 0 ? 'none' : getLabelEvidence(row, nextIndex);
+  return nextEvidence === 'none' ? evidence : nextEvidence;
 }
 
 function getLabelEvidence(row: GridRow, labelIndex: number): TotalEvidence {

@@ -47,6 +47,10 @@ test.each([
   expect(getRowKinds([...JANUARY, row])[2]).toBe('data');
 });
 
+test('recognises a Subtotal label after a group name that holds a total word', () => {
+  expect(getRowKinds([...JANUARY, ['Dim sum', 'Subtotal', 5]])[2]).toBe('total');
+});
+
 test('recognises the typed sum of each section and of all sections', () => {
   const february = [
     ['February', 'Desk', 90],

@@ -30,6 +30,15 @@ test('flattens a list in a field that the cached schema still calls a single sel
   );
 });
 
+test.each<[string, string, AirtableValue, unknown]>([
+  ['multipleLookupValues', 'date', ['2027-01-09'], '2027-01-09'],
+  ['formula', 'checkbox', 1, true],
+])('reads a %s field of the result type %s', (type, resultType, value, expectedValue) => {
+  const field = { type, options: { result: { type: resultType } } };
+
+  expect(readValue(field, value).rows[0].cells.Field).toBe(expectedValue);
+});
+
 test("displays an amount in its field's format", () => {
   expect(readValue(PRICE_FIELD, 1200.5).rows[0].displayText).toEqual({ Field: '£1,200.50' });
 });
