@@ -37,13 +37,19 @@ export function summarizeByValue(
 ): ChartGroups {
   const entriesByKey = new Map<string | null, GroupEntry>();
   const entriesByValue = new Map<CellValue, GroupEntry>();
+  // Most x values are texts, and a property is quicker to read than a Map entry.
+  const entriesByText: Partial<Record<string, GroupEntry>> = Object.create(null);
   const keepsAllRows = view.sorts.length > 0 || view.compiledFormats.length > 0;
 
   function assignEntry(value: CellValue, row: Row): GroupEntry {
     const key = getGroupKey(value, xColumn, view.aggregation?.dateBucket ?? null);
     const entry = entriesByKey.get(key) ?? { firstRow: row, rows: [], ...createSummary() };
     entriesByKey.set(key, entry);
-    entriesByValue.set(value, entry);
+    if (typeof value === 'string') {
+      entriesByText[value] = entry;
+    } else {
+      entriesByValue.set(value, entry);
+    }
     return entry;
   }
 
@@ -63,7 +69,10 @@ export function summarizeByValue(
     }
     const { cells } = row;
     const value = cells[name];
-    const entry = entriesByValue.get(value) ?? assignEntry(value, row);
+    const entry =
+      typeof value === 'string'
+        ? (entriesByText[value] ?? assignEntry(value, row))
+        : (entriesByValue.get(value) ?? assignEntry(value, row));
     if (keepsAllRows) {
       entry.rows.push(row);
     }

@@ -121,9 +121,10 @@ export function createNumberFormatter(
   const scale = getMagnitude(unit, format);
   const negativePrefix = `-${prefix}`;
   return (value) => {
-    const scaled = Math.abs(value * scale);
+    const scaled = (value < 0 ? -value : value) * scale;
     const rounded = Math.round(scaled);
-    if (rounded < MAX_SCALED_MAGNITUDE && Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE) {
+    const roundsSafely = scaled === rounded || Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE;
+    if (roundsSafely && rounded < MAX_SCALED_MAGNITUDE) {
       const fraction = rounded % unit;
       const integer = (rounded - fraction) / unit;
       let text = value < 0 && rounded > 0 ? negativePrefix : prefix;

@@ -20,9 +20,9 @@ export function normalizeRecords(
 ): Table {
   assertWithinLimit('columns', definitions.length);
   assertWithinLimit('rows', records.length);
-  const { rows, addColumns, addRow } = createTableDraft();
+  const { rows, addColumns, addRows } = createTableDraft();
   const drafts = addColumns(definitions);
-  records.forEach(({ id }) => addRow(id));
+  addRows(records);
   drafts.forEach((draft, index) => {
     const cells = records.map((record) => record.cells[index]);
     writeCells(draft, cells);

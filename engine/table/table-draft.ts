@@ -12,6 +12,7 @@ export interface TableDraft {
   readonly rows: Row[];
   addColumns(columns: readonly NewColumn[]): ColumnDraft[];
   addRow(id: string): Row;
+  addRows(records: readonly Pick<Row, 'id'>[]): void;
 }
 
 /** Airtable omits an unchecked checkbox from its record. */
@@ -35,15 +36,20 @@ export function createTableDraft(): TableDraft {
     return columns.map(({ name }) => createColumnDraft(name, rows));
   }
 
-  function addRow(id: string): Row {
+  function createRow({ id }: Pick<Row, 'id'>): Row {
     const row = { id, cells: { ...blankCells } };
     if (hasProtoColumn) {
       // Babel compiles a spread to `Object.assign`, which does not copy a property of this name.
       setOwnProperty(row.cells, '__proto__', blankCells.__proto__);
     }
+    return row;
+  }
+
+  function addRow(id: string): Row {
+    const row = createRow({ id });
     rows.push(row);
     return row;
   }
 
-  return { rows, addColumns, addRow };
+  return { rows, addColumns, addRow, addRows: (records) => rows.push(...records.map(createRow)) };
 }

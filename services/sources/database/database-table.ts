@@ -60,7 +60,7 @@ export function createDatabaseTableBuilder<Field extends DatabaseField>(
   const keptColumns = addDatabaseColumns(table, keptFields);
   const auxiliaryColumns = addDatabaseColumns(auxiliaryTable, otherFields);
   const addedColumns: DatabaseColumn[] = [];
-  const { rows, addRow } = table;
+  const { rows } = table;
   const columns = [...keptColumns, ...auxiliaryColumns].sort(
     (first, second) => fields.indexOf(first.field) - fields.indexOf(second.field),
   );
@@ -89,9 +89,9 @@ export function createDatabaseTableBuilder<Field extends DatabaseField>(
     columns,
     rows,
     addRecords: (records) => {
-      records.forEach(({ id }) => addRow(id));
+      table.addRows(records);
       if (auxiliaryColumns.length > 0) {
-        records.forEach(({ id }) => auxiliaryTable.addRow(id));
+        auxiliaryTable.addRows(records);
       }
     },
     appendKeptField: (field) => {

@@ -34,6 +34,12 @@ test('has no points when the y column is missing', () => {
   expect(describePoints(createTable({ X: ['a'] }))).toEqual([]);
 });
 
+test.each(['__proto__', 'constructor'])('sums the rows labelled %s', (label) => {
+  const table = createTable({ X: [label, label], Y: [2, 3] });
+
+  expect(describePoints(table, SUMMED_DOUGHNUT)).toEqual([`${label} 5`]);
+});
+
 test('sums every row beyond the cap into descending slices', () => {
   const table = createSheetTable([
     ['X', 'Y'],
