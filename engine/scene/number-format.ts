@@ -84,7 +84,7 @@ export function formatNumber(
 }
 
 /** Returns `1.0` in the digits and the decimal separator of `locale`. */
-const formatOne = memoizeByKey((locale: string) => formatDigits(1, locale, 1, 1));
+const formatSampleNumber = memoizeByKey((locale: string) => formatDigits(1, locale, 1, 1));
 
 /** `pattern` alternates digit groups and separators, as in `['1', ',', '000']`. */
 function fillPattern(pattern: readonly string[], digits: string): string {
@@ -107,9 +107,9 @@ export function createNumberFormatter(
   locale: string,
 ): (value: number) => string {
   const { prefix, suffix, decimalCount } = format;
-  const oneText = formatOne(locale);
-  const decimalSeparator = oneText.charAt(1);
-  const hasLatinDigits = oneText.startsWith('1');
+  const sampleText = formatSampleNumber(locale);
+  const decimalSeparator = sampleText.charAt(1);
+  const hasLatinDigits = sampleText.startsWith('1');
   if (!hasLatinDigits || decimalCount > MAX_DECIMAL_COUNT) {
     return (value) => formatNumber(value, format, locale);
   }
@@ -121,6 +121,7 @@ export function createNumberFormatter(
   const scale = getMagnitude(unit, format);
   const negativePrefix = `-${prefix}`;
   return (value) => {
+    // Without a JIT compiler a `Math.abs` call is slow, so `scaled` and `roundsSafely` avoid it.
     const scaled = (value < 0 ? -value : value) * scale;
     const rounded = Math.round(scaled);
     const roundsSafely = scaled === rounded || Math.abs(scaled - rounded) < MAX_ROUNDING_DISTANCE;

@@ -69,7 +69,8 @@ function findLabelIndex(row: GridRow, minIndex: number): number {
     ) {
       return index;
     }
-    if (++textCount === MAX_LABEL_CELL_COUNT) {
+    textCount++;
+    if (textCount === MAX_LABEL_CELL_COUNT) {
       break;
     }
   }
