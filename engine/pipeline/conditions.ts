@@ -87,21 +87,22 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
 }
 
 function compileContains({ name, type }: Column, operand: string): RowPredicate {
-  const text = operand.normalize('NFKC').trim().toLowerCase();
+  // Lowercasing would give a final Σ another form in the operand than inside a longer word.
+  const text = operand.normalize('NFKC').trim().toUpperCase();
   const matchesDisplayText: RowPredicate = (row) =>
-    getDisplayText(row, name).normalize('NFKC').toLowerCase().includes(text);
+    getDisplayText(row, name).normalize('NFKC').toUpperCase().includes(text);
   if (type !== 'text') {
     return matchesDisplayText;
   }
   // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
-  const isCaseless = text === text.toUpperCase();
+  const isCaseless = text === text.toLowerCase();
   return (row) => {
     const value = row.cells[name];
     if (typeof value !== 'string') {
       return matchesDisplayText(row);
     }
     const cellText = value.normalize('NFKC');
-    return (isCaseless ? cellText : cellText.toLowerCase()).includes(text);
+    return (isCaseless ? cellText : cellText.toUpperCase()).includes(text);
   };
 }
 

@@ -20,6 +20,7 @@ test.each<[Operator, string | null, CellInput[], string[]]>([
   ['neq', 'Done', ['done', 'Open', null], ['Open', '']],
   ['contains', 'MILK', ['Oat milk', 'Ｍｉｌｋ', 'Tea'], ['Oat milk', 'Ｍｉｌｋ']],
   ['contains', 'コーヒー', ['ｺｰﾋｰ豆', 'お茶'], ['ｺｰﾋｰ豆']],
+  ['contains', 'ΚΟΣ', ['ΚΟΣΜΟΣ', 'κοσμος', 'ΟΔΟΣ'], ['ΚΟΣΜΟΣ', 'κοσμος']],
   ['contains', '.*', ['a.*b', 'ab'], ['a.*b']],
   ['gt', '5', [5, 20, 'n/a', null, true, ERROR_CELL], ['20']],
   ['lt', '5', [5, -1, 'n/a', null, false, ERROR_CELL], ['-1']],
