@@ -64,7 +64,7 @@ function CardFace({ rows, row, slot, isVisible, onPress }: CardFaceProps): React
     column && mapping?.render === 'image' ? getImageUrl(getCell(row, column.name)) : null;
   const captionStyle = { color: colors.accent };
   const textStyle = {
-    color: row.textColor === null ? colors.text : ensureContrast(row.textColor, colors.background),
+    color: row.textColor ? ensureContrast(row.textColor, colors.background) : colors.text,
     fontFamily: FONT_NAMES[view.style.fontFamily].bold,
   };
 

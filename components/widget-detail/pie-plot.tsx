@@ -76,10 +76,9 @@ export function PiePlot({
       )}
       <View className="-mx-2 -mb-2">
         {slices.map(({ label, value, color, textColor, percent, onPress }, index) => {
-          const ruleStyle =
-            textColor === null
-              ? undefined
-              : { color: ensureContrast(textColor, colors.primaryContainer) };
+          const ruleStyle = textColor
+            ? { color: ensureContrast(textColor, colors.primaryContainer) }
+            : undefined;
           return (
             <Pressable
               key={index}

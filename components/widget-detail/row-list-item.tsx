@@ -46,8 +46,9 @@ export const RowListItem = memo(function RowListItem({
   const rating = ratingColumn ? getRating(getCell(row, ratingColumn.name)) : null;
   const speechColumn = speechSlot ? result.slots[speechSlot]?.column : null;
   const speechText = speechColumn ? getDisplayText(row, speechColumn.name) : '';
-  const ruleStyle =
-    row.textColor === null ? undefined : { color: ensureContrast(row.textColor, colors.surface) };
+  const ruleStyle = row.textColor
+    ? { color: ensureContrast(row.textColor, colors.surface) }
+    : undefined;
   const isAmount = outline.valueColumn?.type === 'number';
 
   return (

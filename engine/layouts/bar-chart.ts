@@ -58,11 +58,11 @@ function createBarScale(
 }
 
 function drawBar({ theme }: LayoutContext, { textColor }: ChartPoint, frame: Frame): SceneNode {
-  const color = textColor === null ? theme.colors.accent : theme.getReadableColor(textColor);
+  const color = textColor ? theme.getReadableColor(textColor) : theme.colors.accent;
   return drawRect(frame, color, BAR_RADIUS);
 }
 
-function getValueStyle({ theme }: LayoutContext, ruleColor: string | null): TextStyle {
+function getValueStyle({ theme }: LayoutContext, ruleColor?: string): TextStyle {
   const { color } = getBodyStyle(theme, ruleColor);
   return { ...getCaptionStyle(theme), color, opacity: 1, align: 'center' };
 }
@@ -117,7 +117,7 @@ function drawAxisLabels(
 
 function drawColumns(context: LayoutContext, points: readonly ChartPoint[]): SceneNode[] {
   const { theme, frame } = context;
-  const style = getValueStyle(context, null);
+  const style = getValueStyle(context);
   const lineHeight = getLineHeight(style);
   const columnWidth = frame.width / points.length;
   const values = points.map((point) => point.value);

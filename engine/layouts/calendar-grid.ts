@@ -26,7 +26,7 @@ const NUMBER_SCALE = 0.95;
 const MAX_NUMBER_DISC_SHARE = 0.6;
 
 export function getItemColor({ theme }: LayoutContext, { row }: CalendarItem): string {
-  return row.textColor === null ? theme.colors.accent : theme.getReadableColor(row.textColor);
+  return row.textColor ? theme.getReadableColor(row.textColor) : theme.colors.accent;
 }
 
 /** The height that one week's numbers and dots take at the theme's font size. */

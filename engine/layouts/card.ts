@@ -54,7 +54,7 @@ const CELL_GAP = 4;
 const NARROW_COLUMN_GAP = 10;
 const MAX_IMAGE_ASPECT_RATIO = 1.6;
 
-const TOTALS_ROW: FormattedRow = { id: 'totals', cells: {}, textColor: null };
+const TOTALS_ROW: FormattedRow = { id: 'totals', cells: {} };
 const MAX_LISTED_VALUE_COUNT = 3;
 
 /** A text column has no total, so its cell names the values that the other totals cover. */

@@ -9,7 +9,7 @@ import { drawFittedText, getHeadlineStyle, getSecondaryStyle } from '@/engine/sc
 export interface Gauge extends GaugeTexts {
   readonly fraction: number;
   readonly title: string;
-  readonly ruleColor: string | null;
+  readonly ruleColor?: string;
 }
 
 export const DIAL_ASPECT_RATIO = 1.28;
@@ -62,7 +62,7 @@ export function drawDial(
     ...theme,
     fontSize: theme.fontSize * (isTall(size) ? TALL_TARGET_SCALE : 1),
   };
-  const arcColor = gauge.ruleColor === null ? theme.colors.accent : percentStyle.color;
+  const arcColor = gauge.ruleColor ? percentStyle.color : theme.colors.accent;
   const target =
     hasTarget && width >= MIN_TARGET_DIAL_WIDTH
       ? fillLabel(labels.ofTarget, { value: gauge.max })

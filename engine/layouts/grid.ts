@@ -73,7 +73,7 @@ function countColumns(context: LayoutContext): number {
 
 function getTileStyles(
   context: LayoutContext,
-  ruleColor: string | null,
+  ruleColor?: string,
 ): { titleStyle: TextStyle; valueStyle: TextStyle } {
   const { theme, result } = context;
   const secondaryStyle = getSecondaryStyle(theme, ruleColor);
@@ -98,7 +98,7 @@ function createTileLine(
   const tileWidth = splitGrid(context.frame, 1, columnCount, TILE_GAP)[0].width;
   const horizontalPadding = Math.min(tileWidth * HORIZONTAL_PADDING_SHARE, theme.fontSize);
   const verticalPadding = VERTICAL_PADDING_EMS * theme.fontSize;
-  const lineStyles = getTileStyles(context, null);
+  const lineStyles = getTileStyles(context);
 
   const valueHeight = result.slots.value ? getLineHeight(lineStyles.valueStyle) : 0;
   const fixedHeight = valueHeight + 2 * verticalPadding;

@@ -9,13 +9,13 @@ export function countSkippedCells({ totals }: PipelineResult): number {
 }
 
 /** Returns the colour of the first format rule on the slot's column that its total matches. */
-export function getTotalColor(context: LayoutContext, slot: string): string | null {
+export function getTotalColor(context: LayoutContext, slot: string): string | undefined {
   const { view, result } = context;
   const column = result.slots[slot]?.column;
   const total = result.totals?.[slot];
   // A count is not in its column's unit, so the column's rules say nothing about it.
   if (!column || !total || view.aggregation?.function === 'count') {
-    return null;
+    return undefined;
   }
   const row = replaceCell({ id: slot, cells: {} }, column.name, total.value);
   return formatRow(row, compileFormats([column], view.formats, context)).textColor;

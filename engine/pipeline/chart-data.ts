@@ -31,13 +31,13 @@ function getPointColor(
   value: number,
   aggregatedColumn: Column | null,
   formats: readonly CompiledFormat[],
-): string | null {
+): string | undefined {
   const match = formats.find(({ column, matchesRow }) =>
     column === aggregatedColumn
       ? matchesRow(replaceCell(rows[0], column.name, value))
       : rows.every(matchesRow),
   );
-  return match?.textColor ?? null;
+  return match?.textColor;
 }
 
 /** Points without a day come last. */

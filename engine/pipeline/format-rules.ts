@@ -28,10 +28,6 @@ export function compileFormats(
 
 /** The first rule that matches wins. */
 export function formatRow(row: Row, formats: readonly CompiledFormat[]): FormattedRow {
-  let textColor: string | null = null;
-  for (let index = 0; index < formats.length && textColor === null; index++) {
-    textColor = formats[index].matchesRow(row) ? formats[index].textColor : null;
-  }
-  const { id, cells, displayText, isTotal } = row;
-  return { id, cells, displayText, isTotal, textColor };
+  const match = formats.find(({ matchesRow }) => matchesRow(row));
+  return match ? { ...row, textColor: match.textColor } : row;
 }

@@ -21,8 +21,8 @@ export interface PipelineContext {
 }
 
 export interface FormattedRow extends Row {
-  /** The colour of the first format rule that matches. */
-  readonly textColor: string | null;
+  /** The colour of the first format rule that matches, if any. */
+  readonly textColor?: string;
 }
 
 export interface RowGroup {
@@ -53,7 +53,7 @@ export interface ChartPoint {
   /** The calendar day, or the first day of the date bucket, when x is a date. */
   readonly day: string | null;
   readonly value: number;
-  readonly textColor: string | null;
+  readonly textColor?: string;
 }
 
 export interface ChartData {

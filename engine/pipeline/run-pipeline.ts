@@ -108,8 +108,10 @@ export function runPipeline(
   const rows = filterRows({ columns, rows: recurringRows }, view.filters, context);
   const rowWindow = selectRowWindow({ columns, rows }, view, context);
 
-  const formatRows = (windowRows: readonly Row[]): FormattedRow[] =>
-    windowRows.map((row) => formatRow(toggledRows.get(row.id) ?? row, view.compiledFormats));
+  const formatRows = (windowRows: readonly Row[]): readonly FormattedRow[] =>
+    toggledRows.size === 0 && view.compiledFormats.length === 0
+      ? windowRows
+      : windowRows.map((row) => formatRow(toggledRows.get(row.id) ?? row, view.compiledFormats));
   const groups = rowWindow.groups?.map((group) => ({ ...group, rows: formatRows(group.rows) }));
   const missingFilter = view.filters.find((filter) => !findColumn(columns, filter.column));
   const aggregates = hasAggregates(view)

@@ -51,7 +51,7 @@ export function mergeSlices(
     .filter((point) => point.label.toLowerCase() !== otherLabel.toLowerCase())
     .slice(0, maxSliceCount - 1);
   const value = sumNumbers(points.map((point) => (slices.includes(point) ? 0 : point.value)));
-  return [...slices, { label: otherLabel, day: null, value, textColor: null }];
+  return [...slices, { label: otherLabel, day: null, value }];
 }
 
 export function formatPointLabel(

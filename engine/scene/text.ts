@@ -44,13 +44,13 @@ export function getLineHeight(font: Pick<TextStyle, 'fontFamily' | 'fontSize'>):
 }
 
 /** `ruleColor` is the colour of the format rule that matches the row, if any. */
-export function getBodyStyle(theme: Theme, ruleColor: string | null = null): TextStyle {
+export function getBodyStyle(theme: Theme, ruleColor?: string): TextStyle {
   return {
     fontFamily: theme.fontFamily,
     fontWeight: 'medium',
     fontSize: theme.fontSize,
     align: theme.align,
-    color: ruleColor === null ? theme.colors.text : theme.getReadableColor(ruleColor),
+    color: ruleColor ? theme.getReadableColor(ruleColor) : theme.colors.text,
     opacity: 1,
     lineLimit: theme.lineLimit,
   };
@@ -60,13 +60,13 @@ function reduceFontSize(fontSize: number, scale: number): number {
   return Math.max(fontSize * scale, Math.min(fontSize, MIN_READABLE_FONT_SIZE));
 }
 
-export function getSecondaryStyle(theme: Theme, ruleColor: string | null = null): TextStyle {
+export function getSecondaryStyle(theme: Theme, ruleColor?: string): TextStyle {
   return {
     ...getBodyStyle(theme, ruleColor),
     fontWeight: 'regular',
     fontSize: reduceFontSize(theme.fontSize, SECONDARY_SCALE),
     // A rule's colour may only just reach the minimum contrast, so it is never faded.
-    opacity: ruleColor === null ? theme.secondaryOpacity : 1,
+    opacity: ruleColor ? 1 : theme.secondaryOpacity,
     lineLimit: 1,
   };
 }
@@ -77,11 +77,7 @@ export function getCaptionStyle(theme: Theme): TextStyle {
   return { ...getSecondaryStyle(theme), fontWeight: 'bold', fontSize };
 }
 
-export function getHeadlineStyle(
-  theme: Theme,
-  scale: number,
-  ruleColor: string | null = null,
-): TextStyle {
+export function getHeadlineStyle(theme: Theme, scale: number, ruleColor?: string): TextStyle {
   return {
     ...getBodyStyle(theme, ruleColor),
     fontWeight: 'bold',

@@ -118,7 +118,7 @@ test('tests a format rule on y against the aggregated value', () => {
 
   const { chart } = runChart(table, { aggregation: createAggregation(), formats });
 
-  expect(chart?.points.map((point) => point.textColor)).toEqual([null, '#FF0000']);
+  expect(chart?.points.map((point) => point.textColor)).toEqual([undefined, '#FF0000']);
 });
 
 test('keeps every slice of a pie with more than 200', () => {

@@ -22,9 +22,9 @@ test('filters, then sorts, then groups, then formats', () => {
   });
 
   expect(rows.map((row) => [row.cells.Cost, row.textColor])).toEqual([
-    [3, null],
+    [3, undefined],
     [1, RED],
-    [2, null],
+    [2, undefined],
   ]);
 });
 
@@ -52,7 +52,7 @@ describe('format rules', () => {
 
     const { rows } = runView(createTable({ A: [20, 5, 1] }), { formats });
 
-    expect(rows.map((row) => row.textColor)).toEqual([RED, BLUE, null]);
+    expect(rows.map((row) => row.textColor)).toEqual([RED, BLUE, undefined]);
   });
 
   test('skips a rule on a missing column', () => {

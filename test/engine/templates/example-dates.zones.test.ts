@@ -24,7 +24,7 @@ describe.each(['2027-01-01T00:05', '2027-03-31T23:55', '2028-02-29T12:00'])(
       (key) => {
         const { rows } = runFirstView(key, localTime);
 
-        expect(rows.map(({ textColor }) => textColor)).toEqual(['#C2342A', null, null]);
+        expect(rows.map(({ textColor }) => textColor)).toEqual(['#C2342A', undefined, undefined]);
       },
     );
   },
