@@ -1,6 +1,7 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NON_ASCII = /[^ -~]/;
-const SPACES = /[\s\u200b]+/g;
+/** Every space but the plain one, which would be slow to replace with itself. */
+const OTHER_SPACES = /[^\S ]|\u200b/g;
 
 /** Replaces each run of spaces with one. */
 export function collapseSpaces(text: string): string {
@@ -9,7 +10,7 @@ export function collapseSpaces(text: string): string {
 
 /** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
 export function foldText(text: string): string {
-  return text.normalize('NFKC').replace(SPACES, ' ').trim().toLowerCase();
+  return collapseSpaces(text.normalize('NFKC').replace(OTHER_SPACES, ' ')).trim().toLowerCase();
 }
 
 /** Like `foldText`, and also ignores accents. For matching against built-in word lists. */
