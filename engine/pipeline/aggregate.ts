@@ -66,15 +66,18 @@ export function summarizeNumbers(
   return summary;
 }
 
-export function mergeSummaries(first: Summary, second: Summary, aggregation: Aggregation): Summary {
-  const selectExtreme = first.count > 0 && second.count > 0 && getExtremeSelector(aggregation);
-  return {
-    count: first.count + second.count,
-    accumulator: selectExtreme
-      ? selectExtreme(first.accumulator, second.accumulator)
-      : first.accumulator + second.accumulator,
-    skippedCellCount: first.skippedCellCount + second.skippedCellCount,
-  };
+export function mergeSummaries(summaries: readonly Summary[], aggregation: Aggregation): Summary {
+  const selectExtreme = getExtremeSelector(aggregation);
+  const merged = createSummary();
+  for (const { count, accumulator, skippedCellCount } of summaries) {
+    merged.accumulator =
+      selectExtreme && merged.count > 0 && count > 0
+        ? selectExtreme(merged.accumulator, accumulator)
+        : merged.accumulator + accumulator;
+    merged.count += count;
+    merged.skippedCellCount += skippedCellCount;
+  }
+  return merged;
 }
 
 function computeAggregate({ count, accumulator }: Summary, aggregation: Aggregation): number {

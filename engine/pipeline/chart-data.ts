@@ -1,15 +1,21 @@
 import type { Aggregation } from '@/engine/configuration';
+import { getTotal, mergeSummaries } from '@/engine/pipeline/aggregate';
 import {
-  createCellAccumulator,
-  createSummary,
-  getTotal,
-  mergeSummaries,
-  type Summary,
-} from '@/engine/pipeline/aggregate';
-import { summarizeByRow, summarizeByValue } from '@/engine/pipeline/chart-groups';
+  type ChartGroup,
+  type ChartGroupOptions,
+  summarizeByRow,
+  summarizeByValue,
+} from '@/engine/pipeline/chart-groups';
+import {
+  isPieChart,
+  limitChartGroups,
+  sortChartGroups,
+  sortChartRows,
+  splitSorts,
+} from '@/engine/pipeline/chart-order';
 import type { CompiledFormat } from '@/engine/pipeline/format-rules';
-import { getBucketDay, type Group } from '@/engine/pipeline/group-rows';
-import type { ChartData, ChartPoint, ViewRules } from '@/engine/pipeline/pipeline-result';
+import { getGroupLabel } from '@/engine/pipeline/group-rows';
+import type { ChartData, ChartPoint, TotalRowCounts } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import { replaceCell } from '@/engine/table/cell-values';
 import type { Column, Table } from '@/engine/table/table';
@@ -21,13 +27,22 @@ const EMPTY_CHART: ChartData = {
   total: { value: null, skippedCellCount: 0 },
 };
 
-function isPieChart(view: ViewRules): boolean {
-  return view.chartType === 'pie' || view.chartType === 'doughnut';
+/** The first row of a group is enough for a sort on x and for a format rule on the aggregate. */
+function needsAllRows(view: ResolvedView, { xColumn, yColumn }: ChartGroupOptions): boolean {
+  const { rowSorts } = splitSorts(view);
+  const sortsOtherColumn = rowSorts.length > 0 && rowSorts[0].column !== xColumn.name;
+  return sortsOtherColumn || view.compiledFormats.some(({ column }) => column !== yColumn);
+}
+
+/** A pie cannot draw a negative value, so such a group keeps only its count of skipped cells. */
+function clearIfNegative(group: ChartGroup, aggregation: Aggregation): ChartGroup {
+  const { value } = getTotal(group, aggregation);
+  return value !== null && value < 0 ? { ...group, count: 0, accumulator: 0 } : group;
 }
 
 /** A rule on `aggregatedColumn` tests the point's value. Any other must match all of its rows. */
 function getPointColor(
-  { rows }: Group,
+  { rows }: ChartGroup,
   value: number,
   aggregatedColumn: Column | null,
   formats: readonly CompiledFormat[],
@@ -40,41 +55,25 @@ function getPointColor(
   return match?.textColor;
 }
 
-/** Points without a day come last. */
-function compareDays(first: ChartPoint, second: ChartPoint): number {
-  if (first.day === second.day) {
-    return 0;
+function createPoints(
+  groups: readonly ChartGroup[],
+  view: ResolvedView,
+  { xColumn, yColumn, aggregation }: ChartGroupOptions,
+): ChartPoint[] {
+  const aggregatedColumn = view.aggregation ? yColumn : null;
+  const points: ChartPoint[] = [];
+  for (const group of groups) {
+    const { value } = getTotal(group, aggregation);
+    if (value !== null) {
+      points.push({
+        label: getGroupLabel(group.rows[0], xColumn.name),
+        day: group.day,
+        value,
+        textColor: getPointColor(group, value, aggregatedColumn, view.compiledFormats),
+      });
+    }
   }
-  return second.day === null || (first.day !== null && first.day < second.day) ? -1 : 1;
-}
-
-function orderAggregatedPoints(points: ChartPoint[], view: ResolvedView): ChartPoint[] {
-  const [firstSort] = view.sorts;
-  const valueDirection = firstSort?.column === view.slots.y?.column?.name ? firstSort?.dir : null;
-  if (isPieChart(view) || valueDirection === 'desc') {
-    return points.sort((first, second) => second.value - first.value);
-  }
-  if (valueDirection === 'asc') {
-    return points.sort((first, second) => first.value - second.value);
-  }
-  return firstSort ? points : points.sort(compareDays);
-}
-
-/** A pie keeps every slice, a date series its latest points, and any other chart its first. */
-function limitPoints(points: ChartPoint[], view: ResolvedView): ChartPoint[] {
-  if (points.length <= view.rowLimit || isPieChart(view)) {
-    return points;
-  }
-  if (view.slots.x?.column?.type !== 'date') {
-    return points.slice(0, view.rowLimit);
-  }
-  const datedPoints = points.filter((point) => point.day !== null);
-  const latestPoints = new Set(datedPoints.sort(compareDays).slice(-view.rowLimit));
-  return points.filter((point) => latestPoints.has(point));
-}
-
-function countRow(summary: Summary): void {
-  summary.count++;
+  return points;
 }
 
 /** `table` holds every filtered row. */
@@ -82,7 +81,7 @@ export function computeChartData(
   table: Table,
   view: ResolvedView,
   locale: string,
-): { chart: ChartData; excludedTotalRowCount: number; possibleTotalRowCount: number } {
+): TotalRowCounts & { chart: ChartData } {
   const aggregation = view.aggregation ?? PLAIN_SUM;
   const isCount = aggregation.function === 'count';
   const xColumn = view.slots.x?.column;
@@ -90,44 +89,23 @@ export function computeChartData(
   if (!xColumn || (!yColumn && !isCount)) {
     return { chart: EMPTY_CHART, excludedTotalRowCount: 0, possibleTotalRowCount: 0 };
   }
-  const aggregatedColumn = view.aggregation ? yColumn : null;
-  const addRow = yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
-  const isSummed = aggregation.function === 'sum' || aggregation.function === 'average';
-  const summedColumnName = yColumn && isSummed ? yColumn.name : null;
-  const summarizeRows = view.aggregation ? summarizeByValue : summarizeByRow;
-  const { groups, ...counts } = summarizeRows(table, {
-    view,
-    xColumn,
-    addRow,
-    summedColumnName,
-    locale,
-  });
+  const options = { columns: table.columns, xColumn, yColumn, aggregation, locale };
+  const { groups, ...counts } = view.aggregation
+    ? summarizeByValue(table.rows, { ...options, keepsAllRows: needsAllRows(view, options) })
+    : summarizeByRow(sortChartRows(table, view, locale), options);
 
-  const points: ChartPoint[] = [];
-  let chartSummary = createSummary();
-  for (const group of groups) {
-    const { value } = getTotal(group.summary, aggregation);
-    if (value !== null && value < 0 && isPieChart(view)) {
-      chartSummary.skippedCellCount += group.summary.skippedCellCount;
-      continue;
-    }
-    chartSummary = mergeSummaries(chartSummary, group.summary, aggregation);
-    if (value !== null) {
-      points.push({
-        label: group.label,
-        day: xColumn.type === 'date' ? getBucketDay(group.value, aggregation.dateBucket) : null,
-        value,
-        textColor: getPointColor(group, value, aggregatedColumn, view.compiledFormats),
-      });
-    }
-  }
-
-  const orderedPoints = view.aggregation ? orderAggregatedPoints(points, view) : points;
+  const countedGroups = isPieChart(view)
+    ? groups.map((group) => clearIfNegative(group, aggregation))
+    : groups;
+  const filledGroups = countedGroups.filter((group) => group.count > 0);
+  const sortedGroups = view.aggregation
+    ? sortChartGroups(filledGroups, view, options)
+    : filledGroups;
   return {
     chart: {
-      points: limitPoints(orderedPoints, view),
-      pointCount: points.length,
-      total: getTotal(chartSummary, aggregation),
+      points: createPoints(limitChartGroups(sortedGroups, view), view, options),
+      pointCount: filledGroups.length,
+      total: getTotal(mergeSummaries(countedGroups, aggregation), aggregation),
     },
     ...counts,
   };

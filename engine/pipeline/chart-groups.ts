@@ -1,60 +1,86 @@
-import { createSummary, type RowAccumulator, type Summary } from '@/engine/pipeline/aggregate';
-import { createRowComparator } from '@/engine/pipeline/compare-rows';
-import { createGroup, getGroupKey, type Group } from '@/engine/pipeline/group-rows';
-import type { ResolvedView } from '@/engine/pipeline/resolve-view';
-import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
-import type { CellValue, Column, Row, Table } from '@/engine/table/table';
+import type { Aggregation } from '@/engine/configuration';
+import {
+  createCellAccumulator,
+  type RowAccumulator,
+  type Summary,
+} from '@/engine/pipeline/aggregate';
+import { createBucketReader } from '@/engine/pipeline/date-buckets';
+import { excludeTotalRows } from '@/engine/pipeline/exclude-total-rows';
+import { getTextKey } from '@/engine/pipeline/group-rows';
+import type { TotalRowCounts } from '@/engine/pipeline/pipeline-result';
+import { DAY_LENGTH } from '@/engine/table/calendar-days';
+import { getCalendarDay } from '@/engine/table/cell-values';
+import { createTextCache } from '@/engine/table/memoize';
+import type { CellValue, Column, Row } from '@/engine/table/table';
 
-/** One point of a chart. Without a sort or a format rule to read them, `rows` is only the first. */
-interface ChartGroup extends Group {
-  readonly summary: Summary;
-}
-
-interface ChartGroups {
-  readonly groups: readonly ChartGroup[];
-  readonly excludedTotalRowCount: number;
-  readonly possibleTotalRowCount: number;
-}
-
-interface ChartGroupOptions {
-  readonly view: ResolvedView;
-  readonly xColumn: Column;
-  readonly addRow: RowAccumulator;
-  /** The column that `addRow` sums, or null when it counts or finds an extreme. */
-  readonly summedColumnName: string | null;
-  readonly locale: string;
-}
-
-interface GroupEntry extends Summary {
-  readonly firstRow: Row;
+/** The rows of one point, and the summary of their y cells. */
+export interface ChartGroup extends Summary {
+  /** The first row's x cell. */
+  readonly value: CellValue;
+  /** See `ChartPoint`. */
+  readonly day: string | null;
   readonly rows: Row[];
 }
 
-/** Returns one group for each x value. A second pass over a large table would double the time. */
-export function summarizeByValue(
-  table: Table,
-  { view, xColumn, addRow, summedColumnName, locale }: ChartGroupOptions,
-): ChartGroups {
-  const entriesByKey = new Map<string | null, GroupEntry>();
-  const entriesByValue = new Map<CellValue, GroupEntry>();
-  // Most x values are texts, and a property is quicker to read than a Map entry.
-  const entriesByText: Partial<Record<string, GroupEntry>> = Object.create(null);
-  const keepsAllRows = view.sorts.length > 0 || view.compiledFormats.length > 0;
+interface ChartGroups extends TotalRowCounts {
+  readonly groups: ChartGroup[];
+}
 
-  function assignEntry(value: CellValue, row: Row): GroupEntry {
-    const key = getGroupKey(value, xColumn, view.aggregation?.dateBucket ?? null);
-    const entry = entriesByKey.get(key) ?? { firstRow: row, rows: [], ...createSummary() };
-    entriesByKey.set(key, entry);
-    if (typeof value === 'string') {
-      entriesByText[value] = entry;
-    } else {
-      entriesByValue.set(value, entry);
-    }
-    return entry;
+export interface ChartGroupOptions {
+  readonly xColumn: Column;
+  /** Null when the chart counts rows. */
+  readonly yColumn: Column | null;
+  readonly aggregation: Aggregation;
+  readonly locale: string;
+}
+
+function countRow(summary: Summary): void {
+  summary.count++;
+}
+
+function createRowAccumulator({ yColumn, aggregation, locale }: ChartGroupOptions): RowAccumulator {
+  return yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
+}
+
+function createChartGroup(firstRow: Row, value: CellValue, day: string | null): ChartGroup {
+  return { value, day, rows: [firstRow], count: 0, accumulator: 0, skippedCellCount: 0 };
+}
+
+/**
+ * Returns one group for each x value, in order of first appearance. Unless `keepsAllRows`, a group
+ * holds only its first row. A second pass over a large table would double the time.
+ */
+export function summarizeByValue(
+  rows: readonly Row[],
+  options: ChartGroupOptions & { readonly keepsAllRows: boolean },
+): ChartGroups {
+  const { xColumn, yColumn, aggregation, keepsAllRows } = options;
+  const isDateAxis = xColumn.type === 'date';
+  const getBucketDay = createBucketReader(aggregation.dateBucket);
+  const groupsByKey = new Map<string | null, ChartGroup>();
+  const groupsByText = createTextCache<ChartGroup>();
+
+  function addGroup(key: string | null, value: CellValue, row: Row): ChartGroup {
+    const group = createChartGroup(row, value, isDateAxis ? getCalendarDay(key) : null);
+    groupsByKey.set(key, group);
+    return group;
   }
 
-  const { name } = xColumn;
-  const { rows } = table;
+  function findGroup(value: CellValue, row: Row): ChartGroup {
+    const isDate = isDateAxis && typeof value === 'string';
+    const key = isDate ? getBucketDay(value) : getTextKey(value);
+    const group = groupsByKey.get(key) ?? addGroup(key, value, row);
+    // Times rarely repeat, so they are not worth caching.
+    if (!isDate || value.length === DAY_LENGTH) {
+      groupsByText[`${value ?? ''}`] = group;
+    }
+    return group;
+  }
+
+  const addRow = createRowAccumulator(options);
+  const isSummed = aggregation.function === 'sum' || aggregation.function === 'average';
+  const summedColumnName = yColumn && isSummed ? yColumn.name : null;
+  const xColumnName = xColumn.name;
   const rowCount = rows.length;
   let excludedTotalRowCount = 0;
   let possibleTotalRowCount = 0;
@@ -68,47 +94,33 @@ export function summarizeByValue(
       possibleTotalRowCount++;
     }
     const { cells } = row;
-    const value = cells[name];
-    const entry =
-      typeof value === 'string'
-        ? (entriesByText[value] ?? assignEntry(value, row))
-        : (entriesByValue.get(value) ?? assignEntry(value, row));
-    if (keepsAllRows) {
-      entry.rows.push(row);
+    const value = cells[xColumnName];
+    const amount = summedColumnName === null ? null : cells[summedColumnName];
+    const group = groupsByText[`${value ?? ''}`] ?? findGroup(value, row);
+    if (keepsAllRows && row !== group.rows[0]) {
+      group.rows.push(row);
     }
     // A call to `addRow` costs more than the addition itself.
-    const amount = summedColumnName === null ? null : cells[summedColumnName];
     if (typeof amount === 'number') {
-      entry.accumulator += amount;
-      entry.count++;
+      group.accumulator += amount;
+      group.count++;
     } else {
-      addRow(entry, row);
+      addRow(group, row);
     }
   }
-  const groups = Array.from(entriesByKey.values(), (entry) => ({
-    ...createGroup(keepsAllRows ? entry.rows : [entry.firstRow], name),
-    summary: entry,
-  }));
-  const compare = createRowComparator(table, view.sorts, locale);
-  return { groups: sortGroups(groups, compare), excludedTotalRowCount, possibleTotalRowCount };
+  return { groups: Array.from(groupsByKey.values()), excludedTotalRowCount, possibleTotalRowCount };
 }
 
-/** Returns one group for each row. Dates are chronological unless the view sorts. */
-export function summarizeByRow(
-  table: Table,
-  { view, xColumn, addRow, locale }: ChartGroupOptions,
-): ChartGroups {
-  const isChronological = xColumn.type === 'date' && view.sorts.length === 0;
-  const sorts = isChronological ? [{ column: xColumn.name, dir: 'asc' as const }] : view.sorts;
-  const rows = sortRows(table, sorts, locale).filter((row) => !row.isTotal);
-  const groups = rows.map((row) => {
-    const summary = createSummary();
-    addRow(summary, row);
-    return { ...createGroup([row], xColumn.name), summary };
+/** Returns one group for each row. */
+export function summarizeByRow(rows: readonly Row[], options: ChartGroupOptions): ChartGroups {
+  const { name, type } = options.xColumn;
+  const addRow = createRowAccumulator(options);
+  const { dataRows, ...counts } = excludeTotalRows(rows);
+  const groups = dataRows.map((row) => {
+    const value = row.cells[name];
+    const group = createChartGroup(row, value, type === 'date' ? getCalendarDay(value) : null);
+    addRow(group, row);
+    return group;
   });
-  return {
-    groups,
-    excludedTotalRowCount: table.rows.length - rows.length,
-    possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length,
-  };
+  return { groups, ...counts };
 }

@@ -1,5 +1,5 @@
 import type { SortRule } from '@/engine/configuration';
-import { MAX_DATE_KEY, MIN_DATE_KEY } from '@/engine/pipeline/date-ranges';
+import { MAX_DATE_KEY, MIN_DATE_KEY, WALL_CLOCK_LENGTH } from '@/engine/pipeline/date-ranges';
 import { getTimestamp, isChecked } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
 import { memoizeByKey } from '@/engine/table/memoize';
@@ -9,8 +9,7 @@ import type { CellValue, Column, ColumnType, Row, Table } from '@/engine/table/t
 export type RowComparator = (first: Row, second: Row) => number;
 type ValueComparator = (first: CellValue, second: CellValue) => number;
 
-// A timestamp with a numeric offset is longer than both.
-const WALL_CLOCK_LENGTH = '2027-01-09T08:30:00'.length;
+/** A timestamp with a numeric offset is longer. */
 const UTC_TIMESTAMP_LENGTH = '2027-01-09T08:30:00.000Z'.length;
 const RANK_SAMPLE_SIZE = 31;
 
@@ -56,7 +55,7 @@ export function createValueComparator(
 }
 
 /** Tests whether the filled cells are all local dates or all UTC dates, which order as strings. */
-function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
+export function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
   const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
     rows.every((row) => {
       const value = row.cells[columnName];

@@ -1,17 +1,12 @@
 import type { FilterRule } from '@/engine/configuration';
-import {
-  type DayRange,
-  MAX_DATE_KEY,
-  MAX_ZONE_SHIFT_DAYS,
-  MIN_DATE_KEY,
-  RELATIVE_DAY_RANGES,
-} from '@/engine/pipeline/date-ranges';
+import { compileDayRange } from '@/engine/pipeline/date-conditions';
+import { type DayRange, RELATIVE_DAY_RANGES } from '@/engine/pipeline/date-ranges';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import { addDays, getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import { foldText } from '@/engine/table/fold-text';
-import { memoizeByKey } from '@/engine/table/memoize';
+import { createTextCache } from '@/engine/table/memoize';
 import { parseDateText } from '@/engine/table/parse-date';
 import { parseNumberText } from '@/engine/table/parse-number';
 import type { CellValue, Column, Row } from '@/engine/table/table';
@@ -36,31 +31,13 @@ function parseNumberOperand(operand: string, locale: string): number | null {
   return isCanonical ? number : parseNumberText(operand, locale);
 }
 
-function isInDayRange(value: CellValue, { start, end }: DayRange): boolean {
-  const day = getCalendarDay(value);
-  return day !== null && (!start || day >= start) && (!end || day < end);
-}
-
-function compileDayRange({ name, type }: Column, range: DayRange): RowPredicate {
-  if (type !== 'date') {
-    return (row) => isInDayRange(row.cells[name], range);
-  }
-  // ISO strings compare in date order, so only the dates near a bound are parsed.
-  const { start, end } = range;
-  const outerStart = start ? addDays(start, -MAX_ZONE_SHIFT_DAYS) : MIN_DATE_KEY;
-  const innerStart = start ? addDays(start, MAX_ZONE_SHIFT_DAYS) : MIN_DATE_KEY;
-  const innerEnd = end ? addDays(end, -MAX_ZONE_SHIFT_DAYS) : MAX_DATE_KEY;
-  const outerEnd = end ? addDays(end, MAX_ZONE_SHIFT_DAYS) : MAX_DATE_KEY;
-  return (row) => {
-    const value = row.cells[name];
-    if (typeof value !== 'string') {
-      return false;
-    }
-    if (value >= innerEnd) {
-      return value < outerEnd && isInDayRange(value, range);
-    }
-    return !start || value >= innerStart || (value >= outerStart && isInDayRange(value, range));
-  };
+/** Returns the days that a rule such as `thisWeek` accepts, or null for any other operator. */
+export function getRelativeRange(
+  { op, value }: Pick<FilterRule, 'op' | 'value'>,
+  { now, locale }: PipelineContext,
+): DayRange | null {
+  const getRange = RELATIVE_DAY_RANGES[op];
+  return getRange ? getRange(getLocalDay(now), parseNumberOperand(value ?? '', locale)) : null;
 }
 
 function compileEquals(columnName: string, operand: string, locale: string): RowPredicate {
@@ -68,13 +45,14 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
   const number = parseNumberOperand(operand, locale);
   const day = getCalendarDay(parseDateText(operand, locale));
   const checkboxState = parseCheckboxText(operand);
-  const matchesText = memoizeByKey(
-    (value: string) => foldText(value) === text || (day !== null && getCalendarDay(value) === day),
-  );
+  const resultsByText = createTextCache<boolean>();
+  const matchesText = (value: string): boolean =>
+    (resultsByText[value] ??=
+      foldText(value) === text || (day !== null && getCalendarDay(value) === day));
   return (row) => {
     const value = row.cells[columnName];
     if (typeof value === 'string') {
-      return matchesText(value);
+      return resultsByText[value] ?? matchesText(value);
     }
     if (typeof value === 'number' && number !== null) {
       return Math.abs(value - number) <= Math.abs(number) * RELATIVE_TOLERANCE;
@@ -152,8 +130,9 @@ function compileComparison(
 export function compileCondition(
   rule: Pick<FilterRule, 'op' | 'value'>,
   column: Column,
-  { now, locale }: PipelineContext,
+  context: PipelineContext,
 ): RowPredicate {
+  const { locale } = context;
   const columnName = column.name;
   const operand = rule.value ?? '';
   switch (rule.op) {
@@ -176,8 +155,7 @@ export function compileCondition(
     case 'unchecked':
       return compileCheckboxState(columnName, rule.op === 'checked');
     default: {
-      const dayCount = parseNumberOperand(operand, locale);
-      const range = RELATIVE_DAY_RANGES[rule.op]?.(getLocalDay(now), dayCount);
+      const range = getRelativeRange(rule, context);
       // An operator from a later release matches nothing, so it cannot reveal hidden rows.
       return range ? compileDayRange(column, range) : () => false;
     }

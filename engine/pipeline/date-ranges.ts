@@ -1,5 +1,12 @@
 import type { Operator } from '@/engine/configuration';
-import { addDays, DAYS_PER_WEEK, getMonthStart, getWeekStart } from '@/engine/table/calendar-days';
+import {
+  addDays,
+  DAY_LENGTH,
+  DAYS_PER_WEEK,
+  getLocalDay,
+  getMonthStart,
+  getWeekStart,
+} from '@/engine/table/calendar-days';
 
 /** The days from `start` up to, but excluding, `end`. An omitted bound is open. */
 export interface DayRange {
@@ -11,9 +18,16 @@ export interface DayRange {
 export const MAX_DAY_COUNT = 365_000;
 /** UTC offsets span 26 hours, so conversion moves a timestamp by two days at most. */
 export const MAX_ZONE_SHIFT_DAYS = 2;
+/** A longer date cell is a timestamp with a time zone. */
+export const WALL_CLOCK_LENGTH = '2027-01-09T08:30:00'.length;
 // As strings, these precede and follow every ISO date.
 export const MIN_DATE_KEY = '';
 export const MAX_DATE_KEY = '~';
+
+/** `getCalendarDay` without the validation, since every string of a date column is an ISO date. */
+export function getDateCellDay(date: string): string {
+  return date.length > WALL_CLOCK_LENGTH ? getLocalDay(new Date(date)) : date.slice(0, DAY_LENGTH);
+}
 
 export function getWeekRange(day: string): Required<DayRange> {
   const start = getWeekStart(day);

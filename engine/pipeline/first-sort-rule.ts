@@ -1,7 +1,7 @@
 // Comparator calls dominate a sort, so these functions apply its first rule with few or none.
 
 import type { SortRule } from '@/engine/configuration';
-import { createValueComparator } from '@/engine/pipeline/compare-rows';
+import { createValueComparator, hasOneTimeZone } from '@/engine/pipeline/compare-rows';
 import { MAX_DATE_KEY, MAX_ZONE_SHIFT_DAYS, MIN_DATE_KEY } from '@/engine/pipeline/date-ranges';
 import { addDays } from '@/engine/table/calendar-days';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
@@ -60,6 +60,13 @@ function partitionByValue(rows: readonly Row[], columnName: string): Map<CellVal
   return partitions;
 }
 
+/** The dates of one time zone sort as strings, without a comparator. Empty cells come last. */
+function partitionByDate(rows: readonly Row[], { column, dir }: ColumnSort): Row[][] {
+  const partitions = partitionByValue(rows, column.name);
+  const dates = sortDateStrings(Array.from(partitions.keys()), dir);
+  return [...dates, null].map((date) => partitions.get(date) ?? []);
+}
+
 /**
  * Splits `rows` into partitions of equal cells, in sort order. Returns null when that saves no
  * comparisons, or when different cells tie, as `Food` and `food` do.
@@ -70,6 +77,9 @@ export function getSortedPartitions(
   locale: string,
 ): Row[][] | null {
   const { name } = column;
+  if (column.type === 'date' && hasOneTimeZone(rows, name)) {
+    return partitionByDate(rows, { column, dir });
+  }
   const sample = sampleEvenly(rows, VALUE_SAMPLE_SIZE).map((row) => row.cells[name]);
   if (new Set(sample).size > sample.length / 2) {
     return null;

@@ -1,5 +1,3 @@
-import type { Aggregation } from '@/engine/configuration';
-import { getMonthStart, getWeekStart } from '@/engine/table/calendar-days';
 import { getCalendarDay, getCell, getDisplayText } from '@/engine/table/cell-values';
 import { foldText } from '@/engine/table/fold-text';
 import { memoizeByKey } from '@/engine/table/memoize';
@@ -16,35 +14,20 @@ export function getTextKey(value: CellValue): string | null {
   return foldText(`${value ?? ''}`) || null;
 }
 
-/** Returns the first day of the bucket that holds a date cell, or null for any other cell. */
-export function getBucketDay(value: CellValue, bucket: Aggregation['dateBucket']): string | null {
-  const day = getCalendarDay(value);
-  if (day !== null && bucket === 'week') {
-    return getWeekStart(day);
-  }
-  return day !== null && bucket === 'month' ? getMonthStart(day) : day;
-}
-
 /** Names a group after the cell of its first row. */
-export function createGroup(rows: readonly Row[], columnName: string): Group {
-  const value = getCell(rows[0], columnName);
-  return { value, label: value === null ? '' : getDisplayText(rows[0], columnName), rows };
+export function getGroupLabel(firstRow: Row, columnName: string): string {
+  return getCell(firstRow, columnName) === null ? '' : getDisplayText(firstRow, columnName);
 }
 
-/** Cells with equal keys form a group. Dates group by `dateBucket`. */
-export function getGroupKey(
-  value: CellValue,
-  column: Column,
-  dateBucket: Aggregation['dateBucket'],
-): string | null {
-  return (column.type === 'date' ? getBucketDay(value, dateBucket) : null) ?? getTextKey(value);
+function createGroup(rows: readonly Row[], columnName: string): Group {
+  return { value: getCell(rows[0], columnName), label: getGroupLabel(rows[0], columnName), rows };
 }
 
 /** Returns the groups in order of first appearance. Dates group by day. */
 export function groupRows(rows: readonly Row[], column: Column): Group[] {
   const partitions = new Map<string | null, Row[]>();
   const getPartition = memoizeByKey((value: CellValue) => {
-    const key = getGroupKey(value, column, 'day');
+    const key = (column.type === 'date' ? getCalendarDay(value) : null) ?? getTextKey(value);
     const partition = partitions.get(key) ?? [];
     partitions.set(key, partition);
     return partition;

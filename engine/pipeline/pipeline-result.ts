@@ -69,10 +69,17 @@ export interface MixedCurrencies {
   readonly currencies: readonly string[];
 }
 
-export interface PipelineResult {
+export interface TotalRowCounts {
+  /** The user's Total and Subtotal rows that the chart or the totals left out. */
+  readonly excludedTotalRowCount: number;
+  /** The rows that the chart or the totals count, although they may be the user's own totals. */
+  readonly possibleTotalRowCount: number;
+}
+
+export interface PipelineResult extends TotalRowCounts {
   /** The view's mappings, by slot name. */
   readonly slots: Readonly<Partial<Record<string, ResolvedMapping>>>;
-  /** At most `rowLimit` rows, starting at `rowOffset`. */
+  /** At most `rowLimit` rows, from `rowOffset`. A Chart has them only if the context sets a limit. */
   readonly rows: readonly FormattedRow[];
   readonly rowOffset: number;
   /** The wrapped page index. The current row is `rows[pageIndex - rowOffset]`. */
@@ -84,10 +91,6 @@ export interface PipelineResult {
   readonly chart: ChartData | null;
   /** By slot name. Set for a Card or Gauge that has an aggregation. */
   readonly totals: Readonly<Partial<Record<string, Total>>> | null;
-  /** The user's Total and Subtotal rows that the chart or the totals left out. */
-  readonly excludedTotalRowCount: number;
-  /** The rows that the chart or the totals count, although they may be the user's own totals. */
-  readonly possibleTotalRowCount: number;
   /** Set when the chart or the totals combine currencies, in which case they must not be shown. */
   readonly mixedCurrencies: MixedCurrencies | null;
   /** The first column that a rule or a calendar reads as dates, and that holds none. */

@@ -5,7 +5,8 @@ import { orderKanbanGroups } from '@/engine/pipeline/kanban-order';
 import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import { allocateEvenly, allocateInOrder } from '@/engine/pipeline/row-quotas';
-import { selectFirstRows, sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
+import { selectFirstItems } from '@/engine/pipeline/select-first-items';
+import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
 import { getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { findColumn } from '@/engine/table/columns';
@@ -44,7 +45,7 @@ function selectGroups(
   const allocateRows = isKanban ? allocateEvenly : allocateInOrder;
   const groups = allocateRows(allGroups, view.rowLimit).flatMap((quota, index) => {
     const { value, label, rows } = allGroups[index];
-    const firstRows = selectFirstRows(rows, compare, quota);
+    const firstRows = selectFirstItems(rows, compare, quota);
     return quota === 0 ? [] : { value, label, rowCount: rows.length, rows: firstRows };
   });
   return { rows: groups.flatMap((group) => group.rows), groups };
@@ -90,6 +91,10 @@ export function selectRowWindow(
     pageIndex: 0,
     filteredRowCount: table.rows.length,
   };
+  // A chart draws no rows, so they are sorted only for the app's row list.
+  if (view.layout === 'chart' && context.rowLimit === undefined) {
+    return { ...defaults, rows: [] };
+  }
   const groupColumn = getGroupColumn(table.columns, view);
   if (groupColumn) {
     return { ...defaults, ...selectGroups(table, view, groupColumn, context.locale) };

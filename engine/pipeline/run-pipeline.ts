@@ -2,7 +2,8 @@ import { computeTotals } from '@/engine/pipeline/aggregate';
 import { assumeYears } from '@/engine/pipeline/assume-years';
 import { computeChartData } from '@/engine/pipeline/chart-data';
 import { findDatelessColumn, findMixedCurrencies } from '@/engine/pipeline/data-problems';
-import { filterRows } from '@/engine/pipeline/filter-rows';
+import { excludeTotalRows } from '@/engine/pipeline/exclude-total-rows';
+import { filterRows, selectCandidateRows } from '@/engine/pipeline/filter-rows';
 import { formatRow } from '@/engine/pipeline/format-rules';
 import type {
   FormattedRow,
@@ -59,14 +60,15 @@ function computeAggregates(
       ...counts,
     };
   }
-  const rows = filteredRows.filter((row) => !row.isTotal);
-  const totals = Object.entries(computeTotals(rows, view.slots, { layout, aggregation }, locale));
+  const { dataRows, ...counts } = excludeTotalRows(filteredRows);
+  const totals = Object.entries(
+    computeTotals(dataRows, view.slots, { layout, aggregation }, locale),
+  );
   return {
     chart: null,
     totals: Object.fromEntries(totals.map(([slot, total]) => [slot, addUndatedRows(total)])),
     mixedCurrencies,
-    excludedTotalRowCount: filteredRows.length - rows.length,
-    possibleTotalRowCount: rows.filter((row) => row.isPossibleTotal).length,
+    ...counts,
   };
 }
 
@@ -105,7 +107,12 @@ export function runPipeline(
   const view = resolveView(rules, columns, context);
   const { ruleRows, toggledRows } = separateToggledRows(table, view, context);
   const recurringRows = resolveDates({ columns, rows: ruleRows }, view, context);
-  const rows = filterRows({ columns, rows: recurringRows }, view.filters, context);
+  const candidateRows = selectCandidateRows(
+    { columns, rows: recurringRows },
+    view.filters,
+    context,
+  );
+  const rows = filterRows({ columns, rows: candidateRows }, view.filters, context);
   const rowWindow = selectRowWindow({ columns, rows }, view, context);
 
   const formatRows = (windowRows: readonly Row[]): readonly FormattedRow[] =>
@@ -115,7 +122,7 @@ export function runPipeline(
   const groups = rowWindow.groups?.map((group) => ({ ...group, rows: formatRows(group.rows) }));
   const missingFilter = view.filters.find((filter) => !findColumn(columns, filter.column));
   const aggregates = hasAggregates(view)
-    ? computeAggregates({ columns, rows: recurringRows }, rows, view, context)
+    ? computeAggregates({ columns, rows: candidateRows }, rows, view, context)
     : NO_AGGREGATES;
 
   return {

@@ -1,6 +1,7 @@
 // A day is an ISO string (`2027-01-09`), so days compare as strings. Arithmetic runs in UTC, where
 // every day has 24 hours.
 
+export const DAY_LENGTH = '2027-01-09'.length;
 export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 const SHORTEST_MONTH_DAY_COUNT = 28;

@@ -1,10 +1,9 @@
-import { getLocalDay, isValidDay, splitDay } from '@/engine/table/calendar-days';
+import { DAY_LENGTH, getLocalDay, isValidDay, splitDay } from '@/engine/table/calendar-days';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
 import type { CellValue, Row } from '@/engine/table/table';
 
 export const MAX_RATING = 5;
 
-const DAY_LENGTH = '2027-01-09'.length;
 const ISO_DATE =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8]|(29|3[01]))(?:T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)?)?$/;
 const PLAIN_NUMBER = /^\s*-?(?:0|[1-9]\d*)(?:\.\d+)?\s*$/;

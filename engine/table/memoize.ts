@@ -10,3 +10,11 @@ export function memoizeByKey<Key, Result>(compute: (key: Key) => Result): (key: 
     return result;
   };
 }
+
+/**
+ * Returns a record without inherited keys, for a cache that a loop reads for every row. Without a
+ * JIT compiler, a property is quicker to read than a Map entry.
+ */
+export function createTextCache<Value>(): Partial<Record<string, Value>> {
+  return Object.create(null);
+}

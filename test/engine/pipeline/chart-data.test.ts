@@ -3,7 +3,7 @@ import { addDays } from '@/engine/table/calendar-days';
 import type { Table } from '@/engine/table/table';
 import { createFormat, createMapping, createSort } from '@/test/factories/configuration';
 import { createAggregation, createSequence, repeatValue, runView } from '@/test/factories/pipeline';
-import { createSheetTable, createTable, ERROR_CELL } from '@/test/factories/table';
+import { createSheetTable, createTable, ERROR_CELL, getColumnValues } from '@/test/factories/table';
 
 const SUMMED_DOUGHNUT: Partial<View> = { chartType: 'doughnut', aggregation: createAggregation() };
 
@@ -110,6 +110,47 @@ test('sorts aggregated bars by their value for a sort on y', () => {
   const view = { aggregation: createAggregation(), sorts: [createSort('Y', 'desc')] };
 
   expect(describePoints(table, view)).toEqual(['b 7', 'a 5']);
+});
+
+test('orders bars of equal value by the next sort', () => {
+  const table = createTable({ X: ['b', 'a', 'a'], Y: [5, 2, 3] });
+  const sorts = [createSort('Y', 'desc'), createSort('X')];
+
+  expect(describePoints(table, { aggregation: createAggregation(), sorts })).toEqual([
+    'a 5',
+    'b 5',
+  ]);
+});
+
+test('sorts aggregated bars by their label for a sort on x', () => {
+  const table = createTable({ X: ['b', null, 'a', 'b'], Y: [1, 2, 4, 8] });
+  const view = { aggregation: createAggregation(), sorts: [createSort('X')] };
+
+  expect(describePoints(table, view)).toEqual(['a 4', 'b 9', ' 2']);
+});
+
+test('reads every row of a bar for a sort on another column', () => {
+  const table = createTable({ X: ['a', 'b', 'b'], Y: [1, 2, 4], Rank: [2, 3, 1] });
+  const view = { aggregation: createAggregation(), sorts: [createSort('Rank')] };
+
+  expect(describePoints(table, view)).toEqual(['b 6', 'a 1']);
+});
+
+test('colours a bar only when a rule on another column matches all of its rows', () => {
+  const table = createTable({ X: ['a', 'b', 'b'], Y: [1, 2, 4], Paid: [true, true, false] });
+  const formats = [createFormat('Paid', 'checked', null, '#FF0000')];
+
+  const { chart } = runChart(table, { aggregation: createAggregation(), formats });
+
+  expect(chart?.points.map((point) => point.textColor)).toEqual(['#FF0000', undefined]);
+});
+
+test("sorts a chart's rows for a caller that sets a row limit", () => {
+  const view: Partial<View> = { layout: 'chart', sorts: [createSort('Y')] };
+
+  const { rows } = runView(createTable({ Y: [2, 1] }), view, { rowLimit: Infinity });
+
+  expect(getColumnValues(rows, 'Y')).toEqual([1, 2]);
 });
 
 test('tests a format rule on y against the aggregated value', () => {

@@ -16,6 +16,7 @@ test.each<[Operator, string | null, CellInput[], string[]]>([
   ['eq', '5.0', ['$5.00', 50], ['$5.00']],
   ['eq', '0.3', [{ value: 0.1 + 0.2, text: '0.30' }], ['0.30']],
   ['eq', '7', ['007', '7'], ['7']],
+  ['eq', 'a', ['a', 'constructor', '__proto__'], ['a']],
   ['eq', 'yes', [true, false], ['TRUE']],
   ['neq', 'Done', ['done', 'Open', null], ['Open', '']],
   ['contains', 'MILK', ['Oat milk', 'Ｍｉｌｋ', 'Tea'], ['Oat milk', 'Ｍｉｌｋ']],

@@ -75,6 +75,7 @@ test.each<[string, fc.Arbitrary<CellInput>]>([
   ['mixed cells', fc.oneof(fc.nat(30), fc.constantFrom(null, 'a', 'A', 'b', '2027-01-09'))],
   ['categories', fc.constantFrom(null, 'Rent', 'food', 'Travel')],
   ['days', createDateArbitrary([''])],
+  ['UTC times', createDateArbitrary(['T00:30:00Z', 'T12:00:00Z'])],
   ['days and numbers', fc.oneof(createDateArbitrary(['']), createDateArbitrary(['']), fc.nat(3))],
   ['time zones', createDateArbitrary(['', 'T00:30:00+14:00', 'T12:00:00Z', 'T23:30:00-12:00'])],
 ])('returns the start of a full comparison sort of %s for any limit', (_, cell) => {

@@ -66,7 +66,7 @@ test.each<[Partial<View>, string[]]>([
   [{ layout: 'list', mappings: [createMapping('title', 'Renamed')] }, ['Café au lait', '', '']],
 ])('view %# gives a row its title, subtitle and value', (overrides, expectedTexts) => {
   const view = createView(overrides);
-  const { rows, slots } = runView(TABLE, view);
+  const { rows, slots } = runView(TABLE, view, { rowLimit: Infinity });
 
   const { title, subtitle, value } = formatRowTexts(
     rows[0],

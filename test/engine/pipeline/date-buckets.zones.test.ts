@@ -1,0 +1,34 @@
+import fc from 'fast-check';
+
+import { createBucketReader } from '@/engine/pipeline/date-buckets';
+import { addDays, getLocalDay, getMonthStart } from '@/engine/table/calendar-days';
+
+test.each([
+  ['day', '2027-01-31'],
+  ['week', '2027-01-25'],
+  ['month', '2027-01-01'],
+] as const)('the %s of a wall-clock time starts on %s', (bucket, expected) => {
+  expect(createBucketReader(bucket)('2027-01-31T23:59:59')).toBe(expected);
+});
+
+test.each([
+  ['day', '2027-01-31T23:59:59', '2027-01-31'],
+  ['day', '2027-02-01T00:00:00', '2027-02-01'],
+  ['week', '2027-01-31T23:59:59', '2027-01-25'],
+  ['week', '2027-02-01T00:00:00', '2027-02-01'],
+] as const)('the %s of a UTC timestamp at local %s starts on %s', (bucket, localTime, expected) => {
+  expect(createBucketReader(bucket)(new Date(localTime).toISOString())).toBe(expected);
+});
+
+test('a timestamp with any offset falls in its local month', () => {
+  const times = fc.constantFrom('T00:00:00+14:00', 'T12:00:00Z', 'T23:59:59-12:00');
+  const property = fc.property(fc.nat(60), times, (dayCount, time) => {
+    const timestamp = addDays('2027-01-15', dayCount) + time;
+
+    const monthStart = createBucketReader('month')(timestamp);
+
+    expect(monthStart).toBe(getMonthStart(getLocalDay(new Date(timestamp))));
+  });
+
+  fc.assert(property, { seed: 20270109, numRuns: 1_000 });
+});
