@@ -4,7 +4,12 @@ import {
   getWidgetPath,
   readSourceRow,
 } from '@/e2e/support/template-project';
-import { createMapping, createView, createWidget } from '@/test/factories/configuration';
+import {
+  createFormat,
+  createMapping,
+  createView,
+  createWidget,
+} from '@/test/factories/configuration';
 
 test('a search finds a row beyond the first 200, by a column that the view does not show', async ({
   device,
@@ -40,6 +45,48 @@ test('a tap on a negative bar shows its value', async ({ device, page }) => {
   await page.getByTestId('chart-plot').click();
 
   await expect(page.getByLabel('Clean energy fund, -£703.50', { exact: true })).toBeVisible();
+});
+
+test('a tap on a line chart selects the point nearest in time', async ({ device, page }) => {
+  await device.connectSource();
+  const mappings = [createMapping('x', 'Day'), createMapping('y', 'Weight')];
+  const project = await device.createProject({
+    rows: [
+      ['Day', 'Weight'],
+      ['2020-03-01', 71],
+      ['2020-03-02', 72],
+      ['2020-03-03', 73],
+      ['2020-03-14', 74],
+      ['2020-03-31', 75],
+    ],
+    widgets: [
+      createWidget({ views: [createView({ layout: 'chart', chartType: 'line', mappings })] }),
+    ],
+  });
+  await page.goto(getWidgetPath(project));
+
+  await page.getByTestId('chart-plot').click();
+
+  await expect(page.getByLabel('14 Mar 2020, 74', { exact: true })).toBeVisible();
+});
+
+test('the large gauge takes the colour of a matching rule', async ({ device, page }) => {
+  await device.connectSource();
+  const view = createView({
+    layout: 'gauge',
+    mappings: [createMapping('value', 'Spent')],
+    gaugeMax: 100,
+    formats: [createFormat('Spent', 'gt', '50', '#C2342A')],
+  });
+  const project = await device.createProject({
+    rows: [['Spent'], [80]],
+    widgets: [createWidget({ views: [view] })],
+  });
+
+  await page.goto(getWidgetPath(project));
+
+  const arc = page.getByRole('progressbar').locator('path').last();
+  await expect(arc).toHaveAttribute('stroke', '#C2342A');
 });
 
 test('the arrow buttons scroll a long bar chart to the selected bar', async ({ device, page }) => {

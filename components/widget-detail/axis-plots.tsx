@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import {
   type NativeScrollEvent,
@@ -23,6 +24,7 @@ import type { ThemeColors } from '@/constants/theme';
 import { ensureContrast } from '@/engine/scene/colors';
 import { type DateStyle, formatCalendarDay } from '@/engine/scene/date-format';
 import { clampNumber } from '@/engine/scene/frames';
+import { getLineXPositions } from '@/engine/scene/line-axis';
 import { formatTick, getValueAxis, type ValueAxis } from '@/engine/scene/value-axis';
 import type { NumberFormat } from '@/engine/table/table';
 import { useTheme } from '@/hooks/use-theme';
@@ -37,8 +39,6 @@ const MAX_SHORT_LABEL_LENGTH = 6;
 const MIN_LONG_LABEL_BAR_STEP = 66;
 const MAX_BAR_STEP = 136;
 const BAR_GAP = 8;
-/** WCAG level AA for graphics. */
-const MIN_BAR_CONTRAST = 3;
 const BAR_RADIUS = 6;
 const LINE_INSET = 8;
 const MARKER_SIZE = 14;
@@ -104,7 +104,7 @@ export function BarPlot(props: AxisPlotProps): ReactElement {
     ? visibleWidth / visibleBarCount
     : Math.min(fittingStep, MAX_BAR_STEP);
   const bars = points.map(({ label, day, value, textColor }, index) => {
-    const color = ensureContrast(textColor ?? colors.primary, colors.surface, MIN_BAR_CONTRAST);
+    const color = textColor ? ensureContrast(textColor, colors.surface) : colors.primary;
     return {
       label: day === null ? label : formatCalendarDay(day, dateStyle, locale),
       value: value / axis.step,
@@ -165,19 +165,26 @@ export function LinePlot(props: AxisPlotProps): ReactElement {
   const { colors } = useTheme();
   const axis = getValueAxis(points.map(({ value }) => value));
   const { step, minTick, maxTick } = axis;
-  const data = useMemo(
-    () => points.map(({ value }) => ({ value: value / step - minTick })),
-    [minTick, points, step],
-  );
   const lastIndex = points.length - 1;
-  const startX = Y_LABEL_WIDTH + LINE_INSET;
-  const spacing = (width - startX - LINE_INSET) / Math.max(1, lastIndex);
+  const xPositions = useMemo(
+    () => getLineXPositions(points, [Y_LABEL_WIDTH + LINE_INSET, width - LINE_INSET]),
+    [points, width],
+  );
+  const data = useMemo(
+    () =>
+      points.map(({ value }, index) => ({
+        value: value / step - minTick,
+        spacing: (xPositions[index + 1] ?? width) - xPositions[index],
+      })),
+    [minTick, points, step, width, xPositions],
+  );
   const markerIndex = selectedIndex ?? lastIndex;
   const markerHeight = (PLOT_HEIGHT * data[markerIndex].value) / (maxTick - minTick);
   const labelIndexes = Array.from(new Set([0, lastIndex]));
 
   function selectNearestPoint({ x }: { readonly x: number }): void {
-    onSelect(clampNumber(Math.round((x - startX) / spacing), 0, lastIndex));
+    const distances = xPositions.map((position) => Math.abs(position - x));
+    onSelect(distances.indexOf(Math.min(...distances)));
   }
 
   // The library's own pointer claims every touch, which would stop the list from scrolling.
@@ -197,8 +204,7 @@ export function LinePlot(props: AxisPlotProps): ReactElement {
           <LineChart
             {...getAxisProps(axis, minTick, props, colors)}
             data={data}
-            spacing={spacing}
-            initialSpacing={LINE_INSET}
+            initialSpacing={xPositions[0] - Y_LABEL_WIDTH}
             color={colors.primary}
             thickness={2.5}
             areaChart
@@ -212,7 +218,7 @@ export function LinePlot(props: AxisPlotProps): ReactElement {
           <View
             className="absolute items-center"
             style={{
-              left: startX + markerIndex * spacing - MARKER_SIZE / 2,
+              left: xPositions[markerIndex] - MARKER_SIZE / 2,
               top: PLOT_MARGIN + PLOT_HEIGHT - markerHeight - MARKER_SIZE / 2,
               height: markerHeight + MARKER_SIZE / 2,
             }}
@@ -225,7 +231,10 @@ export function LinePlot(props: AxisPlotProps): ReactElement {
           </View>
         </View>
       </GestureDetector>
-      <View className="flex-row justify-between gap-4" style={styles.lineLabels}>
+      <View
+        className={clsx('flex-row gap-4', lastIndex === 0 ? 'justify-center' : 'justify-between')}
+        style={styles.lineLabels}
+      >
         {labelIndexes.map((index) => (
           <Text
             key={index}

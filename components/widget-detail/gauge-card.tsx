@@ -15,8 +15,9 @@ import { Text } from '@/components/ui/text';
 import { Figure } from '@/components/widget-detail/figure';
 import { RowPager, type RowPagerProps } from '@/components/widget-detail/row-pager';
 import { getCurrentRow } from '@/engine/layouts/layout';
-import { countSkippedCells } from '@/engine/layouts/totals';
+import { countSkippedCells, getGaugeColor } from '@/engine/layouts/totals';
 import { formatRowTexts } from '@/engine/rows/row-outline';
+import { ensureContrast } from '@/engine/scene/colors';
 import { formatGauge, getGaugeReading } from '@/engine/scene/gauge-reading';
 import { useTheme } from '@/hooks/use-theme';
 import type { ViewRows } from '@/hooks/use-view-rows';
@@ -36,7 +37,12 @@ const SWEEP_DURATION_MS = 900;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function GaugeArc({ fraction }: { readonly fraction: number }): ReactElement {
+interface GaugeArcProps {
+  readonly fraction: number;
+  readonly ruleColor: string | undefined;
+}
+
+function GaugeArc({ fraction, ruleColor }: GaugeArcProps): ReactElement {
   const { colors } = useTheme();
   const sweptFraction = useSharedValue(0);
   const sweepProps = useAnimatedProps(() => ({
@@ -56,7 +62,7 @@ function GaugeArc({ fraction }: { readonly fraction: number }): ReactElement {
       {fraction > 0 && (
         <AnimatedPath
           {...ARC_PROPS}
-          stroke={colors.primary}
+          stroke={ruleColor ? ensureContrast(ruleColor, colors.surface) : colors.primary}
           strokeDasharray={[ARC_LENGTH, 2 * ARC_LENGTH]}
           animatedProps={sweepProps}
         />
@@ -95,7 +101,10 @@ export function GaugeCard({ rows, result, onAction }: GaugeCardProps): ReactElem
         aria-valuetext={texts.percent}
         className="items-center"
       >
-        <GaugeArc fraction={reading.fraction} />
+        <GaugeArc
+          fraction={reading.fraction}
+          ruleColor={getGaugeColor({ ...context, view, result })}
+        />
         <View className="absolute bottom-0 items-center">
           <Text variant="largeTitle">{texts.percent}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={1} className="max-w-40">

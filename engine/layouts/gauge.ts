@@ -9,7 +9,7 @@ import {
   type LayoutOutput,
   limitFontSize,
 } from '@/engine/layouts/layout';
-import { countSkippedCells, getTotalColor } from '@/engine/layouts/totals';
+import { countSkippedCells, getGaugeColor } from '@/engine/layouts/totals';
 import { insetFrame, isTall, isWide, splitBottom, splitGrid } from '@/engine/scene/frames';
 import { formatGauge, getGaugeReading } from '@/engine/scene/gauge-reading';
 import { fillLabel } from '@/engine/scene/labels';
@@ -116,7 +116,7 @@ export function drawGauge(baseContext: LayoutContext): LayoutOutput {
     ...formatGauge(reading, view, result, locale),
     fraction: reading.fraction,
     title: row ? readText(context, row, 'title') : '',
-    ruleColor: row ? row.textColor : getTotalColor(context, 'value'),
+    ruleColor: getGaugeColor(context),
   };
   const draw = isSideBySide(context) ? drawSideBySide : drawStacked;
   return { nodes: draw(context, gauge), ...status };

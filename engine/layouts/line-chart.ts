@@ -15,6 +15,7 @@ import {
   splitTop,
   sumNumbers,
 } from '@/engine/scene/frames';
+import { getLineXPositions } from '@/engine/scene/line-axis';
 import { fillLabel } from '@/engine/scene/labels';
 import { parsePath } from '@/engine/scene/paths';
 import type { Frame, PathCommand, SceneNode, Size } from '@/engine/scene/scene';
@@ -55,14 +56,6 @@ function getExtent(values: readonly number[]): Domain {
   return [Math.min(...values), Math.max(...values)];
 }
 
-/** Spaces points by their dates when those only increase, and evenly otherwise. */
-function getXValues(points: readonly ChartPoint[]): number[] {
-  const times = points.map((point) => Date.parse(point.day ?? ''));
-  const isIncreasing =
-    times.length > 1 && times.slice(1).every((time, index) => time > times[index]);
-  return isIncreasing ? times : points.map((_, index) => index);
-}
-
 function createYScale(domain: Domain, { height }: Size): (value: number) => number {
   const inset = Math.min(HALO_RADIUS, height / 2);
   return scaleLinear(domain, [height - inset, inset]);
@@ -82,11 +75,10 @@ function drawPlot(
   frame: Frame,
 ): SceneNode[] {
   const { accent } = theme.colors;
-  const xValues = getXValues(points);
-  const scaleX = scaleLinear(getExtent(xValues), [STROKE_WIDTH, frame.width - HALO_RADIUS]);
+  const xPositions = getLineXPositions(points, [STROKE_WIDTH, frame.width - HALO_RADIUS]);
   const scaleY = createYScale(domain, frame);
   const positions = points.map((point, index): [number, number] => [
-    scaleX(xValues[index]),
+    xPositions[index],
     scaleY(point.value),
   ]);
   const [lastX, lastY] = positions[positions.length - 1];
