@@ -5,7 +5,7 @@ import type { PipelineContext } from '@/engine/pipeline/pipeline-result';
 import { addDays, getLocalDay } from '@/engine/table/calendar-days';
 import { getCalendarDay, getDisplayText, isChecked, isEmptyCell } from '@/engine/table/cell-values';
 import { parseCheckboxText } from '@/engine/table/checkbox-words';
-import { foldText } from '@/engine/table/fold-text';
+import { foldFinalSigma, foldText } from '@/engine/table/fold-text';
 import { createTextCache } from '@/engine/table/memoize';
 import { parseDateText } from '@/engine/table/parse-date';
 import { parseNumberText } from '@/engine/table/parse-number';
@@ -52,6 +52,7 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
   return (row) => {
     const value = row.cells[columnName];
     if (typeof value === 'string') {
+      // Reading the cache here saves a call for most rows.
       return resultsByText[value] ?? matchesText(value);
     }
     if (typeof value === 'number' && number !== null) {
@@ -64,23 +65,27 @@ function compileEquals(columnName: string, operand: string, locale: string): Row
   };
 }
 
+function foldSearchText(text: string): string {
+  return foldFinalSigma(text.normalize('NFKC').toLowerCase());
+}
+
 function compileContains({ name, type }: Column, operand: string): RowPredicate {
-  // Lowercasing would give a final Σ another form in the operand than inside a longer word.
-  const text = operand.normalize('NFKC').trim().toUpperCase();
+  const text = foldSearchText(operand).trim();
   const matchesDisplayText: RowPredicate = (row) =>
-    getDisplayText(row, name).normalize('NFKC').toUpperCase().includes(text);
-  if (type !== 'text') {
+    foldSearchText(getDisplayText(row, name)).includes(text);
+  // The quicker test below reads only plain text, and folds no sigma.
+  if (type !== 'text' || text.includes('σ')) {
     return matchesDisplayText;
   }
   // Letter case cannot affect a search for digits or for a script without it, such as Japanese.
-  const isCaseless = text === text.toLowerCase();
+  const isCaseless = text === text.toUpperCase();
   return (row) => {
     const value = row.cells[name];
     if (typeof value !== 'string') {
       return matchesDisplayText(row);
     }
     const cellText = value.normalize('NFKC');
-    return (isCaseless ? cellText : cellText.toUpperCase()).includes(text);
+    return (isCaseless ? cellText : cellText.toLowerCase()).includes(text);
   };
 }
 

@@ -2,7 +2,7 @@ import type { FormattedRow, PipelineResult } from '@/engine/pipeline/pipeline-re
 import { formatGroupLabel } from '@/engine/scene/cell-format';
 import type { FormatContext } from '@/engine/scene/scene-input';
 import { getCell, getDisplayText } from '@/engine/table/cell-values';
-import { foldAccents } from '@/engine/table/fold-text';
+import { foldAccents, foldFinalSigma } from '@/engine/table/fold-text';
 import { memoizeByKey } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 
@@ -38,10 +38,10 @@ export function createRowSearch(columns: readonly Column[], context: FormatConte
   const getSearchText = memoizeByKey((row: Row) => {
     const texts = searchedColumns.map(({ name }) => getDisplayText(row, name));
     const dateTexts = dateColumns.map(({ name }) => formatDate(getCell(row, name)));
-    return foldAccents([...texts, ...dateTexts].join('\n'));
+    return foldFinalSigma(foldAccents([...texts, ...dateTexts].join('\n')));
   });
   return (rows, query) => {
-    const words = foldAccents(query).split(/\s+/).filter(Boolean);
+    const words = foldFinalSigma(foldAccents(query)).split(/\s+/).filter(Boolean);
     return rows.filter((row) => words.every((word) => getSearchText(row).includes(word)));
   };
 }

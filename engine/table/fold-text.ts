@@ -8,6 +8,11 @@ export function collapseSpaces(text: string): string {
   return text.includes('  ') ? text.replace(/ {2,}/g, ' ') : text;
 }
 
+/** Lowercasing turns a word's last Σ into ς, so `ΚΟΣ` would not be found in `ΚΟΣΜΟΣ`. */
+export function foldFinalSigma(lowercaseText: string): string {
+  return lowercaseText.replaceAll('ς', 'σ');
+}
+
 /** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
 export function foldText(text: string): string {
   return collapseSpaces(text.normalize('NFKC').replace(OTHER_SPACES, ' ')).trim().toLowerCase();

@@ -35,6 +35,12 @@ test.each([
   expect(searchItems(query)).toEqual(expectedItems);
 });
 
+test('finds a Greek word by a prefix that ends in a capital sigma', () => {
+  const { columns, rows } = createTable({ Word: ['Κόσμος'] });
+
+  expect(createRowSearch(columns, SCENE_ENVIRONMENT)(rows, 'ΚΟΣ')).toEqual(rows);
+});
+
 test('lists only the groups with a match, and counts their matches', () => {
   expect(searchItems('bread', { group: { column: 'Category' } })).toEqual(['Food (1)', 'Bread']);
 });
