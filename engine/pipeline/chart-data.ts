@@ -30,7 +30,7 @@ const EMPTY_CHART: ChartData = {
 /** The first row of a group is enough for a sort on x and for a format rule on the aggregate. */
 function needsAllRows(view: ResolvedView, { xColumn, yColumn }: ChartGroupOptions): boolean {
   const { rowSorts } = splitSorts(view);
-  const sortsOtherColumn = rowSorts.length > 0 && rowSorts[0].column !== xColumn.name;
+  const sortsOtherColumn = rowSorts.some(({ column }) => column !== xColumn.name);
   return sortsOtherColumn || view.compiledFormats.some(({ column }) => column !== yColumn);
 }
 
@@ -97,7 +97,9 @@ export function computeChartData(
   const countedGroups = isPieChart(view)
     ? groups.map((group) => clearIfNegative(group, aggregation))
     : groups;
-  const filledGroups = countedGroups.filter((group) => group.count > 0);
+  const filledGroups = countedGroups.filter(
+    (group) => group.count > 0 && Number.isFinite(group.accumulator),
+  );
   const sortedGroups = view.aggregation
     ? sortChartGroups(filledGroups, view, options)
     : filledGroups;

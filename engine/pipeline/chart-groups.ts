@@ -48,7 +48,7 @@ function createChartGroup(firstRow: Row, value: CellValue, day: string | null): 
 
 /**
  * Returns one group for each x value, in order of first appearance. Unless `keepsAllRows`, a group
- * holds only its first row. A second pass over a large table would double the time.
+ * holds only its first row.
  */
 export function summarizeByValue(
   rows: readonly Row[],
@@ -61,6 +61,7 @@ export function summarizeByValue(
   const groupsByText = createTextCache<ChartGroup>();
 
   function addGroup(key: string | null, value: CellValue, row: Row): ChartGroup {
+    // A date column can also hold a number, whose key is not a day.
     const group = createChartGroup(row, value, isDateAxis ? getCalendarDay(key) : null);
     groupsByKey.set(key, group);
     return group;
@@ -82,6 +83,7 @@ export function summarizeByValue(
   const summedColumnName = yColumn && isSummed ? yColumn.name : null;
   const xColumnName = xColumn.name;
   const rowCount = rows.length;
+  // `excludeTotalRows` would be a second pass over a large table.
   let excludedTotalRowCount = 0;
   let possibleTotalRowCount = 0;
   for (let index = 0; index < rowCount; index++) {

@@ -16,6 +16,14 @@ function hasDateAxis(view: ResolvedView): boolean {
   return view.slots.x?.column?.type === 'date';
 }
 
+/** A pie keeps every slice, a date series its latest points, and any other chart its first. */
+function getKeptPoints(view: ResolvedView): 'all' | 'latest' | 'first' {
+  if (isPieChart(view)) {
+    return 'all';
+  }
+  return hasDateAxis(view) ? 'latest' : 'first';
+}
+
 /** Groups without a day come last. */
 function compareDays({ day: first }: ChartGroup, { day: second }: ChartGroup): number {
   if (first === second) {
@@ -65,7 +73,7 @@ export function sortChartGroups(
   const sortedGroups = sortGroups(groups, createRowComparator({ columns, rows }, rowSorts, locale));
   const valueDirection = isPieChart(view) ? 'desc' : valueSort?.dir;
   if (valueDirection) {
-    const limit = isPieChart(view) || hasDateAxis(view) ? Infinity : view.rowLimit;
+    const limit = getKeptPoints(view) === 'first' ? view.rowLimit : Infinity;
     return sortByValue(sortedGroups, aggregation, valueDirection, limit);
   }
   return hasDateAxis(view) && rowSorts.length === 0 ? sortedGroups.sort(compareDays) : sortedGroups;
@@ -79,12 +87,12 @@ export function sortChartRows(table: Table, view: ResolvedView, locale: string):
   return sortRows(table, sorts, locale);
 }
 
-/** A pie keeps every slice, a date series its latest points, and any other chart its first. */
 export function limitChartGroups(groups: ChartGroup[], view: ResolvedView): ChartGroup[] {
-  if (groups.length <= view.rowLimit || isPieChart(view)) {
+  const keptPoints = getKeptPoints(view);
+  if (groups.length <= view.rowLimit || keptPoints === 'all') {
     return groups;
   }
-  if (!hasDateAxis(view)) {
+  if (keptPoints === 'first') {
     return groups.slice(0, view.rowLimit);
   }
   const datedGroups = groups.filter((group) => group.day !== null);

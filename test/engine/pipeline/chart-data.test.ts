@@ -96,6 +96,25 @@ test.each([
   expect(chart?.total.value).toBe(expected);
 });
 
+test('takes the total minimum without a category that has no number', () => {
+  const table = createTable({ X: ['a', 'b'], Y: [5, null] });
+
+  const { chart } = runChart(table, { aggregation: createAggregation({ function: 'min' }) });
+
+  expect(chart?.total.value).toBe(5);
+});
+
+test('does not report a Total row as a possible total too', () => {
+  const table = createSheetTable([
+    ['X', 'Y'],
+    ['Food', 20],
+    ['Travel', 30],
+    ['Total', 50],
+  ]);
+
+  expect(runChart(table)).toMatchObject({ excludedTotalRowCount: 1, possibleTotalRowCount: 0 });
+});
+
 test('counts rows without a y mapping', () => {
   const view = {
     mappings: [createMapping('x', 'X')],
@@ -105,11 +124,29 @@ test('counts rows without a y mapping', () => {
   expect(describePoints(createTable({ X: ['a', 'b', 'A'] }), view)).toEqual(['a 2', 'b 1']);
 });
 
-test('sorts aggregated bars by their value for a sort on y', () => {
-  const table = createTable({ X: ['a', 'b', 'b'], Y: [5, 3, 4] });
+test.each([
+  ['asc', ['c 1', 'a 5', 'b 7']],
+  ['desc', ['b 7', 'a 5', 'c 1']],
+] as const)('sorts aggregated bars by their value for a sort on y, %s', (dir, expected) => {
+  const table = createTable({ X: ['a', 'b', 'b', 'c'], Y: [5, 3, 4, 1] });
+  const view = { aggregation: createAggregation(), sorts: [createSort('Y', dir)] };
+
+  expect(describePoints(table, view)).toEqual(expected);
+});
+
+test('keeps the 200 largest of 500 bars for a descending sort on y', () => {
+  const values = createSequence(500);
   const view = { aggregation: createAggregation(), sorts: [createSort('Y', 'desc')] };
 
-  expect(describePoints(table, view)).toEqual(['b 7', 'a 5']);
+  const { chart } = runChart(createTable({ X: values, Y: values }), view);
+
+  expect(chart?.points.map((point) => point.value)).toEqual(values.slice(300).reverse());
+});
+
+test('does not count a point whose sum overflows', () => {
+  const table = createTable({ X: ['a', 'a', 'b'], Y: [1e308, 1e308, 1] });
+
+  expect(runChart(table, { aggregation: createAggregation() }).chart?.pointCount).toBe(1);
 });
 
 test('orders bars of equal value by the next sort', () => {
@@ -136,6 +173,15 @@ test('reads every row of a bar for a sort on another column', () => {
   expect(describePoints(table, view)).toEqual(['b 6', 'a 1']);
 });
 
+test('sorts aggregated bars by instant for timestamps with different offsets', () => {
+  const Time = ['2027-01-09T05:00:00Z', '2027-01-09T10:00:00+09:00'];
+  const view = { aggregation: createAggregation(), sorts: [createSort('Time')] };
+
+  const points = describePoints(createTable({ X: ['a', 'b'], Y: [1, 2], Time }), view);
+
+  expect(points).toEqual(['b 2', 'a 1']);
+});
+
 test('colours a bar only when a rule on another column matches all of its rows', () => {
   const table = createTable({ X: ['a', 'b', 'b'], Y: [1, 2, 4], Paid: [true, true, false] });
   const formats = [createFormat('Paid', 'checked', null, '#FF0000')];
@@ -143,6 +189,10 @@ test('colours a bar only when a rule on another column matches all of its rows',
   const { chart } = runChart(table, { aggregation: createAggregation(), formats });
 
   expect(chart?.points.map((point) => point.textColor)).toEqual(['#FF0000', undefined]);
+});
+
+test('returns no rows for a widget', () => {
+  expect(runChart(createTable({ X: ['a'], Y: [1] })).rows).toEqual([]);
 });
 
 test("sorts a chart's rows for a caller that sets a row limit", () => {
@@ -188,13 +238,34 @@ describe('dates on x', () => {
     );
   });
 
-  test('keeps the latest 200 points', () => {
+  test('orders monthly sums by a descending sort on x', () => {
+    const aggregation = createAggregation({ dateBucket: 'month' });
+
+    const points = describePoints(table, { aggregation, sorts: [createSort('X', 'desc')] });
+
+    expect(points).toEqual(['2027-02-01 1', '2027-01-01 6']);
+  });
+
+  test('gives a number among the dates no day', () => {
+    const mixedTable = createTable({ X: [7, '2027-01-09', '2027-01-09'], Y: [1, 2, 4] });
+
+    const { chart } = runChart(mixedTable, { aggregation: createAggregation() });
+
+    expect(chart?.points.map((point) => point.day)).toEqual(['2027-01-09', null]);
+  });
+
+  test.each([
+    ['in date order', {}],
+    ['when sorted by value', { aggregation: createAggregation(), sorts: [createSort('Y')] }],
+  ])('keeps the latest 200 points %s', (_, view) => {
     const values = createSequence(300);
     const series = createTable({
       X: values.map((value) => addDays('2026-01-01', value)),
       Y: values,
     });
 
-    expect(runChart(series).chart?.points.map((point) => point.value)).toEqual(values.slice(100));
+    const { chart } = runChart(series, view);
+
+    expect(chart?.points.map((point) => point.value)).toEqual(values.slice(100));
   });
 });
