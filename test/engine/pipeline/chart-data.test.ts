@@ -24,6 +24,10 @@ test('skips rows that are not numbers', () => {
   expect(describePoints(table)).toEqual(['a -5']);
 });
 
+test('does not count a row without a number as a point', () => {
+  expect(runChart(createTable({ X: ['a', 'b'], Y: [5, null] })).chart?.pointCount).toBe(1);
+});
+
 test('keeps values of zero or more in a pie', () => {
   const table = createTable({ X: ['a', 'b', 'c'], Y: [-5, 0, 5] });
 
