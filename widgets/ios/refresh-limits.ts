@@ -8,8 +8,8 @@ import type { WidgetServices } from '@/services/widget-services';
 
 export const EXTENSION_LIMITS = {
   /** A row costs nearly as much with two columns as with five, so cells alone are no measure. */
-  maxRowCount: 3_500,
-  maxCellCount: 18_000,
+  maxRowCount: 3_000,
+  maxCellCount: 15_500,
   /** A page takes several times its size while it is parsed. Smaller ones need more requests. */
   pageByteCount: 200_000,
 };
