@@ -1,8 +1,9 @@
 import { parsePath, scalePath } from '@/engine/scene/paths';
-import type { Frame, PathCommand, PathNode } from '@/engine/scene/scene';
+import type { Frame, PathNode } from '@/engine/scene/scene';
+import { memoizeByKey } from '@/engine/table/memoize';
 
 interface Icon {
-  readonly commands: readonly PathCommand[];
+  readonly pathData: string;
   /** Without it, the icon is filled. */
   readonly strokeWidth?: number;
 }
@@ -11,7 +12,7 @@ interface Icon {
 const GRID_SIZE = 24;
 
 function defineIcon(pathData: string, strokeWidth?: number): Icon {
-  return { commands: parsePath(pathData), strokeWidth };
+  return { pathData, strokeWidth };
 }
 
 const CIRCLE = 'M12 1.5a10.5 10.5 0 0 1 0 21a10.5 10.5 0 0 1 0-21z';
@@ -37,6 +38,8 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
+const getCommands = memoizeByKey(parsePath);
+
 /** `frame` must be square. */
 export function drawIcon(
   name: IconName,
@@ -44,14 +47,14 @@ export function drawIcon(
   color: string,
   opacity: number = 1,
 ): PathNode {
-  const { commands, strokeWidth } = ICONS[name];
+  const { pathData, strokeWidth } = ICONS[name];
   const scale = frame.width / GRID_SIZE;
   const node: PathNode = {
     type: 'path',
     frame,
     color,
     opacity,
-    commands: scalePath(commands, scale),
+    commands: scalePath(getCommands(pathData), scale),
   };
   return strokeWidth === undefined ? node : { ...node, strokeWidth: strokeWidth * scale };
 }
