@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { WidgetReference, WidgetSize } from '@/engine/configuration';
+import type { Provider, WidgetReference, WidgetSize } from '@/engine/configuration';
+import type { SourceProvider } from '@/services/sources/source-provider';
 import type { WidgetServices } from '@/services/widget-services';
 
 export interface Offer {
@@ -56,6 +57,7 @@ export interface LegalUrls {
 
 /** What differs between production, development and tests. Each entry point hands one in. */
 export interface AppServices extends WidgetServices {
+  readonly sources: Readonly<Record<Provider, SourceProvider>>;
   readonly billing: Billing;
   readonly homeScreen: HomeScreen;
   readonly qrScanner: QrScanner;

@@ -2,7 +2,7 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import type { Provider } from '@/engine/configuration';
 import type { Size } from '@/engine/scene/scene';
-import type { SourceProvider } from '@/services/sources/source-provider';
+import type { RowOperations } from '@/services/sources/source-provider';
 
 export interface OAuthEndpoints {
   /** Null when this build has no OAuth client for the provider. */
@@ -102,5 +102,5 @@ export interface PlatformServices {
 }
 
 export interface WidgetServices extends PlatformServices {
-  readonly sources: Readonly<Record<Provider, SourceProvider>>;
+  readonly sources: Readonly<Record<Provider, RowOperations>>;
 }

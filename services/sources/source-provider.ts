@@ -64,19 +64,23 @@ export interface CreatedTable {
   readonly sheet: SourceSheet;
 }
 
-/** Every method rejects with a `SourceError`. */
-export interface SourceProvider {
-  listFiles(request: { query: string; cursor: string | null }): Promise<FilePage>;
-  /** Resolves a pasted link. Spreadsheet providers only. */
-  getFileByLink?(link: string): Promise<SourceFile>;
-  listSheets(sourceRef: string): Promise<SourceSheet[]>;
+/** The part of `SourceProvider` that reads and writes rows. Widgets need no more. */
+export interface RowOperations {
   fetchRows(location: SourceLocation, options?: FetchRowsOptions): Promise<Table>;
-  /** Rejects with `unconfirmed` while an earlier attempt's table may exist but cannot be found. */
-  createTemplateTable(request: TemplateTableRequest): Promise<CreatedTable>;
   /** Idempotent. Writes nothing when the row is missing or ambiguous, or the cell is computed. */
   updateCell(location: SourceLocation, update: CellUpdate, limits?: RequestLimits): Promise<void>;
   /** Never retried. Rejects with `unconfirmed` when the row may or may not have been added. */
   appendRow(location: SourceLocation, cells: readonly NewCell[]): Promise<void>;
+}
+
+/** Every method rejects with a `SourceError`. */
+export interface SourceProvider extends RowOperations {
+  listFiles(request: { query: string; cursor: string | null }): Promise<FilePage>;
+  /** Resolves a pasted link. Spreadsheet providers only. */
+  getFileByLink?(link: string): Promise<SourceFile>;
+  listSheets(sourceRef: string): Promise<SourceSheet[]>;
+  /** Rejects with `unconfirmed` while an earlier attempt's table may exist but cannot be found. */
+  createTemplateTable(request: TemplateTableRequest): Promise<CreatedTable>;
   /** The HTTPS address of the table, or of the row where the provider has one. */
   getSourceUrl(location: SourceLocation, rowId: string | null): Promise<string>;
 }

@@ -1,5 +1,4 @@
 import { createDeviceLocale } from '@/locales/device-locale';
-import { createWidgetServices } from '@/services/create-widget-services';
 import { readExtensionSettings } from '@/services/storage/extension-files';
 import type {
   Clock,
@@ -9,6 +8,7 @@ import type {
   WidgetServices,
 } from '@/services/widget-services';
 import { callHost } from '@/widgets/ios/call-host';
+import { createExtensionSources } from '@/widgets/ios/extension-sources';
 import { encodeIllegalCharacters, hostHttpClient } from '@/widgets/ios/host-http-client';
 import { EXTENSION_LIMITS } from '@/widgets/ios/refresh-limits';
 
@@ -63,5 +63,5 @@ export async function loadExtensionServices(): Promise<ExtensionServices> {
     locale: createDeviceLocale(localeSettings),
     pageByteCount: EXTENSION_LIMITS.pageByteCount,
   };
-  return { ...createWidgetServices(platform), fontScale };
+  return { ...platform, sources: createExtensionSources(platform), fontScale };
 }

@@ -15,8 +15,8 @@ import type {
   FetchRowsOptions,
   NewCell,
   RequestLimits,
+  RowOperations,
   SourceLocation,
-  SourceProvider,
 } from '@/services/sources/source-provider';
 import type {
   RowInsertion,
@@ -80,7 +80,7 @@ function planInsertion(
 export function createRowOperations(
   { locale }: PlatformServices,
   api: SpreadsheetApi,
-): Pick<SourceProvider, 'fetchRows' | 'updateCell' | 'appendRow'> {
+): RowOperations {
   async function fetchRows(
     location: SourceLocation,
     options: FetchRowsOptions = {},

@@ -234,3 +234,7 @@ test("shows the time in the device's hour cycle", async () => {
 
   expect(entries[0].light.accessibilitySummary).toMatch(/Updated \d+:\d\d\s[ap]m/);
 });
+
+test('the script omits the code that creates workbooks', () => {
+  expect(script).not.toContain('xl/workbook.xml');
+});
