@@ -17,7 +17,7 @@ function hasDateAxis(view: ResolvedView): boolean {
 }
 
 /** A pie keeps every slice, a date series its latest points, and any other chart its first. */
-function getKeptPoints(view: ResolvedView): 'all' | 'latest' | 'first' {
+function getPointLimitPolicy(view: ResolvedView): 'all' | 'latest' | 'first' {
   if (isPieChart(view)) {
     return 'all';
   }
@@ -73,7 +73,7 @@ export function sortChartGroups(
   const sortedGroups = sortGroups(groups, createRowComparator({ columns, rows }, rowSorts, locale));
   const valueDirection = isPieChart(view) ? 'desc' : valueSort?.dir;
   if (valueDirection) {
-    const limit = getKeptPoints(view) === 'first' ? view.rowLimit : Infinity;
+    const limit = getPointLimitPolicy(view) === 'first' ? view.rowLimit : Infinity;
     return sortByValue(sortedGroups, aggregation, valueDirection, limit);
   }
   return hasDateAxis(view) && rowSorts.length === 0 ? sortedGroups.sort(compareDays) : sortedGroups;
@@ -88,11 +88,11 @@ export function sortChartRows(table: Table, view: ResolvedView, locale: string):
 }
 
 export function limitChartGroups(groups: ChartGroup[], view: ResolvedView): ChartGroup[] {
-  const keptPoints = getKeptPoints(view);
-  if (groups.length <= view.rowLimit || keptPoints === 'all') {
+  const policy = getPointLimitPolicy(view);
+  if (groups.length <= view.rowLimit || policy === 'all') {
     return groups;
   }
-  if (keptPoints === 'first') {
+  if (policy === 'first') {
     return groups.slice(0, view.rowLimit);
   }
   const datedGroups = groups.filter((group) => group.day !== null);

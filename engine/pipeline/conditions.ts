@@ -73,7 +73,7 @@ function compileContains({ name, type }: Column, operand: string): RowPredicate 
   const text = foldSearchText(operand).trim();
   const matchesDisplayText: RowPredicate = (row) =>
     foldSearchText(getDisplayText(row, name)).includes(text);
-  // The quicker test below reads only plain text, and folds no sigma.
+  // The fast path below reads only plain text, and folds no sigma.
   if (type !== 'text' || text.includes('σ')) {
     return matchesDisplayText;
   }

@@ -5,7 +5,7 @@ import { createGoogleSheetsProvider } from '@/services/sources/google-sheets/goo
 import { createNotionProvider } from '@/services/sources/notion/notion-provider';
 import type { PlatformServices, WidgetServices } from '@/services/widget-services';
 
-/** Omits the rest of the Excel provider, whose ZIP library would take about 0.5 MB of memory. */
+/** Excel has only its `RowOperations`: `createExcelProvider` imports fflate, which takes 0.5 MB. */
 export function createExtensionSources(platform: PlatformServices): WidgetServices['sources'] {
   return {
     gsheets: createGoogleSheetsProvider(platform),

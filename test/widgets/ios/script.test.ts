@@ -235,6 +235,9 @@ test("shows the time in the device's hour cycle", async () => {
   expect(entries[0].light.accessibilitySummary).toMatch(/Updated \d+:\d\d\s[ap]m/);
 });
 
-test('the script omits the code that creates workbooks', () => {
-  expect(script).not.toContain('xl/workbook.xml');
+test.each([
+  ['creates workbooks', 'xl/workbook.xml'],
+  ['resolves sharing links', 'redeemSharingLink'],
+])('the script omits the code that %s, which imports fflate', (_, marker) => {
+  expect(script).not.toContain(marker);
 });
