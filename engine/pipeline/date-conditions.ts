@@ -44,7 +44,7 @@ export function compileDayRange({ name, type }: Column, range: DayRange): (row: 
   };
 }
 
-/** Drops the rows whose date is outside `range` in every time zone. Rows without a date stay. */
+/** Drops the rows whose date is outside `range` in every time zone. Rows with a null cell stay. */
 export function dropDistantDates(rows: readonly Row[], columnName: string, range: DayRange): Row[] {
   const { start, end } = widenRange(range, MAX_ZONE_SHIFT_DAYS);
   return rows.filter((row) => {

@@ -79,7 +79,7 @@ export interface TotalRowCounts {
 export interface PipelineResult extends TotalRowCounts {
   /** The view's mappings, by slot name. */
   readonly slots: Readonly<Partial<Record<string, ResolvedMapping>>>;
-  /** At most `rowLimit` rows, from `rowOffset`. A Chart has them only if the context sets a limit. */
+  /** At most `rowLimit` rows, from `rowOffset`. Empty for a Chart without `context.rowLimit`. */
   readonly rows: readonly FormattedRow[];
   readonly rowOffset: number;
   /** The wrapped page index. The current row is `rows[pageIndex - rowOffset]`. */

@@ -38,7 +38,8 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-const getCommands = memoizeByKey(parsePath);
+/** Parsing every icon at start-up would add to the iOS extension's peak memory. */
+const getPathCommands = memoizeByKey(parsePath);
 
 /** `frame` must be square. */
 export function drawIcon(
@@ -54,7 +55,7 @@ export function drawIcon(
     frame,
     color,
     opacity,
-    commands: scalePath(getCommands(pathData), scale),
+    commands: scalePath(getPathCommands(pathData), scale),
   };
   return strokeWidth === undefined ? node : { ...node, strokeWidth: strokeWidth * scale };
 }

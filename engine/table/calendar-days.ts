@@ -8,14 +8,13 @@ const SHORTEST_MONTH_DAY_COUNT = 28;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_TIMESTAMP = Date.parse('9999-12-31');
 
-/** Pads to two digits. */
-export function padNumber(value: number): string {
+export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
 /** `month` is 1 to 12. */
 export function formatDay(year: number, month: number, dayOfMonth: number): string {
-  return `${String(year).padStart(4, '0')}-${padNumber(month)}-${padNumber(dayOfMonth)}`;
+  return `${String(year).padStart(4, '0')}-${padTwoDigits(month)}-${padTwoDigits(dayOfMonth)}`;
 }
 
 /** `month` is 1 to 12. */

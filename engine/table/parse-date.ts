@@ -1,4 +1,4 @@
-import { formatDay, isValidDay, padNumber } from '@/engine/table/calendar-days';
+import { formatDay, isValidDay, padTwoDigits } from '@/engine/table/calendar-days';
 import { getCalendarDay } from '@/engine/table/cell-values';
 import { DATE_STOP_WORDS, MONTHS_BY_WORD, WEEKDAY_WORDS } from '@/engine/table/date-words';
 import { collapseSpaces, foldAccents } from '@/engine/table/fold-text';
@@ -78,7 +78,7 @@ function formatTime(match: RegExpExecArray): string | null {
   if (meridiem) {
     hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   }
-  const time = `T${padNumber(hour)}:${minute}:${second}`;
+  const time = `T${padTwoDigits(hour)}:${minute}:${second}`;
   if (offsetHour) {
     return `${time}${offsetHour}:${offsetMinute}`;
   }

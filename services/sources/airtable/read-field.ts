@@ -1,4 +1,4 @@
-import { padNumber } from '@/engine/table/calendar-days';
+import { padTwoDigits } from '@/engine/table/calendar-days';
 import { MAX_RATING } from '@/engine/table/cell-values';
 import type { GridCell } from '@/engine/table/grid';
 import type {
@@ -26,8 +26,8 @@ function formatDuration(value: number, durationFormat = 'h:mm'): string {
   const seconds = Math.round(Math.abs(value) / unitSeconds) * unitSeconds;
   const minutes = Math.floor(seconds / SECONDS_PER_MINUTE);
   const hours = Math.floor(minutes / MINUTES_PER_HOUR);
-  const text = `${value < 0 ? '-' : ''}${hours}:${padNumber(minutes % MINUTES_PER_HOUR)}`;
-  return showsSeconds ? `${text}:${padNumber(seconds % SECONDS_PER_MINUTE)}` : text;
+  const text = `${value < 0 ? '-' : ''}${hours}:${padTwoDigits(minutes % MINUTES_PER_HOUR)}`;
+  return showsSeconds ? `${text}:${padTwoDigits(seconds % SECONDS_PER_MINUTE)}` : text;
 }
 
 function createFieldNumberReader(field: FieldType, locale: string): NumberReader {

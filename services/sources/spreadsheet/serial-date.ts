@@ -1,4 +1,4 @@
-import { padNumber } from '@/engine/table/calendar-days';
+import { padTwoDigits } from '@/engine/table/calendar-days';
 import { memoizeByKey } from '@/engine/table/memoize';
 
 const SECONDS_PER_MINUTE = 60;
@@ -18,11 +18,11 @@ const formatDaySerial = memoizeByKey((serial: number) => {
 });
 const formatMinuteSuffix = memoizeByKey(
   (minute: number) =>
-    `T${padNumber(Math.floor(minute / MINUTES_PER_HOUR))}:${padNumber(minute % MINUTES_PER_HOUR)}`,
+    `T${padTwoDigits(Math.floor(minute / MINUTES_PER_HOUR))}:${padTwoDigits(minute % MINUTES_PER_HOUR)}`,
 );
 const SECOND_SUFFIXES = Array.from(
   { length: SECONDS_PER_MINUTE },
-  (_, second) => `:${padNumber(second)}`,
+  (_, second) => `:${padTwoDigits(second)}`,
 );
 
 /**
