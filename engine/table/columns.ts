@@ -11,11 +11,12 @@ export function findColumn<Named extends { readonly name: string }>(
   columns: readonly Named[],
   name: string,
 ): Named | null {
-  return (
-    columns.find((column) => column.name === name) ??
-    columns.find((column) => isSameColumnName(column.name, name)) ??
-    null
-  );
+  const exactMatch = columns.find((column) => column.name === name);
+  if (exactMatch) {
+    return exactMatch;
+  }
+  const foldedName = foldText(name);
+  return columns.find((column) => foldText(column.name) === foldedName) ?? null;
 }
 
 function selectCells(row: Row, columnNames: readonly string[]): Row {

@@ -1,7 +1,7 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NON_ASCII = /[^ -~]/;
-/** Every space but the plain one, which would be slow to replace with itself. */
-const OTHER_SPACES = /[^\S ]|\u200b/g;
+/** The spaces that NFKC does not turn into a plain one. */
+const OTHER_SPACE = /[\t-\r\u1680\u200b\u2028\u2029\ufeff]/;
 
 /** Replaces each run of spaces with one. */
 export function collapseSpaces(text: string): string {
@@ -15,7 +15,11 @@ export function foldFinalSigma(lowercaseText: string): string {
 
 /** Returns a comparison key that ignores letter case, stray spaces and Unicode form. */
 export function foldText(text: string): string {
-  return collapseSpaces(text.normalize('NFKC').replace(OTHER_SPACES, ' ')).trim().toLowerCase();
+  let foldedText = text.normalize('NFKC');
+  if (OTHER_SPACE.test(foldedText)) {
+    foldedText = foldedText.split(OTHER_SPACE).join(' ');
+  }
+  return collapseSpaces(foldedText).trim().toLowerCase();
 }
 
 /** Like `foldText`, and also ignores accents. For matching against built-in word lists. */
