@@ -1,20 +1,25 @@
 // A day is an ISO string (`2027-01-09`), so days compare as strings. Arithmetic runs in UTC, where
-// every day has 24 hours.
+// every day has 24 hours, on day numbers, which count the days since 1970-01-01.
 
 export const DAY_LENGTH = '2027-01-09'.length;
 export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 const SHORTEST_MONTH_DAY_COUNT = 28;
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
-const MAX_TIMESTAMP = Date.parse('9999-12-31');
+const MAX_DAY_NUMBER = getDayNumber('9999-12-31');
+const FIRST_MONDAY_NUMBER = getDayNumber('1970-01-05');
 
 export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
-/** `month` is 1 to 12. */
+/** `-01` to `-31`, by number. Reading them is quicker than padding both for every day. */
+const DAY_SEGMENTS = Array.from({ length: 32 }, (_, value) => `-${padTwoDigits(value)}`);
+
+/** `month` is 1 to 12, and `dayOfMonth` is 1 to 31. */
 export function formatDay(year: number, month: number, dayOfMonth: number): string {
-  return `${String(year).padStart(4, '0')}-${padTwoDigits(month)}-${padTwoDigits(dayOfMonth)}`;
+  return `${year}`.padStart(4, '0') + DAY_SEGMENTS[month] + DAY_SEGMENTS[dayOfMonth];
 }
 
 /** `month` is 1 to 12. */
@@ -54,25 +59,40 @@ export function getLocalMidnight(day: string): Date {
   return new Date(year, month - 1, dayOfMonth);
 }
 
+export function getDayNumber(day: string): number {
+  return Date.parse(day) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns the day number of `date` in the device's time zone. */
+export function getLocalDayNumber(date: Date): number {
+  const wallClockTime = date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
+  return Math.floor(wallClockTime / MILLISECONDS_PER_DAY);
+}
+
+export function formatDayNumber(dayNumber: number): string {
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  return formatDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+}
+
 /** The result stops at 9999-12-31, since a longer year would not compare as a string. */
 export function addDays(day: string, dayCount: number): string {
-  const date = new Date(Math.min(Date.parse(day) + dayCount * MILLISECONDS_PER_DAY, MAX_TIMESTAMP));
-  return formatDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+  return formatDayNumber(Math.min(getDayNumber(day) + dayCount, MAX_DAY_NUMBER));
 }
 
 /** The result is negative when `endDay` precedes `startDay`. */
 export function countDaysBetween(startDay: string, endDay: string): number {
-  return (Date.parse(endDay) - Date.parse(startDay)) / MILLISECONDS_PER_DAY;
+  return getDayNumber(endDay) - getDayNumber(startDay);
 }
 
-/** Monday is 0 and Sunday is 6. */
-function getWeekdayIndex(day: string): number {
-  return (new Date(day).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+/** Returns the day number of the Monday on or before `dayNumber`. */
+export function getWeekStartNumber(dayNumber: number): number {
+  const weekIndex = Math.floor((dayNumber - FIRST_MONDAY_NUMBER) / DAYS_PER_WEEK);
+  return FIRST_MONDAY_NUMBER + weekIndex * DAYS_PER_WEEK;
 }
 
 /** Returns the Monday on or before `day`. */
 export function getWeekStart(day: string): string {
-  return addDays(day, -getWeekdayIndex(day));
+  return formatDayNumber(getWeekStartNumber(getDayNumber(day)));
 }
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `day`. */

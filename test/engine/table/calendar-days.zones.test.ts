@@ -1,7 +1,9 @@
 import {
   addDays,
   countDaysBetween,
+  formatDayNumber,
   getLocalDay,
+  getLocalDayNumber,
   getLocalMidnight,
   getMonthStart,
   getWeekStart,
@@ -10,6 +12,13 @@ import {
 test.each([0, 23])('gives the local day at hour %d', (hour) => {
   expect(getLocalDay(new Date(2027, 0, 9, hour, 30))).toBe('2027-01-09');
 });
+
+test.each(['2027-01-09T00:00:00', '2027-07-09T23:59:59', '1965-01-09T12:00:00'])(
+  'numbers the local day of %s',
+  (localTime) => {
+    expect(formatDayNumber(getLocalDayNumber(new Date(localTime)))).toBe(localTime.slice(0, 10));
+  },
+);
 
 test('starts a day at local midnight', () => {
   expect(getLocalMidnight('2027-01-09')).toEqual(new Date(2027, 0, 9));
@@ -27,6 +36,7 @@ test.each([
   ['2027-01-04', '2027-01-04'],
   ['2027-01-10', '2027-01-04'],
   ['2027-01-01', '2026-12-28'],
+  ['1969-07-20', '1969-07-14'],
 ])('starts the week of %s on Monday %s', (day, expected) => {
   expect(getWeekStart(day)).toBe(expected);
 });
