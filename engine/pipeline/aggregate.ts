@@ -16,6 +16,10 @@ export type RowAccumulator = (summary: Summary, row: Row) => void;
 
 /** The precision of a spreadsheet. Rounding to it turns 0.1 + 0.2 into 0.3. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const MAX_SIGNIFICAND = 10 ** SIGNIFICANT_DIGIT_COUNT;
+/** Two values that round to the same number differ by less than this fraction of either. */
+export const MAX_ROUNDING_RATIO = 1e-13;
+const CENTS_PER_UNIT = 100;
 
 /** `invertSign` applies to the cells, so the maximum of inverted cells is the negated minimum. */
 function getExtremeSelector(aggregation: Aggregation): typeof Math.max | null {
@@ -68,19 +72,23 @@ export function summarizeNumbers(
 
 export function mergeSummaries(summaries: readonly Summary[], aggregation: Aggregation): Summary {
   const selectExtreme = getExtremeSelector(aggregation);
-  const merged = createSummary();
-  for (const { count, accumulator, skippedCellCount } of summaries) {
-    merged.accumulator =
-      selectExtreme && merged.count > 0 && count > 0
-        ? selectExtreme(merged.accumulator, accumulator)
-        : merged.accumulator + accumulator;
-    merged.count += count;
-    merged.skippedCellCount += skippedCellCount;
-  }
-  return merged;
+  let { count, accumulator, skippedCellCount } = createSummary();
+  summaries.forEach((summary) => {
+    accumulator =
+      selectExtreme && count > 0 && summary.count > 0
+        ? selectExtreme(accumulator, summary.accumulator)
+        : accumulator + summary.accumulator;
+    count += summary.count;
+    skippedCellCount += summary.skippedCellCount;
+  });
+  return { count, accumulator, skippedCellCount };
 }
 
-function computeAggregate({ count, accumulator }: Summary, aggregation: Aggregation): number {
+/** The result is not rounded. */
+export function computeAggregate(
+  { count, accumulator }: Summary,
+  aggregation: Aggregation,
+): number {
   if (aggregation.function === 'count') {
     return count;
   }
@@ -88,9 +96,19 @@ function computeAggregate({ count, accumulator }: Summary, aggregation: Aggregat
   return aggregation.function === 'average' ? value / count : value;
 }
 
+/** Rounds to `SIGNIFICANT_DIGIT_COUNT` digits, and turns -0 into 0. */
+export function roundAggregate(value: number): number {
+  if (value === 0) {
+    return 0;
+  }
+  // Printing a number is slow, and most amounts in whole cents need no rounding.
+  const cents = Math.round(value * CENTS_PER_UNIT);
+  const isRounded = cents / CENTS_PER_UNIT === value && Math.abs(cents) < MAX_SIGNIFICAND;
+  return isRounded ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+}
+
 export function getTotal(summary: Summary, aggregation: Aggregation): Total {
-  const aggregate = computeAggregate(summary, aggregation);
-  const value = Number(aggregate.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  const value = roundAggregate(computeAggregate(summary, aggregation));
   const hasValue = summary.count > 0 || aggregation.function === 'count';
   return {
     value: hasValue && Number.isFinite(value) ? value : null,

@@ -6,20 +6,20 @@ import {
   summarizeByRow,
   summarizeByValue,
 } from '@/engine/pipeline/chart-groups';
+import { dropHiddenGroups } from '@/engine/pipeline/chart-limit';
 import {
   isPieChart,
-  limitChartGroups,
   sortChartGroups,
   sortChartRows,
   splitSorts,
 } from '@/engine/pipeline/chart-order';
-import type { CompiledFormat } from '@/engine/pipeline/format-rules';
-import { getGroupLabel } from '@/engine/pipeline/group-rows';
-import type { ChartData, ChartPoint, TotalRowCounts } from '@/engine/pipeline/pipeline-result';
+import { createChartPoints } from '@/engine/pipeline/chart-points';
+import type { ChartData, TotalRowCounts } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
-import { replaceCell } from '@/engine/table/cell-values';
-import type { Column, Table } from '@/engine/table/table';
+import type { Table } from '@/engine/table/table';
 
+/** A larger number is infinite, or overflows when it is rounded. */
+const MAX_MAGNITUDE = 1.79e308;
 const PLAIN_SUM: Aggregation = { function: 'sum', dateBucket: null, invertSign: false };
 const EMPTY_CHART: ChartData = {
   points: [],
@@ -38,42 +38,6 @@ function needsAllRows(view: ResolvedView, { xColumn, yColumn }: ChartGroupOption
 function clearIfNegative(group: ChartGroup, aggregation: Aggregation): ChartGroup {
   const { value } = getTotal(group, aggregation);
   return value !== null && value < 0 ? { ...group, count: 0, accumulator: 0 } : group;
-}
-
-/** A rule on `aggregatedColumn` tests the point's value. Any other must match all of its rows. */
-function getPointColor(
-  { rows }: ChartGroup,
-  value: number,
-  aggregatedColumn: Column | null,
-  formats: readonly CompiledFormat[],
-): string | undefined {
-  const match = formats.find(({ column, matchesRow }) =>
-    column === aggregatedColumn
-      ? matchesRow(replaceCell(rows[0], column.name, value))
-      : rows.every(matchesRow),
-  );
-  return match?.textColor;
-}
-
-function createPoints(
-  groups: readonly ChartGroup[],
-  view: ResolvedView,
-  { xColumn, yColumn, aggregation }: ChartGroupOptions,
-): ChartPoint[] {
-  const aggregatedColumn = view.aggregation ? yColumn : null;
-  const points: ChartPoint[] = [];
-  for (const group of groups) {
-    const { value } = getTotal(group, aggregation);
-    if (value !== null) {
-      points.push({
-        label: getGroupLabel(group.rows[0], xColumn.name),
-        day: group.day,
-        value,
-        textColor: getPointColor(group, value, aggregatedColumn, view.compiledFormats),
-      });
-    }
-  }
-  return points;
 }
 
 /** `table` holds every filtered row. */
@@ -98,14 +62,13 @@ export function computeChartData(
     ? groups.map((group) => clearIfNegative(group, aggregation))
     : groups;
   const filledGroups = countedGroups.filter(
-    (group) => group.count > 0 && Number.isFinite(group.accumulator),
+    (group) => group.count > 0 && Math.abs(group.accumulator) <= MAX_MAGNITUDE,
   );
-  const sortedGroups = view.aggregation
-    ? sortChartGroups(filledGroups, view, options)
-    : filledGroups;
+  const candidates = dropHiddenGroups(filledGroups, view);
+  const sortedGroups = view.aggregation ? sortChartGroups(candidates, view, options) : candidates;
   return {
     chart: {
-      points: createPoints(limitChartGroups(sortedGroups, view), view, options),
+      points: createChartPoints(sortedGroups, view, options),
       pointCount: filledGroups.length,
       total: getTotal(mergeSummaries(countedGroups, aggregation), aggregation),
     },

@@ -5,21 +5,23 @@ import {
   type Summary,
 } from '@/engine/pipeline/aggregate';
 import { createBucketReader } from '@/engine/pipeline/date-buckets';
+import { getDateCellDayNumber, WALL_CLOCK_LENGTH } from '@/engine/pipeline/date-ranges';
 import { excludeTotalRows } from '@/engine/pipeline/exclude-total-rows';
-import { getTextKey } from '@/engine/pipeline/group-rows';
 import type { TotalRowCounts } from '@/engine/pipeline/pipeline-result';
 import { DAY_LENGTH } from '@/engine/table/calendar-days';
-import { getCalendarDay } from '@/engine/table/cell-values';
+import { foldText } from '@/engine/table/fold-text';
 import { createTextCache } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
 
 /** The rows of one point, and the summary of their y cells. */
 export interface ChartGroup extends Summary {
+  readonly firstRow: Row;
+  /** Null when the view's rules read only `firstRow`. */
+  readonly rows: Row[] | null;
   /** The first row's x cell. */
   readonly value: CellValue;
-  /** See `ChartPoint`. */
-  readonly day: string | null;
-  readonly rows: Row[];
+  /** See `day` in `ChartPoint`. */
+  readonly dayNumber: number | null;
 }
 
 interface ChartGroups extends TotalRowCounts {
@@ -42,39 +44,47 @@ function createRowAccumulator({ yColumn, aggregation, locale }: ChartGroupOption
   return yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
 }
 
-function createChartGroup(firstRow: Row, value: CellValue, day: string | null): ChartGroup {
-  return { value, day, rows: [firstRow], count: 0, accumulator: 0, skippedCellCount: 0 };
+function createChartGroup(
+  firstRow: Row,
+  rows: Row[] | null,
+  value: CellValue,
+  dayNumber: number | null,
+): ChartGroup {
+  return { firstRow, rows, value, dayNumber, count: 0, accumulator: 0, skippedCellCount: 0 };
 }
 
-/**
- * Returns one group for each x value, in order of first appearance. Unless `keepsAllRows`, a group
- * holds only its first row.
- */
+/** Returns one group for each x value, in order of first appearance. */
 export function summarizeByValue(
   rows: readonly Row[],
   options: ChartGroupOptions & { readonly keepsAllRows: boolean },
 ): ChartGroups {
   const { xColumn, yColumn, aggregation, keepsAllRows } = options;
   const isDateAxis = xColumn.type === 'date';
-  const getBucketDay = createBucketReader(aggregation.dateBucket);
-  const groupsByKey = new Map<string | null, ChartGroup>();
+  const getBucketDayNumber = createBucketReader(aggregation.dateBucket);
+  /** A key is a day number or a folded text. */
+  const groupsByKey = new Map<number | string, ChartGroup>();
   const groupsByText = createTextCache<ChartGroup>();
 
-  function addGroup(key: string | null, value: CellValue, row: Row): ChartGroup {
-    // A date column can also hold a number, whose key is not a day.
-    const group = createChartGroup(row, value, isDateAxis ? getCalendarDay(key) : null);
+  function addGroup(key: number | string, value: CellValue, row: Row): ChartGroup {
+    const dayNumber = typeof key === 'number' ? key : null;
+    const group = createChartGroup(row, keepsAllRows ? [] : null, value, dayNumber);
     groupsByKey.set(key, group);
     return group;
   }
 
-  function findGroup(value: CellValue, row: Row): ChartGroup {
-    const isDate = isDateAxis && typeof value === 'string';
-    const key = isDate ? getBucketDay(value) : getTextKey(value);
-    const group = groupsByKey.get(key) ?? addGroup(key, value, row);
-    // Times rarely repeat, so they are not worth caching.
-    if (!isDate || value.length === DAY_LENGTH) {
-      groupsByText[`${value ?? ''}`] = group;
+  function findDateGroup(date: string, row: Row): ChartGroup {
+    const dayNumber = getBucketDayNumber(date);
+    return groupsByKey.get(dayNumber) ?? addGroup(dayNumber, date, row);
+  }
+
+  function findTextGroup(text: string, value: CellValue, row: Row): ChartGroup {
+    const key = foldText(text);
+    const group = groupsByKey.get(key);
+    if (!group) {
+      return addGroup(key, value, row);
     }
+    // Only a text that repeats is worth caching.
+    groupsByText[text] = group;
     return group;
   }
 
@@ -98,9 +108,20 @@ export function summarizeByValue(
     const { cells } = row;
     const value = cells[xColumnName];
     const amount = summedColumnName === null ? null : cells[summedColumnName];
-    const group = groupsByText[`${value ?? ''}`] ?? findGroup(value, row);
-    if (keepsAllRows && row !== group.rows[0]) {
-      group.rows.push(row);
+    let group: ChartGroup;
+    if (!isDateAxis || typeof value !== 'string') {
+      const text = `${value ?? ''}`;
+      group = groupsByText[text] ?? findTextGroup(text, value, row);
+    } else if (value.length === DAY_LENGTH) {
+      group = groupsByText[value] ??= findDateGroup(value, row);
+    } else if (value.length <= WALL_CLOCK_LENGTH) {
+      group = groupsByText[value.slice(0, DAY_LENGTH)] ??= findDateGroup(value, row);
+    } else {
+      // A timestamp's day depends on its time, which rarely repeats, so it is not cached.
+      group = findDateGroup(value, row);
+    }
+    if (keepsAllRows) {
+      group.rows?.push(row);
     }
     // A call to `addRow` costs more than the addition itself.
     if (typeof amount === 'number') {
@@ -120,7 +141,8 @@ export function summarizeByRow(rows: readonly Row[], options: ChartGroupOptions)
   const { dataRows, ...counts } = excludeTotalRows(rows);
   const groups = dataRows.map((row) => {
     const value = row.cells[name];
-    const group = createChartGroup(row, value, type === 'date' ? getCalendarDay(value) : null);
+    const isDate = type === 'date' && typeof value === 'string';
+    const group = createChartGroup(row, null, value, isDate ? getDateCellDayNumber(value) : null);
     addRow(group, row);
     return group;
   });

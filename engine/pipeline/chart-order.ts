@@ -1,35 +1,24 @@
-import type { Aggregation, SortRule } from '@/engine/configuration';
-import { getTotal } from '@/engine/pipeline/aggregate';
+import type { SortRule } from '@/engine/configuration';
 import type { ChartGroup } from '@/engine/pipeline/chart-groups';
 import { createRowComparator } from '@/engine/pipeline/compare-rows';
 import type { ViewRules } from '@/engine/pipeline/pipeline-result';
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
-import { selectFirstItems } from '@/engine/pipeline/select-first-items';
-import { sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
+import { moveEmptyGroupLast, sortGroups, sortRows } from '@/engine/pipeline/sort-rows';
 import type { Column, Row, Table } from '@/engine/table/table';
+
+/** Follows every day number. */
+const UNDATED_SORT_KEY = 1e9;
 
 export function isPieChart(view: ViewRules): boolean {
   return view.chartType === 'pie' || view.chartType === 'doughnut';
 }
 
-function hasDateAxis(view: ResolvedView): boolean {
+export function hasDateAxis(view: ResolvedView): boolean {
   return view.slots.x?.column?.type === 'date';
 }
 
-/** A pie keeps every slice, a date series its latest points, and any other chart its first. */
-function getPointLimitPolicy(view: ResolvedView): 'all' | 'latest' | 'first' {
-  if (isPieChart(view)) {
-    return 'all';
-  }
-  return hasDateAxis(view) ? 'latest' : 'first';
-}
-
-/** Groups without a day come last. */
-function compareDays({ day: first }: ChartGroup, { day: second }: ChartGroup): number {
-  if (first === second) {
-    return 0;
-  }
-  return second === null || (first !== null && first < second) ? -1 : 1;
+export function compareDays(first: ChartGroup, second: ChartGroup): number {
+  return (first.dayNumber ?? UNDATED_SORT_KEY) - (second.dayNumber ?? UNDATED_SORT_KEY);
 }
 
 /** A first sort on the y column reads each point's aggregate. The other sorts read its rows. */
@@ -43,40 +32,35 @@ export function splitSorts({ sorts, slots }: ResolvedView): {
     : { valueSort: null, rowSorts: sorts };
 }
 
-function sortByValue(
-  groups: readonly ChartGroup[],
-  aggregation: Aggregation,
-  dir: SortRule['dir'],
-  limit: number,
-): ChartGroup[] {
-  const sign = dir === 'asc' ? 1 : -1;
-  const entries = groups.map((group) => ({
-    group,
-    value: getTotal(group, aggregation).value ?? 0,
-  }));
-  const firstEntries = selectFirstItems(
-    entries,
-    (first, second) => sign * (first.value - second.value),
-    limit,
-  );
-  return firstEntries.map(({ group }) => group);
+/** Returns 1 or -1 when the points ascend or descend by their aggregate, and null otherwise. */
+export function getValueSortSign(view: ResolvedView): number | null {
+  const direction = isPieChart(view) ? 'desc' : splitSorts(view).valueSort?.dir;
+  if (!view.aggregation || !direction) {
+    return null;
+  }
+  return direction === 'asc' ? 1 : -1;
 }
 
-/** Orders the groups of a chart with an aggregation. It may omit those beyond the limit. */
+/** Orders the groups of a chart with an aggregation, by every rule but the sort on their value. */
 export function sortChartGroups(
   groups: readonly ChartGroup[],
   view: ResolvedView,
-  { columns, aggregation, locale }: { columns: Column[]; aggregation: Aggregation; locale: string },
+  { columns, locale }: { columns: Column[]; locale: string },
 ): ChartGroup[] {
-  const { valueSort, rowSorts } = splitSorts(view);
-  const rows = rowSorts.length > 0 ? groups.flatMap((group) => group.rows) : [];
-  const sortedGroups = sortGroups(groups, createRowComparator({ columns, rows }, rowSorts, locale));
-  const valueDirection = isPieChart(view) ? 'desc' : valueSort?.dir;
-  if (valueDirection) {
-    const limit = getPointLimitPolicy(view) === 'first' ? view.rowLimit : Infinity;
-    return sortByValue(sortedGroups, aggregation, valueDirection, limit);
+  const { rowSorts } = splitSorts(view);
+  if (rowSorts.length === 0) {
+    const isChronological = hasDateAxis(view) && getValueSortSign(view) === null;
+    const orderedGroups = moveEmptyGroupLast(groups);
+    return isChronological ? orderedGroups.sort(compareDays) : orderedGroups;
   }
-  return hasDateAxis(view) && rowSorts.length === 0 ? sortedGroups.sort(compareDays) : sortedGroups;
+  const rowGroups = groups.map((group) => ({
+    group,
+    value: group.value,
+    rows: group.rows ?? [group.firstRow],
+  }));
+  const rows = rowGroups.flatMap((rowGroup) => rowGroup.rows);
+  const compare = createRowComparator({ columns, rows }, rowSorts, locale);
+  return sortGroups(rowGroups, compare).map(({ group }) => group);
 }
 
 /** Orders the rows of a chart without an aggregation. Dates are chronological unless it sorts. */
@@ -85,17 +69,4 @@ export function sortChartRows(table: Table, view: ResolvedView, locale: string):
   const isChronological = xColumn?.type === 'date' && view.sorts.length === 0;
   const sorts = isChronological ? [{ column: xColumn.name, dir: 'asc' as const }] : view.sorts;
   return sortRows(table, sorts, locale);
-}
-
-export function limitChartGroups(groups: ChartGroup[], view: ResolvedView): ChartGroup[] {
-  const policy = getPointLimitPolicy(view);
-  if (groups.length <= view.rowLimit || policy === 'all') {
-    return groups;
-  }
-  if (policy === 'first') {
-    return groups.slice(0, view.rowLimit);
-  }
-  const datedGroups = groups.filter((group) => group.day !== null);
-  const latestGroups = new Set(datedGroups.sort(compareDays).slice(-view.rowLimit));
-  return groups.filter((group) => latestGroups.has(group));
 }

@@ -44,22 +44,28 @@ export function sortRows(
     : selectFirstItems(table.rows, createRowComparator(table, sorts, locale), limit);
 }
 
+/** Returns a copy in which the group of empty cells is last. */
+export function moveEmptyGroupLast<Item extends Pick<Group, 'value'>>(
+  groups: readonly Item[],
+): Item[] {
+  const filledGroups = groups.filter((group) => group.value !== null);
+  return filledGroups.concat(groups.filter((group) => group.value === null));
+}
+
 /** Orders groups by the row of each that sorts first. The group of empty cells comes last. */
 export function sortGroups<Item extends Omit<Group, 'label'>>(
   groups: readonly Item[],
   compare: RowComparator | null,
 ): Item[] {
-  const emptyGroups = groups.filter((group) => group.value === null);
-  const filledGroups = groups.filter((group) => group.value !== null);
   if (!compare) {
-    return filledGroups.concat(emptyGroups);
+    return moveEmptyGroupLast(groups);
   }
-  return filledGroups
+  const sortedGroups = groups
     .map((group) => ({
       group,
       firstRow: group.rows.reduce((first, row) => (compare(row, first) < 0 ? row : first)),
     }))
     .sort((first, second) => compare(first.firstRow, second.firstRow))
-    .map(({ group }) => group)
-    .concat(emptyGroups);
+    .map(({ group }) => group);
+  return moveEmptyGroupLast(sortedGroups);
 }

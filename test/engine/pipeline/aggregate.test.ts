@@ -53,6 +53,14 @@ test('rounds off floating-point error', () => {
   expect(getCardTotal([0.1, 0.2])?.value).toBe(0.3);
 });
 
+test('rounds a large amount in whole cents to 15 digits', () => {
+  expect(getCardTotal([100_000_000_000_000, 0.25])?.value).toBe(100_000_000_000_000);
+});
+
+test('inverts a sum of zero without a minus sign', () => {
+  expect(getCardTotal([5, -5], { invertSign: true })?.value).toBe(0);
+});
+
 test('has no value without numbers', () => {
   expect(getCardTotal([null], { function: 'average' })?.value).toBeNull();
 });

@@ -147,6 +147,30 @@ test('keeps the 200 largest of 500 bars for a descending sort on y', () => {
   expect(chart?.points.map((point) => point.value)).toEqual(values.slice(300).reverse());
 });
 
+test('keeps the first 200 of 300 bars without a sort', () => {
+  const values = createSequence(300);
+
+  const { chart } = runChart(createTable({ X: values, Y: values }));
+
+  expect(chart?.points.map((point) => point.value)).toEqual(values.slice(0, 200));
+});
+
+test('breaks a tie at the cap by row order despite floating-point error', () => {
+  const table = createTable({
+    X: ['exact', 'inexact', 'inexact', ...createSequence(199).map((index) => `Item ${index}`)],
+    Y: [0.3, 0.1, 0.2, ...repeatValue(5, 199)],
+  });
+  const view = { aggregation: createAggregation(), sorts: [createSort('Y', 'desc')] };
+
+  expect(describePoints(table, view)?.slice(199)).toEqual(['exact 0.3']);
+});
+
+test('puts the bar of blank labels last without a sort', () => {
+  const table = createTable({ X: [null, 'a'], Y: [1, 2] });
+
+  expect(describePoints(table, { aggregation: createAggregation() })).toEqual(['a 2', ' 1']);
+});
+
 test('does not count a point whose sum overflows', () => {
   const table = createTable({ X: ['a', 'a', 'b'], Y: [1e308, 1e308, 1] });
 
@@ -240,6 +264,26 @@ describe('dates on x', () => {
     expect(describePoints(table, { aggregation: createAggregation({ dateBucket }) })).toEqual(
       expected,
     );
+  });
+
+  test('sums a day, its wall-clock times and its timestamps into one point', () => {
+    const timestamp = new Date('2027-01-09T23:30:00').toISOString();
+    const X = ['2027-01-09T08:30:00', '2027-01-09', timestamp, '2027-01-08T08:30:00'];
+
+    const points = describePoints(createTable({ X, Y: [1, 2, 4, 8] }), {
+      aggregation: createAggregation(),
+    });
+
+    expect(points).toEqual(['2027-01-08 8', '2027-01-09 7']);
+  });
+
+  test('keeps the later rows of a day that the cap divides', () => {
+    const values = createSequence(300);
+    const X = [...repeatValue('2027-01-08', 150), ...repeatValue('2027-01-09', 150)];
+
+    const { chart } = runChart(createTable({ X, Y: values }));
+
+    expect(chart?.points.map((point) => point.value)).toEqual(values.slice(100));
   });
 
   test('orders monthly sums by a descending sort on x', () => {

@@ -1,14 +1,18 @@
 import fc from 'fast-check';
 
 import { createBucketReader } from '@/engine/pipeline/date-buckets';
-import { addDays, getLocalDay, getMonthStart } from '@/engine/table/calendar-days';
+import { addDays, formatDayNumber, getLocalDay, getMonthStart } from '@/engine/table/calendar-days';
+
+function getBucketDay(bucket: 'day' | 'week' | 'month', date: string) {
+  return formatDayNumber(createBucketReader(bucket)(date));
+}
 
 test.each([
   ['day', '2027-01-31'],
   ['week', '2027-01-25'],
   ['month', '2027-01-01'],
 ] as const)('the %s of a wall-clock time starts on %s', (bucket, expected) => {
-  expect(createBucketReader(bucket)('2027-01-31T23:59:59')).toBe(expected);
+  expect(getBucketDay(bucket, '2027-01-31T23:59:59')).toBe(expected);
 });
 
 test.each([
@@ -17,7 +21,7 @@ test.each([
   ['week', '2027-01-31T23:59:59', '2027-01-25'],
   ['week', '2027-02-01T00:00:00', '2027-02-01'],
 ] as const)('the %s of a UTC timestamp at local %s starts on %s', (bucket, localTime, expected) => {
-  expect(createBucketReader(bucket)(new Date(localTime).toISOString())).toBe(expected);
+  expect(getBucketDay(bucket, new Date(localTime).toISOString())).toBe(expected);
 });
 
 test('a timestamp with any offset falls in its local month', () => {
@@ -25,7 +29,7 @@ test('a timestamp with any offset falls in its local month', () => {
   const property = fc.property(fc.nat(60), times, (dayCount, time) => {
     const timestamp = addDays('2027-01-15', dayCount) + time;
 
-    const monthStart = createBucketReader('month')(timestamp);
+    const monthStart = getBucketDay('month', timestamp);
 
     expect(monthStart).toBe(getMonthStart(getLocalDay(new Date(timestamp))));
   });
