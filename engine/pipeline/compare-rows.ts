@@ -9,8 +9,9 @@ import type { CellValue, Column, ColumnType, Row, Table } from '@/engine/table/t
 export type RowComparator = (first: Row, second: Row) => number;
 type ValueComparator = (first: CellValue, second: CellValue) => number;
 
-/** A timestamp with a numeric offset is longer. */
-const UTC_TIMESTAMP_LENGTH = '2027-01-09T08:30:00.000Z'.length;
+// A timestamp with a numeric offset is longer than either.
+const UTC_SECONDS_LENGTH = '2027-01-09T08:30:00Z'.length;
+const UTC_MILLISECONDS_LENGTH = '2027-01-09T08:30:00.000Z'.length;
 const RANK_SAMPLE_SIZE = 31;
 
 const keepOrder: RowComparator = () => 0;
@@ -54,8 +55,8 @@ export function createValueComparator(
   };
 }
 
-/** Tests whether the filled cells are all local dates or all UTC dates, which order as strings. */
-export function hasOneTimeZone(rows: readonly Row[], columnName: string): boolean {
+/** Dates order as strings when all are local, or all are UTC timestamps of one precision. */
+export function canSortAsStrings(rows: readonly Row[], columnName: string): boolean {
   const hasLengthsBetween = (minLength: number, maxLength: number): boolean =>
     rows.every((row) => {
       const value = row.cells[columnName];
@@ -65,7 +66,8 @@ export function hasOneTimeZone(rows: readonly Row[], columnName: string): boolea
     });
   return (
     hasLengthsBetween(0, WALL_CLOCK_LENGTH) ||
-    hasLengthsBetween(WALL_CLOCK_LENGTH + 1, UTC_TIMESTAMP_LENGTH)
+    hasLengthsBetween(UTC_SECONDS_LENGTH, UTC_SECONDS_LENGTH) ||
+    hasLengthsBetween(UTC_MILLISECONDS_LENGTH, UTC_MILLISECONDS_LENGTH)
   );
 }
 
@@ -128,7 +130,7 @@ function createRuleComparator(
         : compareAnyRows(firstRow, secondRow);
     };
   }
-  if (type === 'date' && hasOneTimeZone(rows, name)) {
+  if (type === 'date' && canSortAsStrings(rows, name)) {
     // An empty cell is last in both directions.
     const emptyKey = sign > 0 ? MAX_DATE_KEY : MIN_DATE_KEY;
     return (firstRow, secondRow) => {

@@ -1,7 +1,7 @@
 // Comparator calls dominate a sort, so these functions apply its first rule with few or none.
 
 import type { SortRule } from '@/engine/configuration';
-import { createValueComparator, hasOneTimeZone } from '@/engine/pipeline/compare-rows';
+import { createValueComparator, canSortAsStrings } from '@/engine/pipeline/compare-rows';
 import { MAX_DATE_KEY, MAX_ZONE_SHIFT_DAYS, MIN_DATE_KEY } from '@/engine/pipeline/date-ranges';
 import { addDays } from '@/engine/table/calendar-days';
 import { sampleEvenly } from '@/engine/table/sample-evenly';
@@ -77,7 +77,7 @@ export function getSortedPartitions(
   locale: string,
 ): Row[][] | null {
   const { name } = column;
-  if (column.type === 'date' && hasOneTimeZone(rows, name)) {
+  if (column.type === 'date' && canSortAsStrings(rows, name)) {
     return partitionByDate(rows, { column, dir });
   }
   const sample = sampleEvenly(rows, VALUE_SAMPLE_SIZE).map((row) => row.cells[name]);

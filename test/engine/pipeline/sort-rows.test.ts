@@ -40,6 +40,13 @@ test('sorts timestamps with different offsets by instant', () => {
   expect(sortValues([later, earlier], 'asc')).toEqual([earlier, later]);
 });
 
+test('sorts a timestamp without milliseconds before a later one of the same second', () => {
+  const earlier = '2027-01-09T05:00:00Z';
+  const later = '2027-01-09T05:00:00.500Z';
+
+  expect(sortValues([{ value: later, kind: 'date' }, earlier], 'asc')).toEqual([earlier, later]);
+});
+
 test('keeps tied rows in table order when descending', () => {
   const table = createTable({ Name: ['a', 'b', 'c'], Rank: [1, 2, 1] });
 
