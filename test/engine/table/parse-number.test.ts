@@ -56,6 +56,18 @@ test.each([
   expect(parseNumberText('7,125', locale)).toBe(expected);
 });
 
+test('reads a negative zero as zero', () => {
+  expect(parseNumberText('-0,00 €', 'de-DE')).toBe(0);
+});
+
+test.each(['€', '-$', '-'])('rejects %s, which has no digit', (text) => {
+  expect(parseNumberText(text, 'en-US')).toBeNull();
+});
+
+test('rejects an amount of more than 40 characters', () => {
+  expect(parseNumberText('$0.'.padEnd(41, '5'), 'en-US')).toBeNull();
+});
+
 test('reads back any amount that a locale formats', () => {
   const property = fc.property(
     fc.integer(),
