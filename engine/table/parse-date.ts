@@ -27,21 +27,21 @@ function createDay(yearText: string, month: number, dayText: string): string | n
   return isValidDay(year, month, dayOfMonth) ? formatDay(year, month, dayOfMonth) : null;
 }
 
-function parseNumericDay(text: string, order: DateOrder): string | null {
-  const yearFirst = YEAR_FIRST_DATE.exec(text);
-  if (yearFirst) {
-    return createDay(yearFirst[1], Number(yearFirst[2]), yearFirst[3]);
-  }
+/** Returns undefined when `text` is not three numbers, and null for an invalid day in `order`. */
+function parseNumericDay(text: string, order: DateOrder): string | null | undefined {
   const yearLast = YEAR_LAST_DATE.exec(text);
-  if (!yearLast) {
-    return null;
+  if (yearLast) {
+    const { 1: first, 3: second, 4: year } = yearLast;
+    return order === 'dayFirst'
+      ? createDay(year, Number(second), first)
+      : createDay(year, Number(first), second);
   }
-  const first = yearLast[1];
-  const second = yearLast[3];
-  const year = yearLast[4];
-  return order === 'dayFirst'
-    ? createDay(year, Number(second), first)
-    : createDay(year, Number(first), second);
+  // An ISO day needs no formatting.
+  if (getCalendarDay(text) === text) {
+    return text;
+  }
+  const yearFirst = YEAR_FIRST_DATE.exec(text);
+  return yearFirst ? createDay(yearFirst[1], Number(yearFirst[2]), yearFirst[3]) : undefined;
 }
 
 function parseNamedMonthDay(text: string): string | null {
@@ -91,9 +91,9 @@ export function parseDateWithOrder(text: string, order: DateOrder): string | nul
     return null;
   }
   // Most dates are three plain numbers, which need no folding.
-  const plainDay = getCalendarDay(text) === text ? text : parseNumericDay(text, order);
-  if (plainDay !== null) {
-    return plainDay;
+  const numericDay = parseNumericDay(text, order);
+  if (numericDay !== undefined) {
+    return numericDay;
   }
   const foldedText = collapseSpaces(foldAccents(normalizePunctuation(text)));
   const timeMatch = TIME_SUFFIX.exec(foldedText);

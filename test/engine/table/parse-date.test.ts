@@ -59,6 +59,14 @@ test.each([
   expect(parseDateText('03/02/2027', locale)).toBe(expected);
 });
 
+test("reads a date that is invalid in the locale's order in the other order", () => {
+  expect(parseDateText('31.01.2027', 'en-US')).toBe('2027-01-31');
+});
+
+test('reads a numeric date with full-width digits', () => {
+  expect(parseDateText('２０２７/１/９', 'ja-JP')).toBe('2027-01-09');
+});
+
 test('reads back any day that a locale formats', () => {
   const property = fc.property(
     fc.date({ min: new Date('1950-01-01'), max: new Date('2049-12-31'), noInvalidDate: true }),
