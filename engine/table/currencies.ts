@@ -4,8 +4,8 @@ import { foldAccents } from '@/engine/table/fold-text';
 import { CURRENCY } from '@/engine/table/parse-number';
 
 const AFFIXES = /[^\d.,\n]+/g;
-/** Joined amounts that hold one character besides digits and separators, as in `£5.00£12.50`. */
-const ONE_SYMBOL = /^[\d.,-]*([^\d.,-])[\d.,-]*(?:\1[\d.,-]*)*$/;
+/** Joined amounts with one character besides digits, separators and signs, as in `5,00 €-12,50 €`. */
+const ONE_SYMBOL = /^[\d\s.,()-]*([^\d\s.,()-])[\d\s.,()-]*(?:\1[\d\s.,()-]*)*$/;
 const CURRENCY_MARKS = new RegExp(CURRENCY, 'g');
 /** The first spelling of each stands for the others. */
 const CURRENCY_SPELLINGS = [
