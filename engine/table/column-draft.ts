@@ -13,11 +13,13 @@ export interface ColumnDraft {
   readonly numberTexts: string[];
   /** The number of cells of each type other than plain text. Only type inference reads it. */
   readonly typeCounts: Record<Exclude<ColumnType, 'text'>, number>;
+  /** While this is false, no row of `textRows` has a display text from its provider. */
+  hasProviderDisplayText: boolean;
 }
 
 export function createColumnDraft(name: string, rows: readonly Row[]): ColumnDraft {
   const typeCounts = { number: 0, date: 0, boolean: 0, image: 0 };
-  return { name, rows, textRows: [], numberTexts: [], typeCounts };
+  return { name, rows, textRows: [], numberTexts: [], typeCounts, hasProviderDisplayText: false };
 }
 
 /** Stores the trimmed `text` as the cell's display text, unless `value` already prints as it. */
@@ -75,6 +77,7 @@ export function writeCells(
     row.cells[name] = value;
     const displayText = text !== value && text?.trim();
     if (displayText) {
+      draft.hasProviderDisplayText = true;
       writeDisplayText(draft, row, value, displayText);
     }
   }
@@ -86,8 +89,8 @@ export function sampleTexts({ name, textRows }: ColumnDraft, sampleSize: number)
 }
 
 /** Returns the plain texts in the order of `textRows`. */
-export function listTexts(draft: ColumnDraft): string[] {
-  return sampleTexts(draft, Infinity);
+export function listTexts({ name, textRows }: ColumnDraft): string[] {
+  return textRows.map((row) => `${row.cells[name]}`);
 }
 
 /** Counts the numbers, dates, checkboxes and images. */

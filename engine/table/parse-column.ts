@@ -37,9 +37,9 @@ function parseUniformTexts<Reading extends AssumedReading>(
     return undefined;
   }
   const values = texts.map((text) => parseText(text, reading));
-  const hasConflict = values.some(
-    (value, index) => value === null && parseText(texts[index], otherReading) !== null,
-  );
+  const hasConflict =
+    values.includes(null) &&
+    values.some((value, index) => value === null && parseText(texts[index], otherReading) !== null);
   return hasConflict ? undefined : values;
 }
 
@@ -101,7 +101,7 @@ export function parseColumnTexts(
   { type, unit, isYearless }: ColumnReading,
   locale: string,
 ): AssumedReading | undefined {
-  const { name, textRows } = draft;
+  const { name, textRows, hasProviderDisplayText } = draft;
   if (type === 'text' || type === 'image' || textRows.length === 0) {
     return undefined;
   }
@@ -109,20 +109,19 @@ export function parseColumnTexts(
   const distinctTexts = Array.from(new Set(texts));
   const unitlessTexts = unit ? distinctTexts.map((text) => removeUnit(text, unit)) : distinctTexts;
   const { values, assumedReading } = parseTexts(unitlessTexts, type, locale);
-  const valuesByText = new Map(
-    distinctTexts.map((text, index) => [
-      text,
-      values[index] ?? (isYearless ? parseYearlessDay(text) : null),
-    ]),
-  );
+  const valuesByText = new Map<string, CellValue>();
+  distinctTexts.forEach((text, index) => {
+    valuesByText.set(text, values[index] ?? (isYearless ? parseYearlessDay(text) : null));
+  });
   // Every string in a date column is a valid ISO date, so rules compare dates without parsing them.
   const keepsOtherText = type !== 'date';
 
   textRows.forEach((row, index) => {
     const text = texts[index];
     const value = valuesByText.get(text) ?? (keepsOtherText ? text : null);
+    const providerText = hasProviderDisplayText ? findDisplayText(row, name) : undefined;
     row.cells[name] = value;
-    writeDisplayText(draft, row, value, findDisplayText(row, name) ?? text);
+    writeDisplayText(draft, row, value, providerText ?? text);
   });
   return assumedReading;
 }

@@ -92,6 +92,12 @@ describe('values', () => {
     expect(column).toMatchObject({ values: [12.499], texts: ['€12,50'] });
   });
 
+  test("keeps the provider's display text of a parsed text cell", () => {
+    const column = readColumn(['$5.20', { value: '$12.50', text: '$12.50 net' }]);
+
+    expect(column).toMatchObject({ values: [5.2, 12.5], texts: ['$5.20', '$12.50 net'] });
+  });
+
   test('keeps a serial number without a date format as a number', () => {
     const date = { value: '2027-01-09', text: '1/9/2027', kind: 'date' } as const;
 
