@@ -41,7 +41,8 @@ function hashCells(
     const { value } = cell;
     if (typeof value === 'string') {
       if (value) {
-        text += value + TEXT_TERMINATOR;
+        // `value + TEXT_TERMINATOR` would copy a short value before it is appended.
+        text = text + value + TEXT_TERMINATOR;
         textSeed ^= seed;
       }
     } else if (value !== null) {

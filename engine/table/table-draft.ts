@@ -36,7 +36,7 @@ export function createTableDraft(): TableDraft {
     return columns.map(({ name }) => createColumnDraft(name, rows));
   }
 
-  function createRow({ id }: Pick<Row, 'id'>): Row {
+  function createRow(id: string): Row {
     const row = { id, cells: { ...blankCells } };
     if (hasProtoColumn) {
       // Babel compiles a spread to `Object.assign`, which does not copy a property of this name.
@@ -46,10 +46,14 @@ export function createTableDraft(): TableDraft {
   }
 
   function addRow(id: string): Row {
-    const row = createRow({ id });
+    const row = createRow(id);
     rows.push(row);
     return row;
   }
 
-  return { rows, addColumns, addRow, addRows: (records) => rows.push(...records.map(createRow)) };
+  function addRows(records: readonly Pick<Row, 'id'>[]): void {
+    rows.push(...records.map(({ id }) => createRow(id)));
+  }
+
+  return { rows, addColumns, addRow, addRows };
 }

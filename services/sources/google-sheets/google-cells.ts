@@ -25,7 +25,6 @@ function readFilledCell(cell: CellData, effectiveValue: ExtendedValue): GridCell
 }
 
 export function readGoogleRow({ values = [] }: RowData, rowIndex: number): GridRow {
-  const getRowValue = (index: number): unknown => values[index]?.effectiveValue?.stringValue;
   return values.map((cell) => {
     if (cell.effectiveValue !== undefined) {
       return readFilledCell(cell, cell.effectiveValue);
@@ -34,6 +33,7 @@ export function readGoogleRow({ values = [] }: RowData, rowIndex: number): GridR
     if (formula === undefined) {
       return null;
     }
+    const getRowValue = (index: number): unknown => values[index]?.effectiveValue?.stringValue;
     return readImageFormula(formula, rowIndex, getRowValue) ?? { value: null, isFormula: true };
   });
 }

@@ -45,14 +45,17 @@ async function storeSheetSize(
   }
 }
 
+function estimateRowByteCount({ values = [] }: RowData): number {
+  const textLength = values.reduce(
+    (length, cell) => length + (cell.formattedValue?.length ?? 0),
+    0,
+  );
+  return CELL_OVERHEAD_BYTE_COUNT * values.length + 3 * textLength;
+}
+
 function estimateByteCount(rows: readonly RowData[]): number {
   const sample = sampleEvenly(rows, SAMPLE_ROW_COUNT);
-  let byteCount = 0;
-  for (const row of sample) {
-    for (const cell of row.values ?? []) {
-      byteCount += CELL_OVERHEAD_BYTE_COUNT + 3 * (cell.formattedValue?.length ?? 0);
-    }
-  }
+  const byteCount = sample.reduce((count, row) => count + estimateRowByteCount(row), 0);
   return Math.round((byteCount * rows.length) / Math.max(1, sample.length));
 }
 
