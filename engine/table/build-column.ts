@@ -1,3 +1,4 @@
+import { getTimestamp, setDisplayText } from '@/engine/table/cell-values';
 import type { ColumnDraft } from '@/engine/table/column-draft';
 import { appendCurrencies, hasMixedCurrencies } from '@/engine/table/currencies';
 import { inferColumnType, isPlainTextColumn } from '@/engine/table/infer-column-type';
@@ -56,6 +57,17 @@ function describeNumbers(
   return inferredFormat ? { numberFormat: inferredFormat } : {};
 }
 
+/** Rules read every string in a date column as a date, so an image keeps only its URL as text. */
+function clearImages({ name, rows }: ColumnDraft): void {
+  for (const row of rows) {
+    const value = row.cells[name];
+    if (typeof value === 'string' && getTimestamp(value) === null) {
+      row.cells[name] = null;
+      setDisplayText(row, name, value);
+    }
+  }
+}
+
 /** Decides the column's type, and parses its texts in the rows of `draft`. */
 export function buildColumn(
   definition: ColumnDefinition,
@@ -68,6 +80,9 @@ export function buildColumn(
     : inferColumnReading(draft);
   const { type, isYearless } = reading;
   const assumedReading = parseColumnTexts(draft, reading, locale);
+  if (type === 'date' && draft.typeCounts.image > 0) {
+    clearImages(draft);
+  }
   appendCurrencies(draft, rowCurrencies);
 
   return {

@@ -115,6 +115,15 @@ describe('values', () => {
     });
   });
 
+  test('reads an image among dates as null with its URL', () => {
+    const url = 'https://example.com/flag.png';
+
+    expect(readColumn(['2027-02-28', { value: url, kind: 'image' }])).toMatchObject({
+      values: ['2027-02-28', null],
+      texts: ['2027-02-28', url],
+    });
+  });
+
   test.each([
     [
       ['03/02/2027', '25/02/2027'],
