@@ -6,7 +6,7 @@ import {
   summarizeByRow,
   summarizeByValue,
 } from '@/engine/pipeline/chart-groups';
-import { dropHiddenGroups } from '@/engine/pipeline/chart-limit';
+import { selectCandidateGroups } from '@/engine/pipeline/chart-limit';
 import {
   isPieChart,
   sortChartGroups,
@@ -18,8 +18,8 @@ import type { ChartData, TotalRowCounts } from '@/engine/pipeline/pipeline-resul
 import type { ResolvedView } from '@/engine/pipeline/resolve-view';
 import type { Table } from '@/engine/table/table';
 
-/** A larger number is infinite, or overflows when it is rounded. */
-const MAX_MAGNITUDE = 1.79e308;
+/** The largest finite number of 15 digits. A larger one can round to infinity. */
+const MAX_MAGNITUDE = 1.79769313486231e308;
 const PLAIN_SUM: Aggregation = { function: 'sum', dateBucket: null, invertSign: false };
 const EMPTY_CHART: ChartData = {
   points: [],
@@ -64,7 +64,7 @@ export function computeChartData(
   const filledGroups = countedGroups.filter(
     (group) => group.count > 0 && Math.abs(group.accumulator) <= MAX_MAGNITUDE,
   );
-  const candidates = dropHiddenGroups(filledGroups, view);
+  const candidates = selectCandidateGroups(filledGroups, view);
   const sortedGroups = view.aggregation ? sortChartGroups(candidates, view, options) : candidates;
   return {
     chart: {

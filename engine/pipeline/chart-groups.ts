@@ -5,10 +5,9 @@ import {
   type Summary,
 } from '@/engine/pipeline/aggregate';
 import { createBucketReader } from '@/engine/pipeline/date-buckets';
-import { getDateCellDayNumber, WALL_CLOCK_LENGTH } from '@/engine/pipeline/date-ranges';
 import { excludeTotalRows } from '@/engine/pipeline/exclude-total-rows';
 import type { TotalRowCounts } from '@/engine/pipeline/pipeline-result';
-import { DAY_LENGTH } from '@/engine/table/calendar-days';
+import { DAY_LENGTH, isValidDayNumber } from '@/engine/table/calendar-days';
 import { foldText } from '@/engine/table/fold-text';
 import { createTextCache } from '@/engine/table/memoize';
 import type { CellValue, Column, Row } from '@/engine/table/table';
@@ -44,13 +43,21 @@ function createRowAccumulator({ yColumn, aggregation, locale }: ChartGroupOption
   return yColumn ? createCellAccumulator(yColumn.name, aggregation, locale) : countRow;
 }
 
+/** `key` is a day number for a date, and otherwise a text. */
 function createChartGroup(
+  key: number | string,
+  value: CellValue,
   firstRow: Row,
   rows: Row[] | null,
-  value: CellValue,
-  dayNumber: number | null,
 ): ChartGroup {
+  const dayNumber = typeof key === 'number' && isValidDayNumber(key) ? key : null;
   return { firstRow, rows, value, dayNumber, count: 0, accumulator: 0, skippedCellCount: 0 };
+}
+
+/** Tests whether the first date in the column has a time. */
+function hasTimes(rows: readonly Row[], columnName: string): boolean {
+  const datedRow = rows.find((row) => typeof row.cells[columnName] === 'string');
+  return datedRow !== undefined && `${datedRow.cells[columnName]}`.length > DAY_LENGTH;
 }
 
 /** Returns one group for each x value, in order of first appearance. */
@@ -61,33 +68,42 @@ export function summarizeByValue(
   const { xColumn, yColumn, aggregation, keepsAllRows } = options;
   const isDateAxis = xColumn.type === 'date';
   const getBucketDayNumber = createBucketReader(aggregation.dateBucket);
-  /** A key is a day number or a folded text. */
   const groupsByKey = new Map<number | string, ChartGroup>();
-  const groupsByText = createTextCache<ChartGroup>();
+  // This cache saves computing the key of a cell that repeats, which a time rarely does.
+  const groupsByCell = createTextCache<ChartGroup>();
+  const usesCache = !isDateAxis || !hasTimes(rows, xColumn.name);
 
   function addGroup(key: number | string, value: CellValue, row: Row): ChartGroup {
-    const dayNumber = typeof key === 'number' ? key : null;
-    const group = createChartGroup(row, keepsAllRows ? [] : null, value, dayNumber);
+    const group = createChartGroup(key, value, row, keepsAllRows ? [] : null);
     groupsByKey.set(key, group);
     return group;
   }
 
-  function findDateGroup(date: string, row: Row): ChartGroup {
-    const dayNumber = getBucketDayNumber(date);
-    return groupsByKey.get(dayNumber) ?? addGroup(dayNumber, date, row);
-  }
-
-  function findTextGroup(text: string, value: CellValue, row: Row): ChartGroup {
+  function findTextGroup(value: CellValue, row: Row): ChartGroup {
+    const text = `${value ?? ''}`;
     const key = foldText(text);
     const group = groupsByKey.get(key);
     if (!group) {
       return addGroup(key, value, row);
     }
-    // Only a text that repeats is worth caching.
-    groupsByText[text] = group;
+    // A text is cached only once it repeats, since a column of titles never does.
+    groupsByCell[text] = group;
     return group;
   }
 
+  function findDateGroup(value: CellValue, row: Row): ChartGroup {
+    if (typeof value !== 'string') {
+      return findTextGroup(value, row);
+    }
+    const key = getBucketDayNumber(value);
+    const group = groupsByKey.get(key) ?? addGroup(key, value, row);
+    if (usesCache) {
+      groupsByCell[value] = group;
+    }
+    return group;
+  }
+
+  const findGroup = isDateAxis ? findDateGroup : findTextGroup;
   const addRow = createRowAccumulator(options);
   const isSummed = aggregation.function === 'sum' || aggregation.function === 'average';
   const summedColumnName = yColumn && isSummed ? yColumn.name : null;
@@ -108,18 +124,8 @@ export function summarizeByValue(
     const { cells } = row;
     const value = cells[xColumnName];
     const amount = summedColumnName === null ? null : cells[summedColumnName];
-    let group: ChartGroup;
-    if (!isDateAxis || typeof value !== 'string') {
-      const text = `${value ?? ''}`;
-      group = groupsByText[text] ?? findTextGroup(text, value, row);
-    } else if (value.length === DAY_LENGTH) {
-      group = groupsByText[value] ??= findDateGroup(value, row);
-    } else if (value.length <= WALL_CLOCK_LENGTH) {
-      group = groupsByText[value.slice(0, DAY_LENGTH)] ??= findDateGroup(value, row);
-    } else {
-      // A timestamp's day depends on its time, which rarely repeats, so it is not cached.
-      group = findDateGroup(value, row);
-    }
+    const group = (usesCache && groupsByCell[`${value ?? ''}`]) || findGroup(value, row);
+    // The flag is quicker to read than `group.rows`.
     if (keepsAllRows) {
       group.rows?.push(row);
     }
@@ -138,11 +144,12 @@ export function summarizeByValue(
 export function summarizeByRow(rows: readonly Row[], options: ChartGroupOptions): ChartGroups {
   const { name, type } = options.xColumn;
   const addRow = createRowAccumulator(options);
+  const getDayNumber = createBucketReader('day');
   const { dataRows, ...counts } = excludeTotalRows(rows);
   const groups = dataRows.map((row) => {
     const value = row.cells[name];
-    const isDate = type === 'date' && typeof value === 'string';
-    const group = createChartGroup(row, null, value, isDate ? getDateCellDayNumber(value) : null);
+    const key = type === 'date' && typeof value === 'string' ? getDayNumber(value) : '';
+    const group = createChartGroup(key, value, row, null);
     addRow(group, row);
     return group;
   });

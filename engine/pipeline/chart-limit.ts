@@ -41,8 +41,11 @@ function selectLatestGroups(groups: ChartGroup[], count: number): ChartGroup[] {
   return candidates.filter((group) => latestGroups.has(group));
 }
 
-/** Drops the groups whose date or value puts them beyond the limit, so that few are sorted. */
-export function dropHiddenGroups(groups: ChartGroup[], view: ResolvedView): ChartGroup[] {
+/**
+ * Drops the groups whose date or value puts them beyond the limit, so that few are sorted.
+ * `createChartPoints` applies the limit to the rest, once they are in order.
+ */
+export function selectCandidateGroups(groups: ChartGroup[], view: ResolvedView): ChartGroup[] {
   const limit = getPointLimit(view);
   if (groups.length <= limit) {
     return groups;

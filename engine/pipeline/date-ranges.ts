@@ -3,9 +3,7 @@ import {
   addDays,
   DAY_LENGTH,
   DAYS_PER_WEEK,
-  getDayNumber,
   getLocalDay,
-  getLocalDayNumber,
   getMonthStart,
   getWeekStart,
 } from '@/engine/table/calendar-days';
@@ -29,12 +27,6 @@ export const MAX_DATE_KEY = '~';
 /** `getCalendarDay` without the validation, since every string of a date column is an ISO date. */
 export function getDateCellDay(date: string): string {
   return date.length > WALL_CLOCK_LENGTH ? getLocalDay(new Date(date)) : date.slice(0, DAY_LENGTH);
-}
-
-export function getDateCellDayNumber(date: string): number {
-  return date.length > WALL_CLOCK_LENGTH
-    ? getLocalDayNumber(new Date(date))
-    : getDayNumber(date.slice(0, DAY_LENGTH));
 }
 
 export function getWeekRange(day: string): Required<DayRange> {

@@ -7,6 +7,7 @@ const MONTHS_PER_YEAR = 12;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MIN_DAY_NUMBER = getDayNumber('0000-01-01');
 const MAX_DAY_NUMBER = getDayNumber('9999-12-31');
 const FIRST_MONDAY_NUMBER = getDayNumber('1970-01-05');
 
@@ -14,12 +15,12 @@ export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
-/** `-01` to `-31`, by number. Reading them is quicker than padding both for every day. */
-const DAY_SEGMENTS = Array.from({ length: 32 }, (_, value) => `-${padTwoDigits(value)}`);
+/** `-00` to `-31`. Reading them is quicker than padding each month and day. */
+const DATE_SEGMENTS = Array.from({ length: 32 }, (_, value) => `-${padTwoDigits(value)}`);
 
 /** `month` is 1 to 12, and `dayOfMonth` is 1 to 31. */
 export function formatDay(year: number, month: number, dayOfMonth: number): string {
-  return `${year}`.padStart(4, '0') + DAY_SEGMENTS[month] + DAY_SEGMENTS[dayOfMonth];
+  return `${year}`.padStart(4, '0') + DATE_SEGMENTS[month] + DATE_SEGMENTS[dayOfMonth];
 }
 
 /** `month` is 1 to 12. */
@@ -61,6 +62,11 @@ export function getLocalMidnight(day: string): Date {
 
 export function getDayNumber(day: string): number {
   return Date.parse(day) / MILLISECONDS_PER_DAY;
+}
+
+/** Rejects NaN, and a day whose year does not have four digits. */
+export function isValidDayNumber(dayNumber: number): boolean {
+  return dayNumber >= MIN_DAY_NUMBER && dayNumber <= MAX_DAY_NUMBER;
 }
 
 /** Returns the day number of `date` in the device's time zone. */

@@ -2,7 +2,7 @@ import type { Aggregation, View } from '@/engine/configuration';
 import type { PipelineContext, PipelineResult } from '@/engine/pipeline/pipeline-result';
 import { runPipeline } from '@/engine/pipeline/run-pipeline';
 import type { Table } from '@/engine/table/table';
-import { createView } from '@/test/factories/configuration';
+import { createMapping, createView } from '@/test/factories/configuration';
 
 /** Local noon on Saturday 2027-01-09. */
 export const PIPELINE_CONTEXT: PipelineContext = { now: new Date(2027, 0, 9, 12), locale: 'en-US' };
@@ -13,6 +13,12 @@ export function runView(
   context: Partial<PipelineContext> = {},
 ): PipelineResult {
   return runPipeline(table, createView(view), { ...PIPELINE_CONTEXT, ...context });
+}
+
+/** Runs a bar chart of the columns X and Y. */
+export function runChart(table: Table, view: Partial<View> = {}): PipelineResult {
+  const mappings = [createMapping('x', 'X'), createMapping('y', 'Y')];
+  return runView(table, { layout: 'chart', chartType: 'bar', mappings, ...view });
 }
 
 export function createAggregation(overrides: Partial<Aggregation> = {}): Aggregation {

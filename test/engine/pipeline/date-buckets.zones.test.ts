@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { createBucketReader } from '@/engine/pipeline/date-buckets';
 import { addDays, formatDayNumber, getLocalDay, getMonthStart } from '@/engine/table/calendar-days';
+import { createAggregation, runChart } from '@/test/factories/pipeline';
+import { createTable } from '@/test/factories/table';
 
 function getBucketDay(bucket: 'day' | 'week' | 'month', date: string) {
   return formatDayNumber(createBucketReader(bucket)(date));
@@ -35,4 +37,14 @@ test('a timestamp with any offset falls in its local month', () => {
   });
 
   fc.assert(property, { seed: 20270109, numRuns: 1_000 });
+});
+
+test('charts the timestamps on either side of local midnight as two days', () => {
+  const X = ['2027-01-08T23:59:00', '2027-01-09T00:01:00'].map((localTime) =>
+    new Date(localTime).toISOString(),
+  );
+
+  const { chart } = runChart(createTable({ X, Y: [1, 2] }), { aggregation: createAggregation() });
+
+  expect(chart?.points.map((point) => point.day)).toEqual(['2027-01-08', '2027-01-09']);
 });
