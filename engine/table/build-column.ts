@@ -1,4 +1,4 @@
-import { getTimestamp, setDisplayText } from '@/engine/table/cell-values';
+import { getCalendarDay, setDisplayText } from '@/engine/table/cell-values';
 import type { ColumnDraft } from '@/engine/table/column-draft';
 import { appendCurrencies, hasMixedCurrencies } from '@/engine/table/currencies';
 import { inferColumnType, isPlainTextColumn } from '@/engine/table/infer-column-type';
@@ -61,7 +61,7 @@ function describeNumbers(
 function clearImages({ name, rows }: ColumnDraft): void {
   for (const row of rows) {
     const value = row.cells[name];
-    if (typeof value === 'string' && getTimestamp(value) === null) {
+    if (typeof value === 'string' && getCalendarDay(value) === null) {
       row.cells[name] = null;
       setDisplayText(row, name, value);
     }

@@ -13,7 +13,7 @@ export interface ColumnDraft {
   readonly numberTexts: string[];
   /** The number of cells of each type other than plain text. Only type inference reads it. */
   readonly typeCounts: Record<Exclude<ColumnType, 'text'>, number>;
-  /** While this is false, no row of `textRows` has a display text from its provider. */
+  /** The provider gave some cell, of any type, a display text. Otherwise parsing looks for none. */
   hasProviderDisplayText: boolean;
 }
 

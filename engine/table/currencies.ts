@@ -4,7 +4,7 @@ import { foldAccents } from '@/engine/table/fold-text';
 import { CURRENCY } from '@/engine/table/parse-number';
 
 const AFFIXES = /[^\d.,\n]+/g;
-/** Joined amounts with one character besides digits, separators and signs, as in `5,00 €-12,50 €`. */
+/** Joined amounts that repeat a single one-character symbol, as in `5,00 €-12,50 €`. */
 const ONE_SYMBOL = /^[\d\s.,()-]*([^\d\s.,()-])[\d\s.,()-]*(?:\1[\d\s.,()-]*)*$/;
 const CURRENCY_MARKS = new RegExp(CURRENCY, 'g');
 /** The first spelling of each stands for the others. */

@@ -102,16 +102,19 @@ function parseAffixedNumber(match: RegExpExecArray, reading: DecimalReading): nu
   return convertDigits(parts, sign, power);
 }
 
-/** Reads most amounts with one pattern, and without normalizing `text`. Null is inconclusive. */
-function parseSimpleAmount(text: string, reading: DecimalReading): number | null {
+/** Reads most amounts with one pattern, without normalizing `text`. Undefined is inconclusive. */
+function parseSimpleAmount(text: string, reading: DecimalReading): number | null | undefined {
   const parts = text.length > MAX_TEXT_LENGTH ? null : SIMPLE_AMOUNT_PATTERNS[reading].exec(text);
-  return parts && convertDigits(parts, text[0] === '-' ? -1 : 1);
+  if (!parts) {
+    return undefined;
+  }
+  return convertDigits(parts, text[0] === '-' ? -1 : 1);
 }
 
 /** Returns null when `text` is not a number under `reading`. `50%` is 0.5 and `(5)` is -5. */
 export function parseNumberWithReading(text: string, reading: DecimalReading): number | null {
   const amount = parseSimpleAmount(text, reading);
-  if (amount !== null) {
+  if (amount !== undefined) {
     return amount;
   }
   const match = matchAffixedNumber(text);
@@ -122,7 +125,7 @@ export function parseNumberWithReading(text: string, reading: DecimalReading): n
 export function parseNumberText(text: string, locale: string): number | null {
   const { 0: reading, 1: otherReading } = getDecimalReadings(locale);
   const amount = parseSimpleAmount(text, reading);
-  if (amount !== null) {
+  if (amount !== undefined) {
     return amount;
   }
   const match = matchAffixedNumber(text);

@@ -272,6 +272,12 @@ describe('dates on x', () => {
     expect(chart?.points[0].day).toBeNull();
   });
 
+  test('gives no day to a timestamp whose local year is 10000', () => {
+    const { chart } = runChart(createTable({ X: ['9999-12-31T23:59:59-12:00'], Y: [1] }));
+
+    expect(chart?.points[0].day).toBeNull();
+  });
+
   test('keeps days of equal value in row order for a sort on y', () => {
     const tiedTable = createTable({ X: ['2027-01-10', '2027-01-09'], Y: [1, 1] });
     const view = { aggregation: createAggregation(), sorts: [createSort('Y')] };

@@ -115,6 +115,12 @@ describe('values', () => {
     });
   });
 
+  test('keeps a number in a date column that also holds an image', () => {
+    const image = { value: 'https://example.com/flag.png', kind: 'image' } as const;
+
+    expect(readColumn(['2027-02-27', '2027-02-28', image, 7]).values[3]).toBe(7);
+  });
+
   test('reads an image among dates as null with its URL', () => {
     const url = 'https://example.com/flag.png';
 

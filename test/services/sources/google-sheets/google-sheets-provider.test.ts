@@ -22,8 +22,11 @@ test('refreshes 200 rows in one request each time', async () => {
   expect(await listRequests()).toHaveLength(2);
 });
 
-test('reads a wide sheet in pages of about 1 MB once its width is known', async () => {
-  const { fetchRows, platform } = await openSheet('gsheets', createRows(600, 60));
+test.each([
+  ['many columns', createRows(600, 60)],
+  ['long texts', [['Notes'], ...Array.from({ length: 600 }, () => ['word '.repeat(300)])]],
+])('reads a sheet of %s in pages of about 1 MB once its size is known', async (_, rows) => {
+  const { fetchRows, platform } = await openSheet('gsheets', rows);
   await fetchRows();
   const byteCounts: number[] = [];
   platform.http.interceptors.response.use((response) => {
