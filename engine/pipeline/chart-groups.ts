@@ -86,7 +86,7 @@ export function summarizeByValue(
     if (!group) {
       return addGroup(key, value, row);
     }
-    // A text is cached only once it repeats, since a column of titles never does.
+    // A text is cached only once it repeats, since titles rarely do.
     groupsByCell[text] = group;
     return group;
   }
@@ -144,11 +144,11 @@ export function summarizeByValue(
 export function summarizeByRow(rows: readonly Row[], options: ChartGroupOptions): ChartGroups {
   const { name, type } = options.xColumn;
   const addRow = createRowAccumulator(options);
-  const getDayNumber = createBucketReader('day');
+  const readDayNumber = createBucketReader('day');
   const { dataRows, ...counts } = excludeTotalRows(rows);
   const groups = dataRows.map((row) => {
     const value = row.cells[name];
-    const key = type === 'date' && typeof value === 'string' ? getDayNumber(value) : '';
+    const key = type === 'date' && typeof value === 'string' ? readDayNumber(value) : '';
     const group = createChartGroup(key, value, row, null);
     addRow(group, row);
     return group;

@@ -32,8 +32,8 @@ function createDayReader(): BucketReader {
 }
 
 function createWeekReader(): BucketReader {
-  const readDay = createDayReader();
-  return (date) => getWeekStartNumber(readDay(date));
+  const readDayNumber = createDayReader();
+  return (date) => getWeekStartNumber(readDayNumber(date));
 }
 
 /** A time zone moves a date by two days at most, and the shortest month has 28. */
